@@ -1,0 +1,11 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+// The first render of a test file loads the whole app, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
