@@ -1,0 +1,30 @@
+import moment from 'moment';
+import * as z from 'zod/mini';
+
+export const calendarDateSchema = z.iso.date();
+
+/** A local day as `YYYY-MM-DD`. String comparison orders these chronologically. */
+export type CalendarDate = string;
+
+export const DAYS_PER_WEEK = 7;
+
+// The arithmetic runs in UTC, where daylight saving time cannot change the length of a day.
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return moment.utc(date).add(dayCount, 'days').format(moment.HTML5_FMT.DATE);
+}
+
+/** The result is negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: CalendarDate): number {
+  return moment.utc(date).day();
+}
+
+/** Returns the Monday on or before `date`. */
+export function getCalendarWeekStart(date: CalendarDate): CalendarDate {
+  return moment.utc(date).startOf('isoWeek').format(moment.HTML5_FMT.DATE);
+}

@@ -1,0 +1,45 @@
+import moment from 'moment';
+import { type CalendarDate, countDaysBetween } from '@/core/calendar/calendarDate';
+import { type TimeOfDay } from '@/core/calendar/timestamp';
+import { translate } from '@/i18n';
+import { type format } from '@/i18n/en/format';
+
+type DateStyle = keyof typeof format.date;
+
+export function formatDate(date: CalendarDate, style: DateStyle): string {
+  return moment.utc(date).format(translate(`format.date.${style}`));
+}
+
+/** Formats as "Feb 8–14", or "Feb 22–Mar 1" across months. */
+export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
+  const isSameMonth = moment.utc(startDate).isSame(moment.utc(endDate), 'month');
+  const endStyle = isSameMonth ? 'day' : 'shortMonthDay';
+  return `${formatDate(startDate, 'shortMonthDay')}–${formatDate(endDate, endStyle)}`;
+}
+
+/** Formats as "Yesterday", "Today", "Tomorrow" or "Sun, Feb 14". */
+export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
+  switch (countDaysBetween(today, date)) {
+    case -1:
+      return translate('format.yesterday');
+    case 0:
+      return translate('format.today');
+    case 1:
+      return translate('format.tomorrow');
+    default:
+      return formatDate(date, 'shortWeekdayMonthDay');
+  }
+}
+
+/** `weekday` is 0 for Sunday through 6 for Saturday. */
+export function formatWeekday(weekday: number): string {
+  return moment.weekdays(weekday);
+}
+
+export function formatWeekdayInitial(weekday: number): string {
+  return formatWeekday(weekday).charAt(0);
+}
+
+export function formatTimeOfDay(time: TimeOfDay): string {
+  return moment.utc(`1970-01-01T${time}`).format(translate('format.timeOfDay'));
+}

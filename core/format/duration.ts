@@ -1,0 +1,52 @@
+import { translate } from '@/i18n';
+import { formatQuantity, type Quantity } from './units';
+
+interface DurationParts {
+  hours: number;
+  minutes: number;
+  seconds: number;
+}
+
+/** Rounds before it divides, so that 359.5 s is 6:00 and never 5:60. */
+export function splitDuration(durationS: number): DurationParts {
+  const roundedS = Math.round(durationS);
+  return {
+    hours: Math.floor(roundedS / 3600),
+    minutes: Math.floor(roundedS / 60) % 60,
+    seconds: roundedS % 60,
+  };
+}
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Formats as a stopwatch does: "5:07" and "1:03:20". */
+export function formatDuration(durationS: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationS);
+  return hours > 0
+    ? `${hours}:${padToTwoDigits(minutes)}:${padToTwoDigits(seconds)}`
+    : `${minutes}:${padToTwoDigits(seconds)}`;
+}
+
+export function getMinutesQuantity(durationS: number): Quantity {
+  return { value: String(Math.round(durationS / 60)), unit: translate('format.unit.min') };
+}
+
+/** Formats with a unit for each non-zero part: "45 s", "1 min 30 s" and "1 h 3 min". */
+export function formatDurationWithUnits(durationS: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationS);
+  return [
+    { count: hours, unit: translate('format.unit.h') },
+    { count: minutes, unit: translate('format.unit.min') },
+    { count: seconds, unit: translate('format.unit.s') },
+  ]
+    .filter(({ count }) => count > 0)
+    .map(({ count, unit }) => formatQuantity({ value: String(count), unit }))
+    .join(' ');
+}
+
+/** Rounds to whole minutes, and to one at least: "42 min" and "1 h 3 min". */
+export function formatEstimatedDuration(durationS: number): string {
+  return formatDurationWithUnits(Math.max(1, Math.round(durationS / 60)) * 60);
+}

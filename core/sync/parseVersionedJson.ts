@@ -1,0 +1,23 @@
+import attempt from 'lodash/attempt';
+import * as z from 'zod/mini';
+
+export type VersionedResult<Data> =
+  { success: true; data: Data } | { success: false; error: 'newerVersion' | 'unreadable' };
+
+const versionSchema = z.object({ version: z.number() });
+
+/**
+ * Parses text from another device, which may run another release. Data from a newer release is
+ * told apart from damaged data, because it must be kept for after the update.
+ */
+export function parseVersionedJson<Data>(
+  text: string,
+  schema: z.ZodMiniType<Data>,
+  supportedVersion: number,
+): VersionedResult<Data> {
+  const value = attempt((): unknown => JSON.parse(text));
+  const result = schema.safeParse(value);
+  if (result.success) return { success: true, data: result.data };
+  const version = versionSchema.safeParse(value).data?.version ?? supportedVersion;
+  return { success: false, error: version > supportedVersion ? 'newerVersion' : 'unreadable' };
+}

@@ -1,0 +1,31 @@
+import { formatDistance } from '@/core/format/distance';
+import { formatDurationWithUnits } from '@/core/format/duration';
+import { formatQuantity, type Units } from '@/core/format/units';
+import { translate } from '@/i18n';
+import { type StepDefinition, type WorkoutKind } from './schema';
+
+/** What the runner does in a step. It depends on the step's type and the workout's kind. */
+export type StepActivity = StepDefinition['type'] | 'surge' | 'walk';
+
+export function getStepActivity({ type }: StepDefinition, kind: WorkoutKind): StepActivity {
+  if (type === 'run' && kind === 'fartlek') return 'surge';
+  if (type === 'recover' && (kind === 'easy' || kind === 'long')) return 'walk';
+  return type;
+}
+
+export function getStepName(step: StepDefinition, kind: WorkoutKind): string {
+  return translate(`workout.step.${getStepActivity(step, kind)}`);
+}
+
+/** Runners count track distances in meters, also where they count other distances in miles. */
+export function isTrackDistance(distanceM: number): boolean {
+  return distanceM < 2000;
+}
+
+/** Formats as "10 min", "800 m" or "6.5 km". */
+export function formatStepAmount({ measure, amount }: StepDefinition, units: Units): string {
+  if (measure === 'time') return formatDurationWithUnits(Math.ceil(amount));
+  return isTrackDistance(amount)
+    ? formatQuantity({ value: String(Math.ceil(amount)), unit: translate('format.unit.m') })
+    : formatDistance(amount, units);
+}
