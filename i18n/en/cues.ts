@@ -1,1 +1,31 @@
-export const cues = {};
+export const cues = {
+  stepTitle: '%{name} %{number} of %{total}',
+  stepChange: '%{title}, %{amount}.',
+  target: 'Aim for %{fastest} to %{slowest}.',
+  stepWarning: '%{name} in %{amount}.',
+  lastStepWarning: '%{amount} to go.',
+  finish: 'Workout complete. Keep going, or end your run when you’re ready.',
+  halfway: 'You’re halfway there.',
+  split: '%{distance}. Split pace %{pace}.',
+  heartRate: 'Heart rate %{bpm}.',
+  speedUp: 'Speed up. You’re at %{pace}.',
+  easeOff: 'Ease off. You’re at %{pace}.',
+  backOnPace: 'Back on pace.',
+  pause: 'Run paused.',
+  resume: 'Run resumed.',
+  stats: {
+    step: '%{title}.',
+    stepsComplete: 'Workout complete.',
+    pace: 'Pace %{pace}.',
+    distance: 'Distance %{distance}.',
+  },
+  unit: {
+    km: { one: '1 kilometer', other: '%{count} kilometers' },
+    mi: { one: '1 mile', other: '%{count} miles' },
+    meters: { one: '1 meter', other: '%{count} meters' },
+    hours: { one: '1 hour', other: '%{count} hours' },
+    minutes: { one: '1 minute', other: '%{count} minutes' },
+    seconds: { one: '1 second', other: '%{count} seconds' },
+  },
+  pace: { km: '%{duration} per kilometer', mi: '%{duration} per mile' },
+};

@@ -1,0 +1,16 @@
+import { type CueSettings } from '@/core/settings/schema';
+import { type Workout } from '@/core/workout/schema';
+import { type WorkoutPoint } from './halfway';
+
+/** What the scheduler knows about the run at one instant. */
+export interface CueContext extends WorkoutPoint {
+  workout: Workout;
+  settings: CueSettings;
+  elapsedS: number;
+  /** The time since distance and pace were last measured. */
+  measurementAgeS: number;
+  /** From GPS only: the pedometer's pace is too imprecise for drift cues. */
+  paceSecondsPerKm: number | null;
+  /** True while the targets come from the default 5K time instead of the runner's. */
+  areTargetsEstimated: boolean;
+}

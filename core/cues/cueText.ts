@@ -1,0 +1,96 @@
+import compact from 'lodash/compact';
+import { getSecondsPerUnit } from '@/core/format/pace';
+import { type Units } from '@/core/format/units';
+import { type PaceRange } from '@/core/pace/paceZones';
+import { getStepName } from '@/core/workout/describeStep';
+import { type Workout } from '@/core/workout/schema';
+import { getStepTitle } from '@/core/workout/stepTitle';
+import { getStepTarget } from '@/core/workout/targets';
+import { translate } from '@/i18n';
+import { type Cue, STEP_WARNING_AMOUNTS } from './cue';
+import {
+  formatSpokenAmount,
+  formatSpokenDuration,
+  formatSpokenMeasuredDistance,
+  formatSpokenPace,
+} from './spokenQuantities';
+
+function joinSentences(...sentences: (string | null)[]): string {
+  return compact(sentences).join(' ');
+}
+
+function describeHeartRate(bpm: number | null): string | null {
+  return bpm === null ? null : translate('cues.heartRate', { bpm });
+}
+
+function describeTarget({ paceMin, paceMax }: PaceRange, units: Units): string {
+  return translate('cues.target', {
+    fastest: formatSpokenDuration(getSecondsPerUnit(paceMin, units)),
+    slowest: formatSpokenPace(paceMax, units),
+  });
+}
+
+function describeStepChange(stepIndex: number, workout: Workout, units: Units): string {
+  const step = workout.steps[stepIndex];
+  const title = getStepTitle(workout, stepIndex);
+  const target = getStepTarget(step);
+  return joinSentences(
+    translate('cues.stepChange', { title, amount: formatSpokenAmount(step, units) }),
+    target && describeTarget(target, units),
+  );
+}
+
+function describeStepWarning(endingStepIndex: number, workout: Workout, units: Units): string {
+  const { measure } = workout.steps[endingStepIndex];
+  const amount = formatSpokenAmount({ measure, amount: STEP_WARNING_AMOUNTS[measure] }, units);
+  const nextStep = workout.steps.at(endingStepIndex + 1);
+  return nextStep
+    ? translate('cues.stepWarning', { name: getStepName(nextStep, workout.kind), amount })
+    : translate('cues.lastStepWarning', { amount });
+}
+
+function describeSplit(cue: Extract<Cue, { type: 'split' }>, units: Units): string {
+  return joinSentences(
+    translate('cues.split', {
+      distance: translate(`cues.unit.${units}`, { count: cue.splitNumber }),
+      pace: translate(`cues.pace.${units}`, { duration: formatSpokenDuration(cue.durationS) }),
+    }),
+    describeHeartRate(cue.heartRateBpm),
+  );
+}
+
+function describeStats(
+  { stepIndex, paceSecondsPerKm, distanceM, heartRateBpm }: Extract<Cue, { type: 'stats' }>,
+  workout: Workout,
+  units: Units,
+): string {
+  return joinSentences(
+    stepIndex < workout.steps.length
+      ? translate('cues.stats.step', { title: getStepTitle(workout, stepIndex) })
+      : translate('cues.stats.stepsComplete'),
+    paceSecondsPerKm === null
+      ? null
+      : translate('cues.stats.pace', { pace: formatSpokenPace(paceSecondsPerKm, units) }),
+    translate('cues.stats.distance', { distance: formatSpokenMeasuredDistance(distanceM, units) }),
+    describeHeartRate(heartRateBpm),
+  );
+}
+
+/** Returns the sentences that the coach speaks for `cue`. */
+export function getCueText(cue: Cue, workout: Workout, units: Units): string {
+  switch (cue.type) {
+    case 'stepChange':
+      return describeStepChange(cue.stepIndex, workout, units);
+    case 'stepWarning':
+      return describeStepWarning(cue.endingStepIndex, workout, units);
+    case 'split':
+      return describeSplit(cue, units);
+    case 'stats':
+      return describeStats(cue, workout, units);
+    case 'speedUp':
+    case 'easeOff':
+      return translate(`cues.${cue.type}`, { pace: formatSpokenPace(cue.paceSecondsPerKm, units) });
+    default:
+      return translate(`cues.${cue.type}`);
+  }
+}

@@ -1,0 +1,97 @@
+import { type PaceRange } from '@/core/pace/paceZones';
+import { type WorkoutKind } from '@/core/workout/schema';
+import { isRunWalk } from '@/core/workout/steps';
+import { getStepTarget } from '@/core/workout/targets';
+import { type DriftCue } from './cue';
+import { type CueContext } from './cueContext';
+
+const MARGIN_SECONDS_PER_KM = 5;
+const DRIFT_DURATION_S = 20;
+const NOISE_TOLERANCE_S = 3;
+const REPEAT_INTERVAL_S = 60;
+const RELAXED_REPEAT_INTERVAL_S = 300;
+const QUIET_STEP_END_S = 15;
+
+type DriftDirection = 'slow' | 'fast';
+
+export interface DriftState {
+  /** The current period outside the target range and its margin. */
+  excursion: { direction: DriftDirection; startS: number; lastSeenS: number } | null;
+  lastCorrectionS: number | null;
+  /** True from "speed up" or "ease off" until "back on pace". */
+  isCorrecting: boolean;
+}
+
+interface PaceReading {
+  elapsedS: number;
+  paceSecondsPerKm: number;
+  target: PaceRange;
+}
+
+export const INITIAL_DRIFT_STATE: DriftState = {
+  excursion: null,
+  lastCorrectionS: null,
+  isCorrecting: false,
+};
+
+/** Returns the pace to compare with the step's target, or null when drift is not coached now. */
+export function getPaceReading(context: CueContext): PaceReading | null {
+  const { workout, elapsedS, paceSecondsPerKm, remainingAmount } = context;
+  const step = workout.steps.at(context.stepIndex);
+  if (step?.type !== 'run' || context.areTargetsEstimated || isRunWalk(workout)) return null;
+  const target = getStepTarget(step);
+  if (!target || paceSecondsPerKm === null) return null;
+  const remainingS =
+    step.measure === 'time' ? remainingAmount : (remainingAmount * paceSecondsPerKm) / 1000;
+  return remainingS > QUIET_STEP_END_S ? { elapsedS, paceSecondsPerKm, target } : null;
+}
+
+/** Compares the rounded pace, so that the result agrees with the number on the screen. */
+export function getDriftDirection(
+  paceSecondsPerKm: number,
+  { paceMin, paceMax }: PaceRange,
+  marginSecondsPerKm = MARGIN_SECONDS_PER_KM,
+): DriftDirection | null {
+  const roundedPace = Math.round(paceSecondsPerKm);
+  if (roundedPace > paceMax + marginSecondsPerKm) return 'slow';
+  return roundedPace < paceMin - marginSecondsPerKm ? 'fast' : null;
+}
+
+/** Times the excursion. A null `reading` (a stop, a GPS gap or no target) ends it. */
+export function trackDrift(state: DriftState, reading: PaceReading | null): DriftState {
+  if (!reading) return { ...state, excursion: null };
+  const { elapsedS } = reading;
+  const { excursion } = state;
+  const direction = getDriftDirection(reading.paceSecondsPerKm, reading.target);
+  if (excursion?.direction === direction) {
+    return { ...state, excursion: { ...excursion, lastSeenS: elapsedS } };
+  }
+  if (excursion && elapsedS - excursion.lastSeenS < NOISE_TOLERANCE_S) return state;
+  return { ...state, excursion: direction && { direction, startS: elapsedS, lastSeenS: elapsedS } };
+}
+
+/** Returns the drift cue that is true now. It is never queued, so it cannot become stale. */
+export function findDriftCue(
+  { excursion, lastCorrectionS, isCorrecting }: DriftState,
+  { elapsedS, paceSecondsPerKm, target }: PaceReading,
+  kind: WorkoutKind,
+): DriftCue | null {
+  if (!excursion) {
+    const isBackOnPace = isCorrecting && getDriftDirection(paceSecondsPerKm, target, 0) === null;
+    return isBackOnPace ? { type: 'backOnPace' } : null;
+  }
+  const repeatIntervalS =
+    kind === 'easy' || kind === 'long' ? RELAXED_REPEAT_INTERVAL_S : REPEAT_INTERVAL_S;
+  const isDue =
+    getDriftDirection(paceSecondsPerKm, target) === excursion.direction &&
+    elapsedS - excursion.startS >= DRIFT_DURATION_S &&
+    (lastCorrectionS === null || elapsedS - lastCorrectionS >= repeatIntervalS);
+  if (!isDue) return null;
+  return { type: excursion.direction === 'slow' ? 'speedUp' : 'easeOff', paceSecondsPerKm };
+}
+
+export function recordDriftCue(state: DriftState, cue: DriftCue, elapsedS: number): DriftState {
+  return cue.type === 'backOnPace'
+    ? { ...state, isCorrecting: false }
+    : { ...state, isCorrecting: true, lastCorrectionS: elapsedS };
+}

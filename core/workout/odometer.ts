@@ -1,0 +1,91 @@
+import { getAveragePace } from '@/core/pace/averagePace';
+import { RUN_START } from '@/core/runs/computeSplits';
+import { type DistanceSample } from '@/core/runs/schema';
+import {
+  createTrackerState,
+  GPS_GAP_S,
+  type LocationSample,
+  type TrackerState,
+  updateTracker,
+} from '@/core/tracking/tracker';
+
+const PEDOMETER_PACE_WINDOW_S = 15;
+
+/** Combines GPS and the pedometer into one distance, counting each meter from one source only. */
+export interface Odometer {
+  /** The run's distance, and when it was last measured. */
+  measurement: DistanceSample;
+  tracker: TrackerState;
+  /** The run's distance when `tracker` was created. */
+  trackerOffsetM: number;
+  lastFix: LocationSample | null;
+  /** The pedometer's distance since `lastFix`. It is counted only if GPS is lost. */
+  uncountedPedometerM: number;
+  /** The recent measurements that came from the pedometer. */
+  pedometerWindow: DistanceSample[];
+}
+
+export function createOdometer(measurement = RUN_START): Odometer {
+  return {
+    measurement,
+    tracker: createTrackerState(),
+    trackerOffsetM: measurement.distanceM,
+    lastFix: null,
+    uncountedPedometerM: 0,
+    pedometerWindow: [],
+  };
+}
+
+/** Keeps stored runs small. Rounding at the source keeps spoken and stored splits equal. */
+function roundToCentimeters(distanceM: number): number {
+  return Math.round(distanceM * 100) / 100;
+}
+
+export function hasGps({ lastFix }: Odometer, elapsedS: number): boolean {
+  return lastFix !== null && elapsedS - lastFix.elapsedS <= GPS_GAP_S;
+}
+
+export function addFix(odometer: Odometer, fix: LocationSample): Odometer {
+  const tracker = updateTracker(odometer.tracker, fix);
+  const measurement = {
+    elapsedS: Math.max(fix.elapsedS, odometer.measurement.elapsedS),
+    distanceM: roundToCentimeters(odometer.trackerOffsetM + tracker.distanceM),
+  };
+  return { ...odometer, measurement, tracker, lastFix: fix, uncountedPedometerM: 0 };
+}
+
+/** `addedM` is the pedometer's distance since its previous reading. */
+export function addPedometerDistance(
+  odometer: Odometer,
+  addedM: number,
+  elapsedS: number,
+): Odometer {
+  const uncountedPedometerM = odometer.uncountedPedometerM + addedM;
+  if (hasGps(odometer, elapsedS) || uncountedPedometerM === 0) {
+    return { ...odometer, uncountedPedometerM };
+  }
+  const distanceM = roundToCentimeters(odometer.measurement.distanceM + uncountedPedometerM);
+  const measurement = { elapsedS, distanceM };
+  const pedometerWindow = [...getPedometerWindow(odometer, elapsedS), measurement];
+  // The old tracker would bridge the gap at the next fix and count this distance again.
+  return { ...createOdometer(measurement), pedometerWindow };
+}
+
+function getPedometerWindow({ pedometerWindow }: Odometer, elapsedS: number): DistanceSample[] {
+  return pedometerWindow.filter((sample) => elapsedS - sample.elapsedS <= PEDOMETER_PACE_WINDOW_S);
+}
+
+/** Returns seconds per kilometer, or null while the runner stands or GPS is lost. */
+export function getGpsPace(odometer: Odometer, elapsedS: number): number | null {
+  return hasGps(odometer, elapsedS) ? odometer.tracker.paceSecondsPerKm : null;
+}
+
+/** Returns seconds per kilometer, or null while the runner stands. */
+export function getPedometerPace(odometer: Odometer, elapsedS: number): number | null {
+  const { measurement } = odometer;
+  const [first = measurement] = getPedometerWindow(odometer, elapsedS);
+  return getAveragePace({
+    distanceM: measurement.distanceM - first.distanceM,
+    durationS: measurement.elapsedS - first.elapsedS,
+  });
+}
