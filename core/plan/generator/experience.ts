@@ -1,0 +1,43 @@
+import { isEasyZoneNearWalking } from '@/core/workout/targets';
+
+// The experience level rises by one with each loading week. It decides how long a runner goes
+// between walking breaks, and then which hard sessions the runner is ready for.
+
+/** The duration of each running step of a run and walk, by level. */
+const RUN_WALK_STEP_DURATIONS_S = [60, 120, 180, 300, 420, 540];
+
+/** The first level without walking breaks. */
+const CONTINUOUS_LEVEL = RUN_WALK_STEP_DURATIONS_S.length;
+
+/** The level from which each kind of hard session is planned. */
+export const MIN_LEVELS = {
+  fartlek: CONTINUOUS_LEVEL + 1,
+  tempo: CONTINUOUS_LEVEL + 3,
+  intervals: CONTINUOUS_LEVEL + 5,
+};
+
+/** `slowLevel` applies from a 5K time of 40:00. */
+const INITIAL_LEVELS = [
+  { minLongestRunM: 5000, level: MIN_LEVELS.intervals, slowLevel: 3 },
+  { minLongestRunM: 3000, level: CONTINUOUS_LEVEL, slowLevel: 2 },
+  { minLongestRunM: 2000, level: 1, slowLevel: 1 },
+];
+
+export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number | null): number {
+  const row = INITIAL_LEVELS.find(({ minLongestRunM }) => longestRecentRunM >= minLongestRunM);
+  if (!row) return 0;
+  return isEasyZoneNearWalking(fiveKSeconds) ? row.slowLevel : row.level;
+}
+
+/** Returns the highest level whose running steps are no longer than `runStepDurationS`. */
+export function getLevelOfRunStep(runStepDurationS: number): number {
+  return RUN_WALK_STEP_DURATIONS_S.filter((durationS) => durationS < runStepDurationS).length;
+}
+
+/** Returns null for a runner who needs no walking breaks. */
+export function getRunWalkStepDurationS(level: number, fiveKSeconds: number | null): number | null {
+  if (level < CONTINUOUS_LEVEL) return RUN_WALK_STEP_DURATIONS_S[level];
+  return isEasyZoneNearWalking(fiveKSeconds)
+    ? RUN_WALK_STEP_DURATIONS_S[CONTINUOUS_LEVEL - 1]
+    : null;
+}

@@ -1,0 +1,29 @@
+import sumBy from 'lodash/sumBy';
+import { isTrainingRun } from '@/core/plan/sessionKinds';
+import { estimateWorkout } from '@/core/workout/estimates';
+import { type Workout, type WorkoutDefinition } from '@/core/workout/schema';
+import { applyTargets } from '@/core/workout/targets';
+import { type Runner } from './runner';
+
+/** A workout with its estimated distance. */
+export interface SizedWorkout extends Workout {
+  distanceM: number;
+}
+
+export function createSizedWorkout(
+  { fiveKSeconds }: Runner,
+  definition: WorkoutDefinition,
+): SizedWorkout {
+  const { kind } = definition;
+  const steps = applyTargets(definition, fiveKSeconds);
+  return { kind, steps, distanceM: estimateWorkout({ kind, steps }, fiveKSeconds).distanceM };
+}
+
+export function sumDistanceM(workouts: SizedWorkout[]): number {
+  return sumBy(workouts, ({ distanceM }) => distanceM);
+}
+
+/** Trials and the race do not count. */
+export function getLongestRunM(workouts: SizedWorkout[]): number {
+  return Math.max(0, ...workouts.filter(isTrainingRun).map(({ distanceM }) => distanceM));
+}

@@ -1,0 +1,118 @@
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { createRaceWorkout, createTrialWorkout } from './fixedWorkouts';
+import { createHardWorkout } from './hardWorkout';
+import { type Runner } from './runner';
+import { type SizedWorkout, sumDistanceM } from './sizedWorkout';
+import { createSteadyWorkout } from './steadyWorkout';
+import { type TrainingDay } from './weekDays';
+import { type WeekOutline } from './weekOutline';
+import { getBalancedLongRunM, type ScheduledWorkout, type WeekVolume } from './weekVolume';
+
+// Stage 4: shares a week's distance among its hard sessions, its easy runs and its long run.
+
+/** A hard session may exceed the week's average midweek run by this factor. */
+const HARD_SESSION_FACTOR = 1.2;
+
+/** Shares of the long run, which keep it the longest of the week. */
+const MAX_HARD_SESSION_SHARE = 0.95;
+const MAX_EASY_RUN_SHARE = 0.85;
+
+/** A short easy run takes this much of the spare distance for each unit that another takes. */
+const SHORT_EASY_WEIGHT = 0.6;
+
+interface WeekContext {
+  runner: Runner;
+  week: WeekOutline;
+  volume: WeekVolume;
+}
+
+function createSteadyRun(
+  { runner, week, volume }: WeekContext,
+  kind: 'easy' | 'long',
+  distanceM: number,
+): SizedWorkout {
+  return createSteadyWorkout(runner, {
+    kind,
+    maxDistanceM: Math.min(distanceM, volume.runLimitM),
+    experienceLevel: week.experienceLevel,
+  });
+}
+
+/** Omits a hard session that does not fit, so that its day gets an easy run. */
+function createHardSessions(
+  { runner, week, volume }: WeekContext,
+  days: TrainingDay[],
+  budgetM: number,
+  longRunM: number,
+): ScheduledWorkout[] {
+  const spareM = budgetM / days.length - runner.minRunM;
+  const hardDayCount = days.filter(({ kind }) => kind !== 'easy').length;
+  const maxDistanceM = Math.min(
+    (budgetM / days.length) * HARD_SESSION_FACTOR,
+    runner.minRunM + (spareM * days.length) / hardDayCount,
+    longRunM * MAX_HARD_SESSION_SHARE,
+  );
+  return days.flatMap(({ kind, dayIndex }) => {
+    if (kind === 'easy' || kind === 'long' || kind === 'race') return [];
+    const workout =
+      kind === 'trial'
+        ? createTrialWorkout(runner)
+        : createHardWorkout(runner, { kind, week, weekDistanceM: volume.totalM, maxDistanceM });
+    return workout ? [{ ...workout, dayIndex }] : [];
+  });
+}
+
+function getEasyWeight({ slot }: TrainingDay): number {
+  return slot === 'shortEasy' ? SHORT_EASY_WEIGHT : 1;
+}
+
+/** Sizes the longer runs first. What rounding takes from one run is left for the next. */
+function createEasyRuns(
+  context: WeekContext,
+  days: TrainingDay[],
+  budgetM: number,
+): ScheduledWorkout[] {
+  const { runner, volume } = context;
+  const orderedDays = sortBy(days, (day) => -getEasyWeight(day));
+  const runs: ScheduledWorkout[] = [];
+  for (const day of orderedDays) {
+    const remainingDays = orderedDays.slice(runs.length);
+    const spareM = budgetM - sumDistanceM(runs) - remainingDays.length * runner.minRunM;
+    const distanceM = Math.min(
+      runner.minRunM + (spareM * getEasyWeight(day)) / sumBy(remainingDays, getEasyWeight),
+      volume.longRunM * MAX_EASY_RUN_SHARE,
+    );
+    runs.push({ ...createSteadyRun(context, 'easy', distanceM), dayIndex: day.dayIndex });
+  }
+  return runs;
+}
+
+function createMidweekRuns(context: WeekContext, days: TrainingDay[]): ScheduledWorkout[] {
+  const { volume } = context;
+  const longRunM = createSteadyRun(context, 'long', volume.longRunM).distanceM;
+  const budgetM = volume.totalM - (days.some(({ kind }) => kind === 'long') ? longRunM : 0);
+  const midweekDays = days.filter(({ kind }) => kind !== 'long' && kind !== 'race');
+
+  const hardSessions = createHardSessions(context, midweekDays, budgetM, longRunM);
+  const easyDays = midweekDays.filter((day) =>
+    hardSessions.every(({ dayIndex }) => dayIndex !== day.dayIndex),
+  );
+  const easyRuns = createEasyRuns(context, easyDays, budgetM - sumDistanceM(hardSessions));
+  return [...hardSessions, ...easyRuns];
+}
+
+export function createWeekWorkouts(context: WeekContext, days: TrainingDay[]): ScheduledWorkout[] {
+  const { runner, volume } = context;
+  const workouts = createMidweekRuns(context, days);
+  const midweekM = sumDistanceM(workouts);
+  for (const { kind, dayIndex } of days) {
+    if (kind === 'long') {
+      const distanceM = Math.min(volume.totalM - midweekM, getBalancedLongRunM(runner, midweekM));
+      workouts.push({ ...createSteadyRun(context, kind, distanceM), dayIndex });
+    } else if (kind === 'race' && runner.goal.type !== 'habit') {
+      workouts.push({ ...createRaceWorkout(runner, runner.goal.type), dayIndex });
+    }
+  }
+  return sortBy(workouts, ({ dayIndex }) => dayIndex);
+}
