@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'd3-',
   'immer',
   'internmap',
+  'p-timeout',
   'react-error-boundary',
   'react-redux',
   'standard-navigation',

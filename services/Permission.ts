@@ -1,0 +1,1 @@
+export type Permission = 'undetermined' | 'granted' | 'denied';

@@ -1,0 +1,5 @@
+export type HapticType = 'selection' | 'impact' | 'success';
+
+export interface Haptics {
+  playHaptic(type: HapticType): void;
+}
