@@ -1,0 +1,7 @@
+import { type Services } from '@/services/Services';
+import { type AppStore } from '@/store/createStore';
+
+export interface ListenerContext {
+  store: AppStore;
+  services: Services;
+}

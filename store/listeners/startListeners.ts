@@ -1,0 +1,15 @@
+import { type Unsubscribe } from '@/services/Unsubscribe';
+import { startDateTracking } from '@/store/calendar/startDateTracking';
+import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
+import { startWatchSync } from '@/store/watch/startWatchSync';
+import { type ListenerContext } from './ListenerContext';
+
+/** Starts the work that follows the state and the services. Call it once stored data is loaded. */
+export function startListeners(context: ListenerContext): Unsubscribe {
+  const subscriptions = [
+    ...startDateTracking(context),
+    ...startPermissionTracking(context),
+    ...startWatchSync(context),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,28 @@
+import { type AppThunk } from '@/store/createStore';
+import { loadDeviceState } from '@/store/device/deviceStorage';
+import { loadRuns } from '@/store/runs/runThunks';
+import { migrateDatabase } from '@/store/storage/migrations';
+import { loadTraining } from '@/store/training/trainingStorage';
+import { withTimeout } from '@/store/withTimeout';
+import { startupStatusChanged } from './startupSlice';
+
+/** A failure leaves the database as it is, so that a retry or a later release can still open it. */
+export function loadStoredData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database, system }) => {
+    dispatch(startupStatusChanged('loading'));
+    try {
+      await withTimeout(
+        database.runTransaction(async (transaction) => {
+          await migrateDatabase(transaction);
+          await dispatch(loadDeviceState(transaction));
+          await dispatch(loadTraining(transaction));
+          await dispatch(loadRuns(transaction));
+        }),
+      );
+      dispatch(startupStatusChanged('ready'));
+    } catch (error) {
+      system.logError(error);
+      dispatch(startupStatusChanged('failed'));
+    }
+  };
+}
