@@ -1,0 +1,35 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/theme/colors';
+
+interface ScreenProps {
+  /** Set inside the tab navigator, where the tab bar covers the bottom inset. */
+  hasTabBar?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen. It keeps content clear of the system bars and the keyboard. */
+export function Screen({ hasTabBar = false, children }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so that padding counts toward its height.
+      keyboardVerticalOffset={-safeAreaStyle.paddingBottom}
+      style={styles.screen}
+    >
+      <View style={[styles.screen, safeAreaStyle]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+});
