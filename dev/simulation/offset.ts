@@ -1,5 +1,5 @@
-import { geoRotation } from 'd3-geo';
 import { EARTH_RADIUS_M, type Position } from '@/core/tracking/geodesy';
+import { geoRotation } from 'd3-geo';
 
 const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 

@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TodayScreen } from '@/app/today/TodayScreen';
+import { Icon } from '@/components/Icon';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { fonts } from '@/theme/typography';
+import { type TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS = {
+  Today: 'today',
+  Plan: 'calendar',
+  Runs: 'stats-chart',
+  Settings: 'settings',
+} as const;
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: translate(`common.tab.${name}`),
+        tabBarAccessibilityLabel: translate(`common.tab.${name}`),
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarIcon: ({ focused, color }) => (
+          <Icon
+            name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+            size={24}
+            color={color}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14, flexShrink: 0 },
+});

@@ -1,0 +1,36 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import {
+  type NativeStackNavigationProp,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Today: undefined;
+  Plan: undefined;
+  Runs: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  GoalSetup: undefined;
+  WorkoutDetail: { sessionId: string };
+  QuickStart: undefined;
+  RunDetail: { runId: string };
+  FiveKTime: undefined;
+  Privacy: undefined;
+};
+
+export type RootScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Route
+>;
+
+/** Overlays render outside the navigator, so pass them callbacks instead of calling this there. */
+export function useRootNavigation(): Pick<
+  NativeStackNavigationProp<RootRoutes>,
+  'navigate' | 'goBack'
+> {
+  return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+}

@@ -1,0 +1,51 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { App } from '@/app/App';
+import { createTestServices } from './createTestServices';
+import { seedDatabase, waitUntilIdle } from './launchStore';
+
+const PHONE_PORTRAIT = { width: 390, height: 844 };
+export const TABLET_LANDSCAPE = { width: 1180, height: 820 };
+export const TABLET_PORTRAIT = { width: 820, height: 1180 };
+
+/** Runs `action`, then waits for the store, the services and the screens to finish reacting. */
+export async function runAndSettle(action = () => {}) {
+  await act(async () => {
+    await action();
+    await waitUntilIdle();
+  });
+  // Effects of the first render can start more work.
+  await act(waitUntilIdle);
+}
+
+export async function resizeWindow(size) {
+  await runAndSettle(() => Dimensions.set({ window: { ...size, scale: 3, fontScale: 1 } }));
+}
+
+/** Launches the whole app. Launching again with the same `services` is a restart. */
+export async function renderApp(services = createTestServices(), windowSize = PHONE_PORTRAIT) {
+  await resizeWindow(windowSize);
+  render(<App services={services} />);
+  await runAndSettle();
+  return services;
+}
+
+/** Launches the app after onboarding, with the stored `data` that `seedDatabase` accepts. */
+export async function renderSeededApp(data = {}, services = createTestServices(), windowSize?) {
+  await seedDatabase(services, data);
+  return renderApp(services, windowSize);
+}
+
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await runAndSettle(() => fireEvent.press(control));
+}
+
+export async function pressButton(name) {
+  await pressControl('button', name);
+}
+
+export async function openTab(name) {
+  const tab = await screen.findByLabelText(name);
+  await runAndSettle(() => fireEvent.press(tab));
+}
