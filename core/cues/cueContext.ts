@@ -6,11 +6,10 @@ import { type WorkoutPoint } from './halfway';
 export interface CueContext extends WorkoutPoint {
   workout: Workout;
   settings: CueSettings;
+  fiveKSeconds: number | null;
   elapsedS: number;
   /** The time since distance and pace were last measured. */
   measurementAgeS: number;
   /** From GPS only: the pedometer's pace is too imprecise for drift cues. */
   paceSecondsPerKm: number | null;
-  /** True while the targets come from the default 5K time instead of the runner's. */
-  areTargetsEstimated: boolean;
 }

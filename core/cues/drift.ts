@@ -1,5 +1,5 @@
 import { type PaceRange } from '@/core/pace/paceZones';
-import { type WorkoutKind } from '@/core/workout/schema';
+import { type Workout, type WorkoutKind, type WorkoutStep } from '@/core/workout/schema';
 import { isRunWalk } from '@/core/workout/steps';
 import { getStepTarget } from '@/core/workout/targets';
 import { type DriftCue } from './cue';
@@ -34,12 +34,21 @@ export const INITIAL_DRIFT_STATE: DriftState = {
   isCorrecting: false,
 };
 
+/** Returns the range that the runner is held to. Without a 5K time, targets are only estimates. */
+export function getDriftTarget(
+  workout: Workout,
+  step: WorkoutStep,
+  fiveKSeconds: number | null,
+): PaceRange | null {
+  const isCoached = step.type === 'run' && fiveKSeconds !== null && !isRunWalk(workout);
+  return isCoached ? getStepTarget(step) : null;
+}
+
 /** Returns the pace to compare with the step's target, or null when drift is not coached now. */
 export function getPaceReading(context: CueContext): PaceReading | null {
   const { workout, elapsedS, paceSecondsPerKm, remainingAmount } = context;
   const step = workout.steps.at(context.stepIndex);
-  if (step?.type !== 'run' || context.areTargetsEstimated || isRunWalk(workout)) return null;
-  const target = getStepTarget(step);
+  const target = step && getDriftTarget(workout, step, context.fiveKSeconds);
   if (!target || paceSecondsPerKm === null) return null;
   const remainingS =
     step.measure === 'time' ? remainingAmount : (remainingAmount * paceSecondsPerKm) / 1000;

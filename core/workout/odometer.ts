@@ -1,5 +1,4 @@
 import { getAveragePace } from '@/core/pace/averagePace';
-import { RUN_START } from '@/core/runs/computeSplits';
 import { type DistanceSample } from '@/core/runs/schema';
 import {
   createTrackerState,
@@ -25,12 +24,17 @@ export interface Odometer {
   pedometerWindow: DistanceSample[];
 }
 
-export function createOdometer(measurement = RUN_START): Odometer {
+/** Continues from `measurement`. `startingFix` is the runner's position then, if it is known. */
+export function createOdometer(
+  measurement: DistanceSample,
+  startingFix: LocationSample | null,
+): Odometer {
+  const tracker = createTrackerState();
   return {
     measurement,
-    tracker: createTrackerState(),
+    tracker: startingFix ? updateTracker(tracker, startingFix) : tracker,
     trackerOffsetM: measurement.distanceM,
-    lastFix: null,
+    lastFix: startingFix,
     uncountedPedometerM: 0,
     pedometerWindow: [],
   };
@@ -45,10 +49,12 @@ export function hasGps({ lastFix }: Odometer, elapsedS: number): boolean {
   return lastFix !== null && elapsedS - lastFix.elapsedS <= GPS_GAP_S;
 }
 
+/** Ignores a fix that precedes the latest measurement, such as a cached one from before a resume. */
 export function addFix(odometer: Odometer, fix: LocationSample): Odometer {
+  if (fix.elapsedS < odometer.measurement.elapsedS) return odometer;
   const tracker = updateTracker(odometer.tracker, fix);
   const measurement = {
-    elapsedS: Math.max(fix.elapsedS, odometer.measurement.elapsedS),
+    elapsedS: fix.elapsedS,
     distanceM: roundToCentimeters(odometer.trackerOffsetM + tracker.distanceM),
   };
   return { ...odometer, measurement, tracker, lastFix: fix, uncountedPedometerM: 0 };
@@ -61,14 +67,14 @@ export function addPedometerDistance(
   elapsedS: number,
 ): Odometer {
   const uncountedPedometerM = odometer.uncountedPedometerM + addedM;
-  if (hasGps(odometer, elapsedS) || uncountedPedometerM === 0) {
+  if (hasGps(odometer, elapsedS)) {
     return { ...odometer, uncountedPedometerM };
   }
   const distanceM = roundToCentimeters(odometer.measurement.distanceM + uncountedPedometerM);
   const measurement = { elapsedS, distanceM };
   const pedometerWindow = [...getPedometerWindow(odometer, elapsedS), measurement];
   // The old tracker would bridge the gap at the next fix and count this distance again.
-  return { ...createOdometer(measurement), pedometerWindow };
+  return { ...createOdometer(measurement, null), pedometerWindow };
 }
 
 function getPedometerWindow({ pedometerWindow }: Odometer, elapsedS: number): DistanceSample[] {

@@ -1,4 +1,6 @@
 import * as z from 'zod/mini';
+import { type CalendarDate } from '@/core/calendar/calendarDate';
+import { createTimestamp, getLocalDate } from '@/core/calendar/timestamp';
 import { QUICK_START_KINDS } from '@/core/workout/quickStart';
 
 /** What a button does. It is opaque to the host. A Quick Start kind selects that workout. */
@@ -100,3 +102,11 @@ export type SensorEvent = z.infer<typeof sensorEventSchema>;
 export type WatchEvent = z.infer<typeof watchEventSchema>;
 export type EventOfType<Type extends WatchEvent['type']> = Extract<WatchEvent, { type: Type }>;
 export type EventEnvelope = Pick<WatchEvent, keyof typeof envelope>;
+
+export function getAction(event: WatchEvent): Action | null {
+  return event.type === 'action' ? event.action : null;
+}
+
+export function getEventDate({ epochMs, utcOffsetMinutes }: EventEnvelope): CalendarDate {
+  return getLocalDate(createTimestamp(epochMs, utcOffsetMinutes));
+}

@@ -144,7 +144,6 @@ export type Button = z.infer<typeof buttonSchema>;
 export type Metric = z.infer<typeof metricSchema>;
 export type Notice = z.infer<typeof noticeSchema>;
 export type Card = z.infer<typeof cardSchema>;
-export type Gauge = z.infer<typeof gaugeSchema>;
 export type HomeView = z.infer<typeof homeViewSchema>;
 export type PromptView = z.infer<typeof promptViewSchema>;
 export type CountdownView = z.infer<typeof countdownViewSchema>;

@@ -1,0 +1,67 @@
+import { type RunRecord } from '@/core/runs/schema';
+import { MESSAGE_VERSION, serializeMessage } from './messages';
+import { type Effect } from './protocol/effects';
+import { type EventOfType } from './protocol/events';
+import { type WatchState } from './state';
+import { assembleRun } from './storage/assembleRun';
+import { getRunId } from './storage/fileNames';
+import { deleteRunLog, parseRunLog, readRunLog } from './storage/runLog';
+import { keepState, type Transition } from './transition';
+
+const RESEND_INTERVAL_MS = 5 * 60_000;
+
+/** Returns an outbox whose runs are sent at the next opportunity. */
+export function createOutbox(runIds: string[]): WatchState['outbox'] {
+  return { runIds, nextSendEpochMs: 0 };
+}
+
+export function dequeueRun(state: WatchState, runId: string): WatchState {
+  const runIds = state.outbox.runIds.filter((id) => id !== runId);
+  return { ...state, outbox: { ...state.outbox, runIds } };
+}
+
+function sendRun(run: RunRecord): Effect {
+  const text = serializeMessage({ version: MESSAGE_VERSION, type: 'run', run });
+  return { type: 'sendFile', transferId: run.id, text };
+}
+
+/** Sends a saved run, and keeps it in the outbox until the phone acknowledges it. */
+export function enqueueRun(state: WatchState, run: RunRecord, epochMs: number): Transition {
+  const runIds = [...state.outbox.runIds, run.id];
+  const outbox = { runIds, nextSendEpochMs: epochMs + RESEND_INTERVAL_MS };
+  return { state: { ...state, outbox }, effects: [sendRun(run)] };
+}
+
+/** Reads the logs of the waiting runs when a send is due. `resendRun` continues with each. */
+export function readDueRuns(state: WatchState, epochMs: number): Transition {
+  const { runIds, nextSendEpochMs } = state.outbox;
+  if (runIds.length === 0 || epochMs < nextSendEpochMs) return keepState(state);
+  return {
+    state: { ...state, outbox: { runIds, nextSendEpochMs: epochMs + RESEND_INTERVAL_MS } },
+    effects: runIds.map(readRunLog),
+  };
+}
+
+export function isOutboxFile({ outbox }: WatchState, fileName: string): boolean {
+  return outbox.runIds.includes(getRunId(fileName));
+}
+
+/** An unreadable log stays on disk and is read again at the next launch. */
+export function resendRun(
+  state: WatchState,
+  { fileName, text }: EventOfType<'fileRead'>,
+): Transition {
+  const { header, batches } = parseRunLog(text);
+  if (!header) {
+    return {
+      state: dequeueRun(state, getRunId(fileName)),
+      effects: [{ type: 'logError', message: `The run log ${fileName} has no readable header` }],
+    };
+  }
+  return { state, effects: [sendRun(assembleRun(header, batches).record)] };
+}
+
+export function acknowledgeRun(state: WatchState, runId: string): Transition {
+  if (!state.outbox.runIds.includes(runId)) return keepState(state);
+  return { state: dequeueRun(state, runId), effects: [deleteRunLog(runId)] };
+}

@@ -1,0 +1,69 @@
+import { getEpochMs } from '@/core/calendar/timestamp';
+import {
+  MESSAGE_VERSION,
+  parsePhoneMessage,
+  type PhoneMessage,
+  serializeMessage,
+} from './messages';
+import { acknowledgeRun } from './outbox';
+import { type EventOfType } from './protocol/events';
+import { isHomeScreen, startWorkout } from './screens/home';
+import { type WatchState } from './state';
+import { writeHistory } from './storage/history';
+import { receiveDocument } from './training';
+import { addEffects, chainTransitions, keepState, type Transition } from './transition';
+
+/** A request that took longer to arrive waits on the home screen instead of starting by itself. */
+const MAX_AUTOSTART_AGE_MS = 60_000;
+
+type MessageOfType<Type> = Extract<PhoneMessage, { type: Type }>;
+
+function receiveContext(
+  state: WatchState,
+  { document, revision }: MessageOfType<'context'>,
+): Transition {
+  const text = serializeMessage({
+    version: MESSAGE_VERSION,
+    type: 'contextAcknowledged',
+    revision,
+  });
+  return addEffects(receiveDocument(state, document), [{ type: 'sendContext', text }]);
+}
+
+function receiveWorkoutRequest(
+  state: WatchState,
+  { sentAt, sessionId, workout }: MessageOfType<'workoutRequest'>,
+  epochMs: number,
+): Transition {
+  const lastRequest = state.history.request;
+  if (lastRequest && getEpochMs(sentAt) <= getEpochMs(lastRequest.sentAt)) return keepState(state);
+
+  const isFresh = epochMs - getEpochMs(sentAt) <= MAX_AUTOSTART_AGE_MS;
+  const startsNow = isFresh && isHomeScreen(state.screen);
+  const request = { sentAt, sessionId, workout, isPending: !startsNow };
+  const history = { ...state.history, request };
+  const stored = { state: { ...state, history }, effects: [writeHistory(history)] };
+  if (!startsNow) return stored;
+  return chainTransitions(stored, (next) =>
+    startWorkout(next, { workout, sessionId, isIndoor: false }, epochMs),
+  );
+}
+
+export function receivePhoneMessage(
+  state: WatchState,
+  { text, epochMs }: EventOfType<'phoneMessage'>,
+): Transition {
+  const result = parsePhoneMessage(text);
+  if (!result.success) {
+    const message = `Ignored a phone message: ${result.error}`;
+    return { state, effects: [{ type: 'logError', message }] };
+  }
+  switch (result.data.type) {
+    case 'context':
+      return receiveContext(state, result.data);
+    case 'workoutRequest':
+      return receiveWorkoutRequest(state, result.data, epochMs);
+    case 'runAcknowledged':
+      return acknowledgeRun(state, result.data.runId);
+  }
+}

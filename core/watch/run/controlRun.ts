@@ -1,0 +1,80 @@
+import { createTimestamp } from '@/core/calendar/timestamp';
+import { createCueSchedule } from '@/core/cues/scheduleCues';
+import { RUN_START } from '@/core/runs/computeSplits';
+import { type DistanceSample } from '@/core/runs/schema';
+import { type EventEnvelope } from '@/core/watch/protocol/events';
+import { estimateEffort } from '@/core/workout/estimateEffort';
+import { estimateWorkout } from '@/core/workout/estimates';
+import { createOdometer, type Odometer } from '@/core/workout/odometer';
+import { INITIAL_STEP_PROGRESS, skipStep } from '@/core/workout/stepProgress';
+import {
+  type ActiveRun,
+  createLocationSample,
+  getElapsedS,
+  getRunTotals,
+  type RunClock,
+  type RunSetup,
+} from './activeRun';
+import { createBatch, recordItems, recordMeasurement, recordStepUpdate } from './recording';
+import { type SensorReadings } from './sensorReadings';
+
+const MAX_STARTING_FIX_AGE_MS = 1500;
+
+/** Measures from the latest fix if it is recent, so that the first second is not lost. */
+function startOdometer(totals: DistanceSample, clock: RunClock, { fix }: SensorReadings): Odometer {
+  const isRecent = fix && clock.epochMs - fix.fixEpochMs <= MAX_STARTING_FIX_AGE_MS;
+  return createOdometer(totals, isRecent ? createLocationSample(clock, fix) : null);
+}
+
+export function startRun(
+  setup: RunSetup,
+  readings: SensorReadings,
+  { id, epochMs, utcOffsetMinutes }: EventEnvelope,
+): ActiveRun {
+  const { workout, sessionId, fiveKSeconds } = setup;
+  const clock = { epochMs, elapsedMs: 0 };
+  return recordMeasurement({
+    header: {
+      id,
+      sessionId,
+      kind: workout.kind,
+      start: createTimestamp(epochMs, utcOffsetMinutes),
+      effort: estimateEffort(workout.kind, estimateWorkout(workout, fiveKSeconds).durationS),
+      healthId: null,
+    },
+    setup,
+    clock,
+    readings,
+    odometer: startOdometer(RUN_START, clock, readings),
+    progress: INITIAL_STEP_PROGRESS,
+    cueSchedule: createCueSchedule(workout, fiveKSeconds),
+    batch: createBatch(0),
+    checkpointElapsedMs: 0,
+    lastSampleS: 0,
+    lastSplitS: 0,
+  });
+}
+
+/** Closes the current segment with a sample at the instant of the pause. */
+export function pauseRun(run: ActiveRun): ActiveRun {
+  const measurement = getRunTotals(run);
+  return recordMeasurement({ ...run, odometer: { ...run.odometer, measurement } });
+}
+
+export function resumeRun(run: ActiveRun, epochMs: number): ActiveRun {
+  const durationS = Math.max(0, Math.round(epochMs - run.clock.epochMs)) / 1000;
+  const clock = { ...run.clock, epochMs };
+  const odometer = startOdometer(getRunTotals(run), clock, run.readings);
+  const pause = { elapsedS: getElapsedS(run), durationS };
+  return recordItems({ ...run, clock, odometer }, 'pauses', [pause]);
+}
+
+export function skipCurrentStep(run: ActiveRun): ActiveRun {
+  return recordStepUpdate(run, skipStep(run.setup.workout.steps, run.progress, getRunTotals(run)));
+}
+
+/** Ends a paused run. */
+export function endRun(run: ActiveRun): ActiveRun {
+  const effort = estimateEffort(run.header.kind, getElapsedS(run));
+  return skipCurrentStep({ ...run, header: { ...run.header, effort } });
+}

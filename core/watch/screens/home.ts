@@ -1,0 +1,60 @@
+import { type WatchEvent } from '@/core/watch/protocol/events';
+import { type RunSetup } from '@/core/watch/run/activeRun';
+import { type HomeScreen, type Screen, type WatchState } from '@/core/watch/state';
+import { writeHistory } from '@/core/watch/storage/history';
+import { getFiveKSeconds } from '@/core/watch/training';
+import { chainTransitions, keepState, showScreen, type Transition } from '@/core/watch/transition';
+import { QUICK_START_KINDS } from '@/core/workout/quickStart';
+import { workoutSchema } from '@/core/workout/schema';
+import { getHomeContent } from './homeContent';
+import { prepareRun } from './preparation';
+
+export function isHomeScreen(screen: Screen): screen is HomeScreen {
+  return screen.name === 'home' || screen.name === 'quickStart';
+}
+
+export function startWorkout(
+  state: WatchState,
+  { workout, sessionId, isIndoor }: Pick<RunSetup, 'workout' | 'sessionId' | 'isIndoor'>,
+  epochMs: number,
+): Transition {
+  const setup = {
+    // Parsing drops the other fields of a session, which every checkpoint would repeat.
+    workout: workoutSchema.parse(workout),
+    sessionId,
+    isIndoor,
+    settings: state.trainingData.settings,
+    fiveKSeconds: getFiveKSeconds(state),
+  };
+  return prepareRun(state, setup, epochMs);
+}
+
+function dismissPhoneRequest(state: WatchState): Transition {
+  const { request } = state.history;
+  if (!request?.isPending) return keepState(state);
+  const history = { ...state.history, request: { ...request, isPending: false } };
+  return { state: { ...state, history }, effects: [writeHistory(history)] };
+}
+
+export function reduceHome(state: WatchState, screen: HomeScreen, event: WatchEvent): Transition {
+  if (event.type !== 'action') return keepState(state);
+  const { action, epochMs } = event;
+  switch (action) {
+    case 'start':
+    case 'startIndoor': {
+      const content = getHomeContent(state, screen);
+      if (!('workout' in content)) return keepState(state);
+      return chainTransitions(dismissPhoneRequest(state), (next) =>
+        startWorkout(next, { ...content, isIndoor: action === 'startIndoor' }, epochMs),
+      );
+    }
+    case 'back':
+      return screen.name === 'quickStart'
+        ? showScreen(state, { name: 'home' })
+        : dismissPhoneRequest(state);
+    default: {
+      const kind = QUICK_START_KINDS.find((candidate) => candidate === action);
+      return kind ? showScreen(state, { name: 'quickStart', kind }) : keepState(state);
+    }
+  }
+}

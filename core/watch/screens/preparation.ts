@@ -1,0 +1,107 @@
+import { GPS_GAP_S } from '@/core/tracking/tracker';
+import { type Effect } from '@/core/watch/protocol/effects';
+import { getAction, type WatchEvent } from '@/core/watch/protocol/events';
+import { type RunSetup } from '@/core/watch/run/activeRun';
+import { isFixAccurate, NO_READINGS, updateReadings } from '@/core/watch/run/sensorReadings';
+import {
+  type CountdownScreen,
+  type FindingGpsScreen,
+  type PermissionsScreen,
+  type Preparation,
+  type WatchState,
+} from '@/core/watch/state';
+import { DELETE_JOURNAL } from '@/core/watch/storage/checkpoint';
+import { chainTransitions, keepState, showScreen, type Transition } from '@/core/watch/transition';
+import { beginRun } from './running';
+
+export const COUNTDOWN_S = 3;
+
+const STARTING_FIX_ACCURACY_M = 20;
+/** Keeps a forgotten search from draining the battery. */
+const GPS_SEARCH_TIMEOUT_MS = 10 * 60_000;
+
+const COUNTDOWN_HAPTIC: Effect = { type: 'playHaptic', haptic: 'click' };
+
+function startCountdown(state: WatchState, { setup, readings }: Preparation): Transition {
+  const screen = { name: 'countdown', setup, readings, remainingS: COUNTDOWN_S } as const;
+  return showScreen(state, screen, [COUNTDOWN_HAPTIC]);
+}
+
+function startSensors(state: WatchState, setup: RunSetup, epochMs: number): Transition {
+  const preparation = { setup, readings: NO_READINGS };
+  // GPS is requested also while location is denied, so that it starts if access is granted mid-run.
+  const effects: Effect[] = [
+    { type: 'prepareHealthWorkout', isIndoor: setup.isIndoor },
+    { type: 'startSensors', usesLocation: !setup.isIndoor },
+  ];
+  if (setup.isIndoor || state.permissions.location !== 'granted') {
+    return chainTransitions({ state, effects }, (next) => startCountdown(next, preparation));
+  }
+  const deadlineEpochMs = epochMs + GPS_SEARCH_TIMEOUT_MS;
+  return showScreen(state, { name: 'findingGps', ...preparation, deadlineEpochMs }, effects);
+}
+
+function cancelPreparation(state: WatchState): Transition {
+  return showScreen(state, { name: 'home' }, [
+    { type: 'stopSensors' },
+    { type: 'discardHealthWorkout' },
+    DELETE_JOURNAL,
+  ]);
+}
+
+/** Leads to the run through permissions, the search for GPS and the countdown, as each is needed. */
+export function prepareRun(state: WatchState, setup: RunSetup, epochMs: number): Transition {
+  return Object.values(state.permissions).includes('undetermined')
+    ? showScreen(state, { name: 'permissions', setup })
+    : startSensors(state, setup, epochMs);
+}
+
+export function reducePermissions(
+  state: WatchState,
+  { setup }: PermissionsScreen,
+  event: WatchEvent,
+): Transition {
+  if (event.type === 'permissions') return prepareRun(state, setup, event.epochMs);
+  switch (getAction(event)) {
+    case 'requestPermissions':
+      return { state, effects: [{ type: 'requestPermissions' }] };
+    case 'skip':
+      return startSensors(state, setup, event.epochMs);
+    case 'back':
+      return showScreen(state, { name: 'home' });
+    default:
+      return keepState(state);
+  }
+}
+
+export function reduceFindingGps(
+  state: WatchState,
+  previous: FindingGpsScreen,
+  event: WatchEvent,
+): Transition {
+  const screen = { ...previous, readings: updateReadings(previous.readings, event) };
+  const action = getAction(event);
+  if (action === 'back' || event.epochMs >= screen.deadlineEpochMs) return cancelPreparation(state);
+  // The first fix can be a cached one from another location.
+  const isGpsReady =
+    event.type === 'location' &&
+    isFixAccurate(event, STARTING_FIX_ACCURACY_M) &&
+    event.epochMs - event.fixEpochMs <= GPS_GAP_S * 1000;
+  return action === 'skip' || isGpsReady
+    ? startCountdown(state, screen)
+    : showScreen(state, screen);
+}
+
+export function reduceCountdown(
+  state: WatchState,
+  screen: CountdownScreen,
+  event: WatchEvent,
+): Transition {
+  if (getAction(event) === 'back') return cancelPreparation(state);
+  if (event.type !== 'tick') {
+    return showScreen(state, { ...screen, readings: updateReadings(screen.readings, event) });
+  }
+  return screen.remainingS > 1
+    ? showScreen(state, { ...screen, remainingS: screen.remainingS - 1 }, [COUNTDOWN_HAPTIC])
+    : beginRun(state, screen, event);
+}

@@ -1,0 +1,116 @@
+import clamp from 'lodash/clamp';
+import { MAX_EFFORT, MIN_EFFORT, type RunRecord } from '@/core/runs/schema';
+import { createHealthWorkout } from '@/core/watch/createHealthWorkout';
+import { enqueueRun } from '@/core/watch/outbox';
+import { type Effect } from '@/core/watch/protocol/effects';
+import { getAction, type WatchEvent } from '@/core/watch/protocol/events';
+import { getRunTotals } from '@/core/watch/run/activeRun';
+import { recordSample } from '@/core/watch/run/recording';
+import { type RunScreen, type SummaryScreen, type WatchState } from '@/core/watch/state';
+import { assembleRun } from '@/core/watch/storage/assembleRun';
+import { DELETE_CHECKPOINT } from '@/core/watch/storage/checkpoint';
+import { getRunId } from '@/core/watch/storage/fileNames';
+import { appendBatch, appendHeader, deleteRunLog, parseRunLog } from '@/core/watch/storage/runLog';
+import { recordSavedRun } from '@/core/watch/training';
+import {
+  addEffects,
+  chainTransitions,
+  keepState,
+  showScreen,
+  type Transition,
+} from '@/core/watch/transition';
+
+const AUTOSAVE_DELAY_MS = 5 * 60_000;
+const HEALTH_SAVE_TIMEOUT_MS = 20_000;
+
+/** Opens the Summary once the log of the ended run has been read. */
+export function reduceEnded(state: WatchState, { run }: RunScreen, event: WatchEvent): Transition {
+  const { header } = run;
+  if (event.type !== 'fileRead' || getRunId(event.fileName) !== header.id) return keepState(state);
+  // The header and the totals are written again, so that they survive any damage to the log.
+  const totalsBatch = recordSample(run, getRunTotals(run)).batch;
+  const assembledRun = assembleRun(header, [...parseRunLog(event.text).batches, totalsBatch]);
+  const deadlineEpochMs = event.epochMs + AUTOSAVE_DELAY_MS;
+  return showScreen(state, { name: 'summary', ...assembledRun, deadlineEpochMs }, [
+    appendBatch(header.id, totalsBatch),
+    appendHeader(header),
+  ]);
+}
+
+function changeEffort(screen: SummaryScreen, change: number): SummaryScreen {
+  const effort = clamp(screen.record.effort + change, MIN_EFFORT, MAX_EFFORT);
+  return { ...screen, record: { ...screen.record, effort } };
+}
+
+/** Without a checkpoint the log counts as a saved run, whatever becomes of the Health workout. */
+function saveRun(state: WatchState, screen: SummaryScreen, epochMs: number): Transition {
+  const deadlineEpochMs = epochMs + HEALTH_SAVE_TIMEOUT_MS;
+  return chainTransitions(recordSavedRun(state, screen.record), (next) =>
+    showScreen(next, { ...screen, name: 'saving', deadlineEpochMs }, [
+      appendHeader(screen.record),
+      DELETE_CHECKPOINT,
+      { type: 'saveHealthWorkout', workout: createHealthWorkout(screen) },
+    ]),
+  );
+}
+
+/** The log goes first: a log that outlived its checkpoint would be sent as a saved run. */
+function discardRun(state: WatchState, runId: string): Transition {
+  return showScreen(state, { name: 'home' }, [
+    deleteRunLog(runId),
+    DELETE_CHECKPOINT,
+    { type: 'discardHealthWorkout' },
+  ]);
+}
+
+export function reduceSummary(
+  state: WatchState,
+  previous: SummaryScreen,
+  event: WatchEvent,
+): Transition {
+  const { epochMs } = event;
+  const screen = { ...previous, deadlineEpochMs: epochMs + AUTOSAVE_DELAY_MS };
+  switch (getAction(event)) {
+    case 'decreaseEffort':
+      return showScreen(state, changeEffort(screen, -1));
+    case 'increaseEffort':
+      return showScreen(state, changeEffort(screen, 1));
+    case 'save':
+      return saveRun(state, screen, epochMs);
+    case 'discard':
+      return showScreen(state, { ...screen, name: 'discardConfirmation' });
+    case 'back':
+      return showScreen(state, { ...screen, name: 'summary' });
+    case 'confirmDiscard':
+      return screen.name === 'discardConfirmation'
+        ? discardRun(state, screen.record.id)
+        : keepState(state);
+    default:
+      return epochMs >= previous.deadlineEpochMs
+        ? saveRun(state, screen, epochMs)
+        : keepState(state);
+  }
+}
+
+function finishSaving(state: WatchState, run: RunRecord, epochMs: number): Transition {
+  const effects: Effect[] = [appendHeader(run), { type: 'playHaptic', haptic: 'success' }];
+  return chainTransitions(showScreen(state, { name: 'home' }, effects), (next) =>
+    enqueueRun(next, run, epochMs),
+  );
+}
+
+/** Waits for Health. A run that is sent without a `healthId` is saved to Health by the phone. */
+export function reduceSaving(
+  state: WatchState,
+  { record, deadlineEpochMs }: SummaryScreen,
+  event: WatchEvent,
+): Transition {
+  const { epochMs } = event;
+  if (event.type === 'healthSaveSucceeded' && event.runId === record.id) {
+    return finishSaving(state, { ...record, healthId: event.healthId }, epochMs);
+  }
+  const hasFailed = event.type === 'healthSaveFailed' && event.runId === record.id;
+  return hasFailed || epochMs >= deadlineEpochMs
+    ? addEffects(finishSaving(state, record, epochMs), [{ type: 'discardHealthWorkout' }])
+    : keepState(state);
+}

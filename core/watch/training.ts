@@ -1,0 +1,76 @@
+import { getEpochMs } from '@/core/calendar/timestamp';
+import { completeSession } from '@/core/plan/editSession';
+import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
+import { parseVersionedJson } from '@/core/sync/parseVersionedJson';
+import {
+  SYNC_DOCUMENT_VERSION,
+  type SyncDocument,
+  syncDocumentSchema,
+  unpackTrainingData,
+} from '@/core/sync/syncDocument';
+import { type TrainingData } from '@/core/sync/trainingData';
+import { createScheduleSnapshot } from './createScheduleSnapshot';
+import { type Effect } from './protocol/effects';
+import { type WatchState } from './state';
+import { DOCUMENT_FILE_NAME } from './storage/fileNames';
+import { writeHistory } from './storage/history';
+import { keepState, type Transition } from './transition';
+
+const MAX_SAVED_RUN_COUNT = 20;
+
+export function parseDocument(text = ''): SyncDocument | null {
+  const result = parseVersionedJson(text, syncDocumentSchema, SYNC_DOCUMENT_VERSION);
+  return result.success ? result.data : null;
+}
+
+export function getFiveKSeconds({ trainingData }: WatchState): number | null {
+  return trainingData.paceProfile?.fiveKSeconds ?? null;
+}
+
+/** Returns the training data in which the sessions that were run on this watch are done. */
+export function getLocalTrainingData({ trainingData, history }: WatchState): TrainingData {
+  const { program, deletedRunIds } = trainingData;
+  if (!program) return trainingData;
+  let { plan } = program;
+  for (const { id, sessionId } of history.savedRuns) {
+    if (sessionId && !deletedRunIds.includes(id)) plan = completeSession(plan, sessionId, id);
+  }
+  return { ...trainingData, program: { ...program, plan } };
+}
+
+export function publishSnapshot(state: WatchState): Effect {
+  const snapshot = createScheduleSnapshot(getLocalTrainingData(state), state.today);
+  return { type: 'publishSnapshot', snapshot };
+}
+
+function getLastEditEpochMs({ editTimes, paceProfile }: TrainingData): number {
+  const { program, settings, sessions } = editTimes;
+  const timestamps = [program, settings, paceProfile?.updatedAt, ...Object.values(sessions)];
+  return Math.max(...timestamps.map((timestamp) => (timestamp ? getEpochMs(timestamp) : 0)));
+}
+
+/** Adding a habit block changes no edit time, so the plan version breaks a tie. */
+function isOlder(received: TrainingData, current: TrainingData): boolean {
+  const timeDifferenceMs = getLastEditEpochMs(received) - getLastEditEpochMs(current);
+  if (timeDifferenceMs !== 0) return timeDifferenceMs < 0;
+  return (received.program?.plan.version ?? 0) < (current.program?.plan.version ?? 0);
+}
+
+/** Stores a document from the phone or from iCloud, unless the watch has a newer one. */
+export function receiveDocument(previous: WatchState, document: SyncDocument): Transition {
+  const trainingData = unpackTrainingData(document);
+  if (isOlder(trainingData, previous.trainingData)) return keepState(previous);
+  const state = { ...previous, trainingData };
+  const text = JSON.stringify(document);
+  return {
+    state,
+    effects: [{ type: 'writeFile', fileName: DOCUMENT_FILE_NAME, text }, publishSnapshot(state)],
+  };
+}
+
+export function recordSavedRun(previous: WatchState, run: RunSummary): Transition {
+  const savedRuns = [...previous.history.savedRuns, runSummarySchema.parse(run)];
+  const history = { ...previous.history, savedRuns: savedRuns.slice(-MAX_SAVED_RUN_COUNT) };
+  const state = { ...previous, history };
+  return { state, effects: [writeHistory(history), publishSnapshot(state)] };
+}

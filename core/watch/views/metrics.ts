@@ -1,0 +1,88 @@
+import { formatMeasuredDistanceValue } from '@/core/format/distance';
+import { formatDuration } from '@/core/format/duration';
+import { formatPaceValue } from '@/core/format/pace';
+import { type Units } from '@/core/format/units';
+import { type Metric } from '@/core/watch/protocol/views';
+import { isTrackDistance } from '@/core/workout/describeStep';
+import { type WorkoutStep } from '@/core/workout/schema';
+import { translate } from '@/i18n';
+
+// Metrics are rebuilt for every sensor event, so their fixed words are translated once.
+
+const LABELS = {
+  pace: translate('watch.metric.pace'),
+  distance: translate('watch.metric.distance'),
+  elapsed: translate('watch.metric.elapsed'),
+  heartRate: translate('watch.metric.heartRate'),
+  noHeartRate: translate('watch.metric.noHeartRate'),
+  unknown: translate('watch.metric.unknown'),
+  remaining: translate('watch.live.remaining'),
+  extra: translate('watch.live.extra'),
+};
+
+const DISTANCE_UNITS = {
+  m: { symbol: translate('format.unit.m'), name: translate('watch.metric.distanceUnit.m') },
+  km: { symbol: translate('format.unit.km'), name: translate('watch.metric.distanceUnit.km') },
+  mi: { symbol: translate('format.unit.mi'), name: translate('watch.metric.distanceUnit.mi') },
+};
+
+const PACE_UNITS = {
+  km: { symbol: translate('format.paceUnit.km'), name: translate('watch.metric.paceUnit.km') },
+  mi: { symbol: translate('format.paceUnit.mi'), name: translate('watch.metric.paceUnit.mi') },
+};
+
+const NO_PACE = translate('format.noPace');
+
+export function createPaceMetric(paceSecondsPerKm: number | null, units: Units): Metric {
+  const { symbol, name } = PACE_UNITS[units];
+  if (paceSecondsPerKm === null) {
+    return {
+      value: NO_PACE,
+      unit: symbol,
+      accessibilityLabel: `${LABELS.pace}, ${LABELS.unknown}`,
+    };
+  }
+  const value = formatPaceValue(paceSecondsPerKm, units);
+  return { value, unit: symbol, accessibilityLabel: `${LABELS.pace}, ${value} ${name}` };
+}
+
+export function createDistanceMetric(distanceM: number, units: Units): Metric {
+  const { symbol, name } = DISTANCE_UNITS[units];
+  const value = formatMeasuredDistanceValue(distanceM, units);
+  return { value, unit: symbol, accessibilityLabel: `${LABELS.distance}, ${value} ${name}` };
+}
+
+export function createElapsedMetric(elapsedS: number): Metric {
+  const value = formatDuration(Math.floor(elapsedS));
+  return { value, unit: '', accessibilityLabel: `${LABELS.elapsed}, ${value}` };
+}
+
+export function createHeartRateMetric(bpm: number | null): Metric {
+  return {
+    value: bpm === null ? LABELS.noHeartRate : String(bpm),
+    unit: '',
+    accessibilityLabel: `${LABELS.heartRate}, ${bpm ?? LABELS.unknown}`,
+  };
+}
+
+/** Formats as "4:10 to go", "320 m to go" or "6.48 km to go". */
+export function createRemainingMetric(step: WorkoutStep, amount: number, units: Units): Metric {
+  if (step.measure === 'time') {
+    const value = formatDuration(Math.ceil(amount));
+    return { value, unit: LABELS.remaining, accessibilityLabel: `${value} ${LABELS.remaining}` };
+  }
+  const isInMeters = isTrackDistance(step.amount);
+  const { symbol, name } = DISTANCE_UNITS[isInMeters ? 'm' : units];
+  const value = isInMeters ? String(Math.ceil(amount)) : formatMeasuredDistanceValue(amount, units);
+  return {
+    value,
+    unit: `${symbol} ${LABELS.remaining}`,
+    accessibilityLabel: `${value} ${name} ${LABELS.remaining}`,
+  };
+}
+
+/** The time that the runner has continued after the last step. */
+export function createExtraTimeMetric(durationS: number): Metric {
+  const value = formatDuration(Math.floor(durationS));
+  return { value, unit: LABELS.extra, accessibilityLabel: `${value} ${LABELS.extra}` };
+}

@@ -1,0 +1,102 @@
+import { formatMeasuredDistance } from '@/core/format/distance';
+import { formatDuration } from '@/core/format/duration';
+import { joinDetails } from '@/core/format/joinDetails';
+import { type PromptView } from '@/core/watch/protocol/views';
+import { type ActiveRun, getRunTotals } from '@/core/watch/run/activeRun';
+import { translate } from '@/i18n';
+import { createButton, PRIMARY_STYLE } from './buttons';
+
+export const LOADING_VIEW: PromptView = {
+  type: 'prompt',
+  state: 'loading',
+  icon: null,
+  tint: 'accent',
+  title: translate('common.loading'),
+  message: null,
+  buttons: [],
+};
+
+export const SAVING_VIEW: PromptView = {
+  ...LOADING_VIEW,
+  state: 'saving',
+  title: translate('watch.summary.saving'),
+};
+
+export const PERMISSIONS_VIEW: PromptView = {
+  type: 'prompt',
+  state: 'permissions',
+  icon: 'heart',
+  tint: 'danger',
+  title: translate('watch.permissions.title'),
+  message: translate('watch.permissions.message'),
+  buttons: [
+    createButton('requestPermissions', 'common.continue', PRIMARY_STYLE),
+    createButton('skip', 'watch.permissions.skip'),
+    createButton('back', 'common.cancel'),
+  ],
+};
+
+export const FINDING_GPS_VIEW: PromptView = {
+  type: 'prompt',
+  state: 'findingGps',
+  icon: null,
+  tint: 'blue',
+  title: translate('watch.findingGps.title'),
+  message: translate('watch.findingGps.message'),
+  buttons: [
+    createButton('skip', 'watch.findingGps.skip', PRIMARY_STYLE),
+    createButton('back', 'common.cancel'),
+  ],
+};
+
+export const DISCARD_CONFIRMATION_VIEW: PromptView = {
+  type: 'prompt',
+  state: 'discardConfirmation',
+  icon: 'trash',
+  tint: 'danger',
+  title: translate('watch.discardConfirmation.title'),
+  message: translate('watch.discardConfirmation.message'),
+  buttons: [
+    createButton('back', 'watch.discardConfirmation.cancel', PRIMARY_STYLE),
+    createButton('confirmDiscard', 'watch.summary.discard', { tint: 'danger' }),
+  ],
+};
+
+function formatTotals(run: ActiveRun): string {
+  const { elapsedS, distanceM } = getRunTotals(run);
+  return joinDetails(
+    formatMeasuredDistance(distanceM, run.setup.settings.units),
+    formatDuration(Math.floor(elapsedS)),
+  );
+}
+
+export function createEndConfirmationView(run: ActiveRun): PromptView {
+  return {
+    type: 'prompt',
+    state: 'endConfirmation',
+    icon: 'pause',
+    tint: 'yellow',
+    title: translate('watch.endConfirmation.title'),
+    message: formatTotals(run),
+    buttons: [
+      createButton('confirmEnd', 'watch.endConfirmation.confirm', PRIMARY_STYLE),
+      createButton('resume', 'watch.endConfirmation.cancel'),
+    ],
+  };
+}
+
+export function createRecoveryView(run: ActiveRun): PromptView {
+  return {
+    type: 'prompt',
+    state: 'recovery',
+    icon: 'done',
+    tint: 'accent',
+    title: translate('watch.recovery.title'),
+    message: formatTotals(run),
+    buttons: [
+      createButton('resume', 'watch.live.resume', PRIMARY_STYLE),
+      createButton('confirmEnd', 'watch.endConfirmation.confirm'),
+      createButton('back', 'common.notNow'),
+    ],
+  };
+}

@@ -1,0 +1,47 @@
+import { type Units } from '@/core/format/units';
+import { MAX_EFFORT, type RunSummary } from '@/core/runs/schema';
+import { type Tint } from '@/core/watch/protocol/appearance';
+import { type SummaryView } from '@/core/watch/protocol/views';
+import { translate } from '@/i18n';
+import { createButton, PRIMARY_STYLE } from './buttons';
+import {
+  createDistanceMetric,
+  createElapsedMetric,
+  createHeartRateMetric,
+  createPaceMetric,
+} from './metrics';
+
+/** Health's bands: easy, moderate, hard and all out. */
+function getEffortTint(effort: number): Tint {
+  if (effort <= 3) return 'easy';
+  if (effort <= 6) return 'yellow';
+  return effort <= 8 ? 'tempo' : 'danger';
+}
+
+export function createSummaryView(run: RunSummary, units: Units): SummaryView {
+  const { effort } = run;
+  return {
+    type: 'summary',
+    title: translate('watch.summary.title'),
+    distance: createDistanceMetric(run.distanceM, units),
+    elapsed: createElapsedMetric(run.durationS),
+    pace: createPaceMetric(run.avgPaceS, units),
+    heartRate: run.avgHr === null ? null : createHeartRateMetric(run.avgHr),
+    effort: {
+      title: translate('watch.summary.effort'),
+      value: String(effort),
+      tint: getEffortTint(effort),
+      accessibilityLabel: translate('watch.summary.effortLabel', { effort, maxEffort: MAX_EFFORT }),
+      decreaseButton: createButton('decreaseEffort', 'watch.summary.decreaseEffort', {
+        icon: 'minus',
+      }),
+      increaseButton: createButton('increaseEffort', 'watch.summary.increaseEffort', {
+        icon: 'plus',
+      }),
+    },
+    buttons: [
+      createButton('save', 'watch.summary.save', PRIMARY_STYLE),
+      createButton('discard', 'watch.summary.discard', { tint: 'danger' }),
+    ],
+  };
+}
