@@ -1,0 +1,96 @@
+import { type Program } from '@/core/plan/schema';
+import { type Settings } from '@/core/settings/schema';
+import { createEmptyTrainingData, type TrainingData } from '@/core/sync/trainingData';
+import { type WatchView } from '@/core/watch/protocol/views';
+import { type Workout, type WorkoutStep } from '@/core/workout/schema';
+import {
+  createSimulatedRunner,
+  type SimulatedRunnerOptions,
+} from '@/dev/simulation/simulatedRunner';
+import {
+  createHeadlessWatch,
+  type HeadlessWatchOptions,
+} from '@/dev/watch/host/createHeadlessWatch';
+import { createWatchDriver } from '@/dev/watch/host/createWatchDriver';
+import { createIdGenerator } from './ids';
+import { PLAN_START_DATE } from './plans';
+
+/** The tempo range of a 25:00 runner: 5:18-5:30 /km. */
+export const TEMPO_TARGET = { paceMin: 318, paceMax: 330 };
+
+export function createStep(measure, amount, overrides: Partial<WorkoutStep> = {}): WorkoutStep {
+  return { type: 'run', measure, amount, paceMin: null, paceMax: null, ...overrides };
+}
+
+export function createTempoWorkout(durationS = 1200): Workout {
+  return { kind: 'tempo', steps: [createStep('time', durationS, TEMPO_TARGET)] };
+}
+
+interface TrainingOptions {
+  program?: Program | null;
+  fiveKSeconds?: number | null;
+  settings?: Partial<Settings>;
+  editedAt?: string;
+}
+
+export function createWatchTrainingData({
+  program = null,
+  fiveKSeconds = 1500,
+  settings = {},
+  editedAt = `${PLAN_START_DATE}T06:00:00.000-05:00`,
+}: TrainingOptions = {}): TrainingData {
+  const empty = createEmptyTrainingData('km');
+  return {
+    ...empty,
+    program,
+    paceProfile:
+      fiveKSeconds === null ? null : { fiveKSeconds, source: 'typed', updatedAt: editedAt },
+    settings: { ...empty.settings, ...settings },
+    editTimes: { ...empty.editTimes, program: editedAt },
+  };
+}
+
+interface WatchOptions extends Partial<HeadlessWatchOptions> {
+  /** Null leaves the watch as a fresh install that has never heard from the phone. */
+  training?: TrainingOptions | null;
+  runner?: Partial<SimulatedRunnerOptions>;
+}
+
+function listButtons(value) {
+  if (typeof value !== 'object' || value === null) return [];
+  return 'action' in value ? [value] : Object.values(value).flatMap(listButtons);
+}
+
+/** Launches a watch at 07:00 on `PLAN_START_DATE`, worn by a 25:00 runner with noiseless sensors. */
+export function launchWatch({ training = {}, runner = {}, ...options }: WatchOptions = {}) {
+  const watch = createHeadlessWatch({
+    now: `${PLAN_START_DATE}T07:00:00.000-05:00`,
+    createId: createIdGenerator(7),
+    ...options,
+  });
+  if (training) watch.receiveTrainingData(createWatchTrainingData(training));
+  return {
+    ...watch,
+    ...createWatchDriver(
+      watch,
+      createSimulatedRunner({ seed: 1, noiseProfile: 'none', ...runner }),
+    ),
+
+    /** Returns the current view, and throws unless it has the given type. */
+    getViewOfType<Type extends WatchView['type']>(type: Type) {
+      const view = watch.getView();
+      if (view.type !== type) throw new Error(`Expected a ${type} view, received ${view.type}`);
+      return view as Extract<WatchView, { type: Type }>;
+    },
+    pressButton(title: string) {
+      const button = listButtons(watch.getView()).find((candidate) => candidate.title === title);
+      if (!button) throw new Error(`The ${watch.getView().type} view has no button "${title}"`);
+      watch.sendAction(button.action);
+    },
+    listSpokenTexts: (pattern = /./) =>
+      watch
+        .listEffects('speak')
+        .map(({ text }) => text)
+        .filter((text) => pattern.test(text)),
+  };
+}
