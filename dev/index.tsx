@@ -11,6 +11,7 @@ import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-
 import { BrowserTimePicker } from './fakes/BrowserTimePicker';
 import { createFakeFiles } from './fakes/createFakeFiles';
 import { createFakeNotifier } from './fakes/createFakeNotifier';
+import { createFakePlanSync } from './fakes/createFakePlanSync';
 import { createFakeSystem } from './fakes/createFakeSystem';
 import { createFakeWatchLink } from './fakes/createFakeWatchLink';
 
@@ -23,6 +24,7 @@ const services: Services = {
   haptics: { playHaptic() {} },
   healthStore: createFakeHealthStore('undetermined'),
   notifier: createFakeNotifier('undetermined'),
+  planSync: createFakePlanSync(),
   speech: nativeSpeech,
   system: { ...createFakeSystem(), logError: console.error },
   TimePicker: BrowserTimePicker,

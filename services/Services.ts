@@ -4,6 +4,7 @@ import { type Files } from './files/Files';
 import { type Haptics } from './haptics/Haptics';
 import { type HealthStore } from './healthStore/HealthStore';
 import { type Notifier } from './notifier/Notifier';
+import { type PlanSync } from './planSync/PlanSync';
 import { type Speech } from './speech/Speech';
 import { type System } from './system/System';
 import { type TimePicker } from './timePicker/TimePicker';
@@ -17,6 +18,7 @@ export interface Services {
   haptics: Haptics;
   healthStore: HealthStore;
   notifier: Notifier;
+  planSync: PlanSync;
   speech: Speech;
   system: System;
   TimePicker: TimePicker;

@@ -1,3 +1,5 @@
+import { type Unsubscribe } from '@/services/Unsubscribe';
+
 export interface SharedFile {
   /** The file name without its extension. */
   name: string;
@@ -6,7 +8,19 @@ export interface SharedFile {
   chunks: Iterable<string> | AsyncIterable<string>;
 }
 
+/** A file that another app handed to this one. */
+export interface OpenedFile {
+  name: string;
+  sizeBytes: number;
+  /** Rejects when the content is not text. */
+  readText(): Promise<string>;
+  /** Deletes the copy that the system made for this app. */
+  deleteCopy(): Promise<void>;
+}
+
 export interface Files {
   /** Writes `file` and opens the share sheet for it. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Calls `listener` with the file that launched the app, if any, and with each later one. */
+  subscribeToOpenedFiles(listener: (file: OpenedFile) => void): Unsubscribe;
 }

@@ -2,6 +2,7 @@ import { createElement } from 'react';
 import { createFakeClock } from '@/dev/fakes/createFakeClock';
 import { createFakeFiles } from '@/dev/fakes/createFakeFiles';
 import { createFakeNotifier } from '@/dev/fakes/createFakeNotifier';
+import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
 import { createFakeSystem } from '@/dev/fakes/createFakeSystem';
 import { createFakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
 import { createDatabase } from '@/services/database/createDatabase';
@@ -39,6 +40,7 @@ export function createTestServices({ now = '2027-01-11T06:00:00-05:00' } = {}) {
     haptics: createFakeHaptics(),
     healthStore: createFakeHealthStore(),
     notifier: createFakeNotifier(),
+    planSync: createFakePlanSync(),
     speech: createFakeSpeech(),
     system: createFakeSystem(),
     TimePicker: FakeTimePicker,
