@@ -2,8 +2,10 @@ import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/core/calendar/calen
 import { planWorkouts } from './generator/generateSessions';
 import { createRunner } from './generator/runner';
 import { getLongestRunM } from './generator/sizedWorkout';
+import { createTimeline } from './generator/timeline';
 import { getRaceDateRange } from './goalLimits';
 import { type PlanRequest, validatePlanRequest } from './planRequest';
+import { getSafeRunLimitM } from './runLimits';
 import { type Goal, type GoalType, type RaceType } from './schema';
 import { getPlanEndDate } from './weekCalendar';
 
@@ -28,30 +30,40 @@ export type PlanAssessment =
       laterRaceDate: CalendarDate | null;
     };
 
-function getPlannedLongestRunM(request: PlanRequest): number {
-  const { goal, fiveKSeconds, startDate } = request;
-  const runner = createRunner(goal, fiveKSeconds);
-  const endDate = getPlanEndDate(request, startDate);
-  return getLongestRunM(planWorkouts({ runner, startDate, fromDate: startDate, endDate }));
+function getPlannedLongestRunM(request: PlanRequest, goalChanges: Partial<Goal> = {}): number {
+  const { fiveKSeconds, startDate } = request;
+  const calendar = { goal: { ...request.goal, ...goalChanges }, startDate };
+  const timeline = createTimeline(calendar, startDate, getPlanEndDate(calendar, startDate));
+  return getLongestRunM(planWorkouts(createRunner(calendar.goal, fiveKSeconds), timeline));
 }
 
-function isLongEnoughWith(request: PlanRequest, goalChanges: Partial<Goal>): boolean {
-  const goal = { ...request.goal, ...goalChanges };
-  return getPlannedLongestRunM({ ...request, goal }) >= REQUIRED_LONGEST_RUNS_M[goal.type];
+/** A week adds one safe step at most, so no plan closes the gap in fewer weeks than this. */
+function countMissingWeeks(longestRunM: number, requiredRunM: number): number {
+  let weekCount = 0;
+  for (let runM = longestRunM; runM < requiredRunM; runM = getSafeRunLimitM(runM)) weekCount += 1;
+  return weekCount;
 }
 
-function findLaterRaceDate(request: PlanRequest): CalendarDate | null {
+function findLaterRaceDate(request: PlanRequest, plannedRunM: number): CalendarDate | null {
   const { goal, fiveKSeconds, startDate } = request;
+  const requiredRunM = REQUIRED_LONGEST_RUNS_M[goal.type];
   // At a slow pace the time limit of a run ends it short of the distance, on any race date.
-  if (createRunner(goal, fiveKSeconds).maxRunM < REQUIRED_LONGEST_RUNS_M[goal.type]) return null;
+  if (createRunner(goal, fiveKSeconds).maxRunM < requiredRunM) return null;
 
   const { maxDate } = getRaceDateRange(startDate);
-  let raceDate = addDays(getPlanEndDate(request, startDate), DAYS_PER_WEEK);
-  while (raceDate <= maxDate) {
-    if (isLongEnoughWith(request, { raceDate })) return raceDate;
-    raceDate = addDays(raceDate, DAYS_PER_WEEK);
+  let raceDate = getPlanEndDate(request, startDate);
+  let longestRunM = plannedRunM;
+  while (longestRunM < requiredRunM) {
+    raceDate = addDays(raceDate, countMissingWeeks(longestRunM, requiredRunM) * DAYS_PER_WEEK);
+    if (raceDate > maxDate) return null;
+    longestRunM = getPlannedLongestRunM(request, { raceDate });
   }
-  return null;
+  return raceDate;
+}
+
+function findShorterRaceType(request: PlanRequest): RaceType {
+  const halfRunM = getPlannedLongestRunM(request, { type: 'half' });
+  return halfRunM >= REQUIRED_LONGEST_RUNS_M.half ? 'half' : '10k';
 }
 
 /** Tells whether the plan for `request` builds far enough for its race, and if not, what would. */
@@ -64,7 +76,7 @@ export function assessPlan(request: PlanRequest): PlanAssessment {
     isLongEnough: false,
     longestRunM,
     requiredRunM,
-    shorterRaceType: isLongEnoughWith(request, { type: 'half' }) ? 'half' : '10k',
-    laterRaceDate: findLaterRaceDate(request),
+    shorterRaceType: findShorterRaceType(request),
+    laterRaceDate: findLaterRaceDate(request, longestRunM),
   };
 }

@@ -1,5 +1,6 @@
 import { generateSessions } from './generator/generateSessions';
 import { createRunner } from './generator/runner';
+import { createTimeline } from './generator/timeline';
 import { type PlanRequest, validatePlanRequest } from './planRequest';
 import { type Plan } from './schema';
 import { getPlanEndDate } from './weekCalendar';
@@ -14,7 +15,7 @@ export function generatePlan(request: PlanRequest & { createId: () => string }):
   const id = createId();
   const endDate = getPlanEndDate(request, startDate);
   const runner = createRunner(goal, fiveKSeconds);
-  const input = { runner, startDate, fromDate: startDate, endDate };
-  const sessions = generateSessions(input, id, () => createId());
+  const timeline = createTimeline(request, startDate, endDate);
+  const sessions = generateSessions(runner, timeline, id, () => createId());
   return { id, goalId: goal.id, startDate, endDate, version: 1, sharedFrom: null, sessions };
 }

@@ -1,9 +1,24 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
+import { estimateWorkout } from '@/core/workout/estimates';
+import { getInitialLevel, getRunWalkLevel } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
-import { createRunner } from './generator/runner';
-import { type Program } from './schema';
-import { getPlanEndDate } from './weekCalendar';
+import { createRunner, type Runner } from './generator/runner';
+import { createTimeline } from './generator/timeline';
+import { isFullWeek } from './generator/weekVolume';
+import { MIN_LONGEST_RUN_M } from './goalLimits';
+import { getBlockIndex, WEEKS_PER_BLOCK } from './phases';
+import { BREAK_DAY_COUNT, getLongestRecentRunM, getLongestSessionM } from './recentTraining';
+import { type Program, type Session } from './schema';
+import { getPlanEndDate, getWeekIndex } from './weekCalendar';
+
+const MIN_DONE_SHARE_FOR_GROWTH = 0.75;
+const LOADING_WEEKS_PER_BLOCK = WEEKS_PER_BLOCK - 1;
+
+/** A year of history and the new block. */
+const MAX_BLOCK_COUNT = 14;
 
 interface HabitRequest {
   program: Program;
@@ -11,20 +26,87 @@ interface HabitRequest {
   today: CalendarDate;
 }
 
-/** Adds the next block once the last week of a habit plan begins. Otherwise returns `program`. */
-export function extendHabitPlan({ program, fiveKSeconds, today }: HabitRequest): Program {
+function listLastBlockSessions({ plan }: Program): Session[] {
+  const blockStartDate = addDays(plan.endDate, 1 - WEEKS_PER_BLOCK * DAYS_PER_WEEK);
+  return plan.sessions.filter(({ date }) => date >= blockStartDate);
+}
+
+function isReadyForGrowth({ program, today }: HabitRequest): boolean {
+  const dueSessions = listLastBlockSessions(program).filter(
+    ({ date, status }) => date < today || status === 'done',
+  );
+  const doneSessions = dueSessions.filter(({ status }) => status === 'done');
+  const breakStartDate = addDays(today, -BREAK_DAY_COUNT);
+  return (
+    doneSessions.length >= dueSessions.length * MIN_DONE_SHARE_FOR_GROWTH &&
+    doneSessions.some(({ date }) => date > breakStartDate)
+  );
+}
+
+function listFullWeekDistancesM(runner: Runner, sessions: Session[]): number[] {
+  return Object.values(groupBy(sessions, ({ weekIndex }) => weekIndex))
+    .filter((week) => isFullWeek(runner, week))
+    .map((week) =>
+      sumBy(week, (session) => estimateWorkout(session, runner.fiveKSeconds).distanceM),
+    );
+}
+
+/**
+ * A block that grows starts where the last one ended, and any other starts where the last one did.
+ * Neither starts above what the runner has recently done.
+ */
+function createNextBlockRunner(request: HabitRequest): Runner {
+  const { program, fiveKSeconds, today } = request;
+  const runner = createRunner(program.goal, fiveKSeconds);
+  const lastBlock = listLastBlockSessions(program);
+  const isGrowing = isReadyForGrowth(request);
+
+  const doneM = getLongestRecentRunM(program, fiveKSeconds, today);
+  const blockEndM = getLongestSessionM(lastBlock, fiveKSeconds);
+  const blockStartM = blockEndM - runner.longRunGrowthM * LOADING_WEEKS_PER_BLOCK;
+  const startM = Math.min(doneM, isGrowing ? blockEndM : blockStartM);
+
+  const runWalkLevels = lastBlock.map(getRunWalkLevel).filter((level) => level !== null);
+  return {
+    ...runner,
+    longestRecentRunM: Math.max(startM, MIN_LONGEST_RUN_M),
+    recentWeekDistancesM: listFullWeekDistancesM(runner, lastBlock),
+    experienceLevel:
+      isGrowing && runWalkLevels.length > 0
+        ? Math.max(...runWalkLevels) + 1
+        : Math.min(getInitialLevel(doneM, fiveKSeconds), ...runWalkLevels),
+  };
+}
+
+/** Two devices that both add a block create the same ids, so a merge keeps one copy of it. */
+function createSessionId(planId: string, dayIndex: number): string {
+  const weekIndex = Math.floor(dayIndex / DAYS_PER_WEEK);
+  return createNameBasedUuid(`${weekIndex}/${dayIndex % DAYS_PER_WEEK}`, planId);
+}
+
+/**
+ * Adds the next block once the last week of a habit plan has begun, and otherwise returns `program`
+ * itself. Days that passed after the plan's end stay empty.
+ */
+export function extendHabitPlan(request: HabitRequest): Program {
+  const { program, today } = request;
   const { goal, plan } = program;
-  const { startDate } = plan;
   const nextWeekDate = addDays(today, DAYS_PER_WEEK);
   if (goal.type !== 'habit' || nextWeekDate <= plan.endDate) return program;
 
-  const endDate = getPlanEndDate({ goal, startDate }, nextWeekDate);
-  const fromDate = today > plan.endDate ? today : addDays(plan.endDate, 1);
+  const calendar = { goal, startDate: plan.startDate };
+  const firstDate = today > plan.endDate ? today : addDays(plan.endDate, 1);
+  const endDate = getPlanEndDate(calendar, nextWeekDate);
   const newSessions = generateSessions(
-    { runner: createRunner(goal, fiveKSeconds), startDate, fromDate, endDate },
+    createNextBlockRunner(request),
+    createTimeline(calendar, firstDate, endDate),
     plan.id,
-    ({ weekIndex, dayIndex }) =>
-      createNameBasedUuid(`${weekIndex}/${dayIndex % DAYS_PER_WEEK}`, plan.id),
+    (dayIndex) => createSessionId(plan.id, dayIndex),
   );
-  return { goal, plan: { ...plan, endDate, sessions: [...plan.sessions, ...newSessions] } };
+
+  const lastBlockIndex = getBlockIndex(getWeekIndex(calendar, endDate));
+  const keptSessions = plan.sessions.filter(
+    ({ weekIndex }) => lastBlockIndex - getBlockIndex(weekIndex) < MAX_BLOCK_COUNT,
+  );
+  return { goal, plan: { ...plan, endDate, sessions: [...keptSessions, ...newSessions] } };
 }

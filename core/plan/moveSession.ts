@@ -46,7 +46,9 @@ function resolveMove(
   if (date < minDate || date > maxDate || date === session.date) return null;
 
   const otherSession = sessions.find((candidate) => candidate.date === date);
-  if (otherSession && (!canMoveSession(otherSession) || session.date < today)) return null;
+  if (otherSession && !canMoveSession(otherSession)) return null;
+  // A planned session would become missed in the past. A skipped one stays skipped there.
+  if (otherSession?.status === 'planned' && session.date < today) return null;
   return { session, date, otherSession };
 }
 

@@ -27,7 +27,7 @@ const BUILD_START_SHARE = 0.3;
 const PEAK_START_SHARE = 0.75;
 
 /** The index of the first week of each part of a race plan. */
-export interface PhaseBoundaries {
+interface PhaseBoundaries {
   finalBuildIndex: number;
   buildIndex: number;
   peakIndex: number;
@@ -42,11 +42,15 @@ export function getTaperShares(raceType: RaceType, weekCount: number): number[] 
 export function getPhaseBoundaries(raceType: RaceType, weekCount: number): PhaseBoundaries {
   const taperIndex = weekCount - getTaperShares(raceType, weekCount).length;
   const finalBuildIndex = Math.max(0, taperIndex - FINAL_BUILD_WEEK_COUNTS[raceType]);
-  const finalBuildWeekCount = taperIndex - finalBuildIndex;
+  function getPhaseStartIndex(share: number): number {
+    const weekIndex = finalBuildIndex + Math.round((taperIndex - finalBuildIndex) * share);
+    // A cutback week closes a phase and never opens one.
+    return Math.min(isLastWeekOfBlock(weekIndex) ? weekIndex + 1 : weekIndex, taperIndex - 1);
+  }
   return {
     finalBuildIndex,
-    buildIndex: finalBuildIndex + Math.round(finalBuildWeekCount * BUILD_START_SHARE),
-    peakIndex: finalBuildIndex + Math.floor(finalBuildWeekCount * PEAK_START_SHARE),
+    buildIndex: getPhaseStartIndex(BUILD_START_SHARE),
+    peakIndex: getPhaseStartIndex(PEAK_START_SHARE),
     taperIndex,
   };
 }

@@ -30,11 +30,8 @@ function validateRaceDate({ type, raceDate }: Goal, startDate: CalendarDate): vo
   }
 }
 
-/** Throws a RangeError that names the first invalid parameter and its value. */
-export function validatePlanRequest({ goal, fiveKSeconds, startDate }: PlanRequest): void {
-  if (!calendarDateSchema.safeParse(startDate).success) {
-    throw createRangeError('startDate', 'a YYYY-MM-DD date', startDate);
-  }
+/** Checks everything but the dates, and throws as `validatePlanRequest` does. */
+export function validateRunner(goal: Goal, fiveKSeconds: number | null): void {
   if (fiveKSeconds !== null && !fiveKSecondsSchema.safeParse(fiveKSeconds).success) {
     const requirement = `null or an integer from ${MIN_FIVE_K_SECONDS} to ${MAX_FIVE_K_SECONDS}`;
     throw createRangeError('fiveKSeconds', requirement, fiveKSeconds);
@@ -44,5 +41,13 @@ export function validatePlanRequest({ goal, fiveKSeconds, startDate }: PlanReque
       throw createRangeError(`goal.${field}`, requirement, goal[field]);
     }
   }
+}
+
+/** Throws a RangeError that names the first invalid parameter and its value. */
+export function validatePlanRequest({ goal, fiveKSeconds, startDate }: PlanRequest): void {
+  if (!calendarDateSchema.safeParse(startDate).success) {
+    throw createRangeError('startDate', 'a YYYY-MM-DD date', startDate);
+  }
+  validateRunner(goal, fiveKSeconds);
   validateRaceDate(goal, startDate);
 }

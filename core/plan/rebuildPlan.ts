@@ -2,11 +2,12 @@ import sortBy from 'lodash/sortBy';
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
 import { generateSessions } from './generator/generateSessions';
 import { createRunner } from './generator/runner';
+import { addRestart, createTimeline } from './generator/timeline';
+import { validateRunner } from './planRequest';
+import { BREAK_DAY_COUNT } from './recentTraining';
 import { type Plan, type Program } from './schema';
 import { getSessionStatus } from './sessionStatus';
 import { getPlanEndDate } from './weekCalendar';
-
-const BREAK_DAY_COUNT = 14;
 
 interface RebuildRequest {
   program: Program;
@@ -33,17 +34,20 @@ interface RebuildOfferInput {
 export function rebuildPlan(request: RebuildRequest): Program {
   const { program, fiveKSeconds, longestRecentRunM, today, createId } = request;
   const { plan } = program;
-  const { startDate } = plan;
   const goal = { ...program.goal, longestRecentRunM };
+  validateRunner(goal, fiveKSeconds);
+
   const id = createId();
-  const endDate = getPlanEndDate({ goal, startDate }, today > plan.endDate ? today : plan.endDate);
   const keptSessions = plan.sessions
     .filter(({ date, status }) => date < today || status === 'done')
     .map((session) => ({ ...session, planId: id }));
-  const input = { runner: createRunner(goal, fiveKSeconds), startDate, fromDate: today, endDate };
-  const newSessions = generateSessions(input, id, () => createId()).filter((session) =>
-    keptSessions.every(({ date }) => date !== session.date),
-  );
+
+  const calendar = { goal, startDate: plan.startDate };
+  const endDate = getPlanEndDate(calendar, today > plan.endDate ? today : plan.endDate);
+  const timeline = addRestart(createTimeline(calendar, today, endDate), keptSessions);
+  const runner = createRunner(goal, fiveKSeconds);
+  const newSessions = generateSessions(runner, timeline, id, () => createId());
+
   const sessions = sortBy([...keptSessions, ...newSessions], ({ date }) => date);
   return { goal, plan: { ...plan, id, endDate, sessions } };
 }

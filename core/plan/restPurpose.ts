@@ -2,6 +2,7 @@ import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
 import { translate } from '@/i18n';
 import type { Program, Session } from './schema';
 import { needsRecovery } from './sessionKinds';
+import { translatePurpose } from './sessionPurpose';
 import { getWeekIndex, getWeekPhase } from './weekCalendar';
 
 /** Returns the "why today" text of a day without a session. */
@@ -20,7 +21,5 @@ export function getRestDayPurpose({ goal, plan }: Program, today: CalendarDate):
 
   const calendar = { goal, startDate: plan.startDate };
   const phase = getWeekPhase(calendar, getWeekIndex(calendar, today));
-  return translate(`purpose.rest.${phase}`, {
-    goal: translate(`common.goalInSentence.${goal.type}`),
-  });
+  return translatePurpose(`purpose.rest.${phase}`, goal.type);
 }

@@ -6,6 +6,7 @@ export const purpose = {
       'Relaxed running adds fitness while your legs absorb the bigger days. Keep it conversational.',
     peak: 'Your training is at its heaviest. Keeping this one gentle is what lets the big days count.',
     taper: 'The work is done. A short, light run keeps your legs loose for your %{goal}.',
+    cutback: 'This one is short on purpose. Easing off every few weeks lets your training sink in.',
   },
   long: {
     base: 'Time on your feet strengthens your heart, muscles and tendons. Start slow and finish comfortable.',
@@ -14,6 +15,7 @@ export const purpose = {
     peak: 'One of your longest runs before the %{goal}. Use it to rehearse your shoes, breakfast and drinks.',
     taper:
       'A shorter long run holds on to your endurance while your legs freshen up for the %{goal}.',
+    cutback: 'A step back in distance gives your legs time to adapt, so you come back stronger.',
   },
   tempo: {
     base: 'A little comfortably hard running teaches you to settle into a rhythm without straining.',
@@ -50,7 +52,7 @@ export const purpose = {
     'A longer outing builds your stamina. Take every walking break, even while you feel fresh.',
   firstTrial:
     'This 5K sets every pace in your plan. Run it hard but evenly, and save a little for the end.',
-  firstTrialRunWalk:
+  comfortableTrial:
     'Run and walk at a comfortable effort so we can find your paces. It’s fine to stop before 5K.',
   rest: {
     base: 'Your body adapts between runs. A day off is how the habit of running lasts.',

@@ -48,3 +48,18 @@ export function findSessionOfKind({ plan }: Program, kind: Session['kind']): Ses
   if (!session) throw new Error(`The plan has no session of kind ${kind}`);
   return session;
 }
+
+/** Returns the session on `date`, and throws when the plan has none. */
+export function findSessionOn({ plan }: Pick<Program, 'plan'>, date: string): Session {
+  const session = plan.sessions.find((candidate) => candidate.date === date);
+  if (!session) throw new Error(`The plan has no session on ${date}`);
+  return session;
+}
+
+/** Marks every session before `date` as done, without a run. */
+export function completeSessionsBefore({ goal, plan }: Program, date: string): Program {
+  const sessions = plan.sessions.map((session): Session =>
+    session.date < date ? { ...session, status: 'done' } : session,
+  );
+  return { goal, plan: { ...plan, sessions } };
+}

@@ -1,3 +1,5 @@
+import { type Workout } from '@/core/workout/schema';
+import { isRunWalk } from '@/core/workout/steps';
 import { isEasyZoneNearWalking } from '@/core/workout/targets';
 
 // The experience level rises by one with each loading week. It decides how long a runner goes
@@ -13,7 +15,7 @@ const CONTINUOUS_LEVEL = RUN_WALK_STEP_DURATIONS_S.length;
 export const MIN_LEVELS = {
   fartlek: CONTINUOUS_LEVEL + 1,
   tempo: CONTINUOUS_LEVEL + 3,
-  intervals: CONTINUOUS_LEVEL + 5,
+  intervals: CONTINUOUS_LEVEL + 6,
 };
 
 /** `slowLevel` applies from a 5K time of 40:00. */
@@ -29,9 +31,11 @@ export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number 
   return isEasyZoneNearWalking(fiveKSeconds) ? row.slowLevel : row.level;
 }
 
-/** Returns the highest level whose running steps are no longer than `runStepDurationS`. */
-export function getLevelOfRunStep(runStepDurationS: number): number {
-  return RUN_WALK_STEP_DURATIONS_S.filter((durationS) => durationS < runStepDurationS).length;
+/** Returns the level at which `workout` is planned, or null when it has no walking breaks. */
+export function getRunWalkLevel(workout: Workout): number | null {
+  const runStep = workout.steps.find(({ type, measure }) => type === 'run' && measure === 'time');
+  if (!runStep || !isRunWalk(workout)) return null;
+  return RUN_WALK_STEP_DURATIONS_S.filter((durationS) => durationS < runStep.amount).length;
 }
 
 /** Returns null for a runner who needs no walking breaks. */

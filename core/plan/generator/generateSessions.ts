@@ -1,87 +1,68 @@
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  getWeekday,
-} from '@/core/calendar/calendarDate';
-import { type Phase, type Session } from '@/core/plan/schema';
-import { getFirstTrialPurpose, getSessionPurpose } from '@/core/plan/sessionPurpose';
+import memoize from 'lodash/memoize';
+import { addDays } from '@/core/calendar/calendarDate';
+import { type Session } from '@/core/plan/schema';
+import { getPurposeKey, translatePurpose } from '@/core/plan/sessionPurpose';
 import { createSessionSteps } from '@/core/plan/sessionSteps';
-import { isRaceGoal, listWeekSpans } from '@/core/plan/weekCalendar';
+import { type TranslationKey } from '@/i18n';
+import { isComfortableTrial } from './fixedWorkouts';
 import { type Runner } from './runner';
+import { type ScheduledWorkout } from './sizedWorkout';
+import { isOpenDay, type Timeline } from './timeline';
 import { scheduleWeek } from './weekDays';
-import { outlineLevelWeeks, outlineRaceWeeks, type WeekOutline } from './weekOutline';
-import { getWeekVolume, type ScheduledWorkout, type TrainingHistory } from './weekVolume';
+import { outlineWeeks, type WeekOutline } from './weekOutline';
+import { getWeekVolume } from './weekVolume';
 import { createWeekWorkouts } from './weekWorkouts';
 
-export interface GeneratorInput {
-  runner: Runner;
-  /** The plan's start, from which its weeks are numbered. */
-  startDate: CalendarDate;
-  /** The first and last date to plan. */
-  fromDate: CalendarDate;
-  endDate: CalendarDate;
+interface PlannedWorkout extends ScheduledWorkout {
+  week: WeekOutline;
 }
 
-export interface PlannedWorkout extends ScheduledWorkout {
-  weekIndex: number;
-  phase: Phase;
-}
-
-function outlineWeeks(input: GeneratorInput, firstDayIndex: number): WeekOutline[] {
-  const { runner, startDate, endDate } = input;
-  const { goal } = runner;
-  const spans = listWeekSpans({ goal, startDate }, endDate).filter(
-    ({ lastDayIndex }) => lastDayIndex >= firstDayIndex,
-  );
-  if (spans.length === 0) return [];
-  return isRaceGoal(goal)
-    ? outlineRaceWeeks(runner, goal.type, spans)
-    : outlineLevelWeeks(runner, spans, runner.maxRunM);
-}
-
-/** Runs the four stages in one forward pass: outline, days, volume, workouts. */
-export function planWorkouts(input: GeneratorInput): PlannedWorkout[] {
-  const { runner, startDate, fromDate } = input;
-  const startWeekday = getWeekday(startDate);
-  const firstDayIndex = countDaysBetween(startDate, fromDate);
-  const history: TrainingHistory = { firstDayIndex, weeks: [] };
-  const plannedWorkouts: PlannedWorkout[] = [];
-  for (const week of outlineWeeks(input, firstDayIndex)) {
-    const days = scheduleWeek(runner, week, startWeekday);
-    const volume = getWeekVolume(runner, week, days, history);
+/**
+ * Runs the four stages in one forward pass: outline, days, volume, workouts. A week that has
+ * already begun is sized whole, so that its remaining days keep their usual share.
+ */
+export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout[] {
+  const plannedWeeks: PlannedWorkout[][] = [];
+  for (const week of outlineWeeks(runner, timeline.spans)) {
+    const days = scheduleWeek(runner, week, timeline);
+    const volume = getWeekVolume({ runner, week, days, timeline, earlierWeeks: plannedWeeks });
     const workouts = createWeekWorkouts({ runner, week, volume }, days);
-    history.weeks.push(workouts);
-    const { weekIndex, phase } = week;
-    plannedWorkouts.push(...workouts.map((workout) => ({ ...workout, weekIndex, phase })));
+    plannedWeeks.push(workouts.map((workout) => ({ ...workout, week })));
   }
-  return plannedWorkouts.filter(({ dayIndex }) => dayIndex >= firstDayIndex);
+  return plannedWeeks.flat().filter(({ dayIndex }) => isOpenDay(timeline, dayIndex));
+}
+
+function getPlannedPurposeKey(workout: PlannedWorkout): TranslationKey {
+  const { kind, week } = workout;
+  if (kind === 'trial' && isComfortableTrial(week)) return 'purpose.comfortableTrial';
+  if (kind === 'trial' && week.weekIndex === 0) return 'purpose.firstTrial';
+  if (week.load.type === 'cutback' && (kind === 'easy' || kind === 'long')) {
+    return `purpose.${kind}.cutback`;
+  }
+  return getPurposeKey(workout, week.phase);
 }
 
 export function generateSessions(
-  input: GeneratorInput,
+  runner: Runner,
+  timeline: Timeline,
   planId: string,
-  createSessionId: (workout: PlannedWorkout) => string,
+  createSessionId: (dayIndex: number) => string,
 ): Session[] {
-  const { goal, fiveKSeconds } = input.runner;
-  const workouts = planWorkouts(input);
-  const firstTrial = fiveKSeconds === null && workouts.find(({ kind }) => kind === 'trial');
-  return workouts.map((workout) => {
-    const id = createSessionId(workout);
+  const getPurpose = memoize((key: TranslationKey) => translatePurpose(key, runner.goal.type));
+  return planWorkouts(runner, timeline).map((workout) => {
+    const { kind, steps, dayIndex, week } = workout;
+    const id = createSessionId(dayIndex);
     return {
       id,
       planId,
-      date: addDays(input.startDate, workout.dayIndex),
-      kind: workout.kind,
-      purpose:
-        workout === firstTrial
-          ? getFirstTrialPurpose(goal.longestRecentRunM)
-          : getSessionPurpose(workout, workout.phase, goal.type),
+      date: addDays(timeline.startDate, dayIndex),
+      kind,
+      purpose: getPurpose(getPlannedPurposeKey(workout)),
       status: 'planned',
       runId: null,
-      weekIndex: workout.weekIndex,
-      phase: workout.phase,
-      steps: createSessionSteps(id, workout.steps),
+      weekIndex: week.weekIndex,
+      phase: week.phase,
+      steps: createSessionSteps(id, steps),
     };
   });
 }

@@ -1,48 +1,74 @@
+import { RACE_DISTANCES_M } from '@/core/pace/racePace';
+import { getBlockIndex, WEEKS_PER_BLOCK } from '@/core/plan/phases';
+import { getSafeRunLimitM } from '@/core/plan/runLimits';
 import { type GoalType } from '@/core/plan/schema';
+import { isRaceGoal } from '@/core/plan/weekCalendar';
 import { MIN_LEVELS } from './experience';
 import { type Runner } from './runner';
+import { type Timeline } from './timeline';
 import { type WeekOutline } from './weekOutline';
 
 export type HardKind = keyof typeof MIN_LEVELS;
 
-/** The main hard session by week of the block. Short races favor intervals, long ones tempo. */
+/** Loading weeks with one hard session cycle through these kinds. */
 const BUILD_ROTATIONS: Record<GoalType, HardKind[]> = {
-  habit: ['fartlek', 'tempo', 'intervals', 'fartlek'],
-  '5k': ['intervals', 'tempo', 'intervals', 'tempo'],
-  '10k': ['intervals', 'tempo', 'intervals', 'tempo'],
-  half: ['tempo', 'intervals', 'tempo', 'tempo'],
-  marathon: ['tempo', 'intervals', 'tempo', 'tempo'],
+  habit: ['fartlek', 'tempo', 'intervals'],
+  '5k': ['intervals', 'tempo', 'intervals'],
+  '10k': ['tempo', 'intervals'],
+  half: ['tempo', 'intervals', 'tempo'],
+  marathon: ['tempo', 'intervals', 'tempo'],
 };
-const BASE_ROTATION: HardKind[] = ['fartlek', 'fartlek', 'tempo', 'fartlek'];
-
-const SECOND_KINDS: Record<HardKind, HardKind> = {
-  fartlek: 'tempo',
-  tempo: 'intervals',
-  intervals: 'tempo',
-};
+const BASE_ROTATION: HardKind[] = ['fartlek', 'fartlek', 'tempo', 'intervals', 'fartlek', 'tempo'];
 
 /** Two hard sessions a week need the endurance of a long run of this duration. */
-const MIN_LONG_RUN_FOR_SECOND_SESSION_S = 45 * 60;
+const MIN_LONG_RUN_FOR_TWO_SESSIONS_S = 45 * 60;
 
-function listCandidateKinds({ goal, speedsMps }: Runner, week: WeekOutline): HardKind[] {
-  if (week.load.type === 'cutback') return ['fartlek'];
-  const rotation = week.phase === 'base' ? BASE_ROTATION : BUILD_ROTATIONS[goal.type];
-  if (week.load.type === 'taper') return [rotation[0]];
+const TRIAL_INTERVAL_WEEK_COUNT = 8;
 
-  const kind = rotation[week.weekIndex % rotation.length];
-  const hasSecondSession =
-    goal.type !== 'habit' &&
-    week.phase !== 'base' &&
-    week.experienceLevel >= MIN_LEVELS.intervals &&
-    week.longRunM >= MIN_LONG_RUN_FOR_SECOND_SESSION_S * speedsMps.long;
-  return hasSecondSession ? [kind, SECOND_KINDS[kind]] : [kind];
+/** A plan opens with a trial when it has no 5K time. Any later one waits for a safe 5 km. */
+function needsFirstTrial({ fiveKSeconds, longestRecentRunM }: Runner, weekIndex: number): boolean {
+  const isDistanceSafe = getSafeRunLimitM(longestRecentRunM) >= RACE_DISTANCES_M['5k'];
+  return fiveKSeconds === null && (weekIndex === 0 || isDistanceSafe);
 }
 
-/** Lists the kinds for the week's hard slots. A fartlek replaces one that would come too soon. */
-export function listHardKinds(runner: Runner, week: WeekOutline): (HardKind | 'trial')[] {
-  if (week.hasTrial) return ['trial'];
+/** Trials open a block, when the runner is fresh from a cutback week. */
+export function isTrialWeek(runner: Runner, week: WeekOutline, timeline: Timeline): boolean {
+  const { weekIndex, firstDayIndex, phase } = week;
+  const opensBlock = weekIndex % WEEKS_PER_BLOCK === 0 && firstDayIndex >= timeline.firstDayIndex;
+  if (!opensBlock || phase === 'taper') return false;
+
+  const earlierWeekCount = weekIndex - timeline.spans[0].weekIndex;
+  if (earlierWeekCount < WEEKS_PER_BLOCK) return needsFirstTrial(runner, weekIndex);
+  const isDue =
+    earlierWeekCount >= TRIAL_INTERVAL_WEEK_COUNT && weekIndex % TRIAL_INTERVAL_WEEK_COUNT === 0;
+  return isDue && isRaceGoal(runner.goal) && phase === 'base';
+}
+
+function listCandidateKinds({ goal, speedsMps }: Runner, week: WeekOutline): HardKind[] {
+  const { load, phase, weekIndex } = week;
+  if (load.type === 'cutback') return ['fartlek'];
+  // The taper keeps the kind that is nearest to race pace.
+  if (load.type === 'taper')
+    return goal.type === '5k' || goal.type === '10k' ? ['intervals'] : ['tempo'];
+
+  const hasTwoSessions =
+    goal.daysPerWeek >= 5 &&
+    goal.type !== 'habit' &&
+    phase !== 'base' &&
+    week.experienceLevel >= MIN_LEVELS.intervals &&
+    week.longRunM >= MIN_LONG_RUN_FOR_TWO_SESSIONS_S * speedsMps.long;
+  if (hasTwoSessions) return ['tempo', 'intervals'];
+
+  const rotation = phase === 'base' ? BASE_ROTATION : BUILD_ROTATIONS[goal.type];
+  const loadingWeekIndex = weekIndex - getBlockIndex(weekIndex);
+  return [rotation[loadingWeekIndex % rotation.length]];
+}
+
+/** Lists the week's hard sessions. A gentler kind replaces one that would come too soon. */
+export function listHardKinds(runner: Runner, week: WeekOutline): HardKind[] {
   if (week.experienceLevel < MIN_LEVELS.fartlek) return [];
+  const gentlerKind = week.experienceLevel >= MIN_LEVELS.tempo ? 'tempo' : 'fartlek';
   return listCandidateKinds(runner, week).map((kind) =>
-    week.experienceLevel >= MIN_LEVELS[kind] ? kind : 'fartlek',
+    week.experienceLevel >= MIN_LEVELS[kind] ? kind : gentlerKind,
   );
 }

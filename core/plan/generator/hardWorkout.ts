@@ -1,5 +1,3 @@
-import { MIN_SESSION_DURATION_S } from '@/core/plan/runLimits';
-import { estimateWorkout } from '@/core/workout/estimates';
 import { createTimeStep } from '@/core/workout/steps';
 import { MIN_LEVELS } from './experience';
 import { type HardKind } from './hardKinds';
@@ -10,46 +8,54 @@ import { type WeekOutline } from './weekOutline';
 
 /**
  * The fast running of a full-size session: `durationS`, or `weekShare` of the week if that is more.
- * The shares are a point below the limits of 10% and 8%, because rounding shortens the week.
+ * Tempo and intervals stay a point below their limits of 10% and 8%, as rounding shortens a week.
  */
 const FULL_WORK: Record<HardKind, { durationS: number; weekShare: number }> = {
   tempo: { durationS: 20 * 60, weekShare: 0.09 },
   intervals: { durationS: 16 * 60, weekShare: 0.07 },
-  fartlek: { durationS: 10 * 60, weekShare: 0.05 },
+  fartlek: { durationS: 16 * 60, weekShare: 0.07 },
 };
 const STARTING_WORK_SHARE = 0.5;
+const CUTBACK_WORK_SHARE = 0.375;
 
 /** A runner who is new to a kind of session reaches its full size after this many levels. */
 const LEVEL_COUNT_TO_FULL_WORK = 4;
 
-/** A session takes the longest pair that its distance allows. */
-const WARMUP_OPTIONS = [
-  { warmupS: 5 * 60, cooldownS: 5 * 60 },
-  { warmupS: 10 * 60, cooldownS: 5 * 60 },
-  { warmupS: 10 * 60, cooldownS: 10 * 60 },
+interface WarmupOption {
+  warmupS: number;
+  cooldownS: number;
+}
+
+const SHORTEST_WARMUP = { warmupS: 10 * 60, cooldownS: 5 * 60 };
+const STANDARD_WARMUP = { warmupS: 10 * 60, cooldownS: 10 * 60 };
+const WARMUP_OPTIONS: WarmupOption[] = [
+  STANDARD_WARMUP,
   { warmupS: 15 * 60, cooldownS: 10 * 60 },
   { warmupS: 15 * 60, cooldownS: 15 * 60 },
   { warmupS: 20 * 60, cooldownS: 15 * 60 },
-  { warmupS: 20 * 60, cooldownS: 20 * 60 },
 ];
 
 interface HardWorkoutRequest {
   kind: HardKind;
   week: WeekOutline;
   weekDistanceM: number;
+  /** A longer warm-up and cool-down bring a short session up to this distance. */
+  typicalDistanceM: number;
   maxDistanceM: number;
+}
+
+function getWorkShare(kind: HardKind, week: WeekOutline): number {
+  const { load, experienceLevel, workProgress } = week;
+  if (load.type === 'cutback') return CUTBACK_WORK_SHARE;
+  const readiness = (experienceLevel - MIN_LEVELS[kind]) / LEVEL_COUNT_TO_FULL_WORK;
+  const share = STARTING_WORK_SHARE + (1 - STARTING_WORK_SHARE) * Math.min(workProgress, readiness);
+  return load.type === 'taper' ? Math.max(share * load.share, STARTING_WORK_SHARE) : share;
 }
 
 function getMaxWorkS(runner: Runner, { kind, week, weekDistanceM }: HardWorkoutRequest): number {
   const { durationS, weekShare } = FULL_WORK[kind];
   const speedMps = runner.speedsMps[kind === 'tempo' ? 'tempo' : 'intervals'];
-  const fullWorkS = Math.max(durationS, (weekDistanceM * weekShare) / speedMps);
-  const readiness = (week.experienceLevel - MIN_LEVELS[kind]) / LEVEL_COUNT_TO_FULL_WORK;
-  const progress = week.load.type === 'loading' ? Math.min(week.workProgress, readiness) : 0;
-  const taperShare = week.load.type === 'taper' && readiness >= 1 ? week.load.share : 0;
-  return (
-    fullWorkS * Math.max(STARTING_WORK_SHARE + (1 - STARTING_WORK_SHARE) * progress, taperShare)
-  );
+  return Math.max(durationS, (weekDistanceM * weekShare) / speedMps) * getWorkShare(kind, week);
 }
 
 /** Returns null when no session of this kind fits within `maxDistanceM`. */
@@ -57,24 +63,26 @@ export function createHardWorkout(
   runner: Runner,
   request: HardWorkoutRequest,
 ): SizedWorkout | null {
-  const { kind, week, maxDistanceM } = request;
-  function getRemainingM({ warmupS, cooldownS }: (typeof WARMUP_OPTIONS)[number]): number {
-    return maxDistanceM - (warmupS + cooldownS) * runner.speedsMps.easy;
+  const { kind, week, typicalDistanceM, maxDistanceM } = request;
+  function getWarmupM({ warmupS, cooldownS }: WarmupOption): number {
+    return (warmupS + cooldownS) * runner.speedsMps.easy;
   }
   const mainSet = createMainSet(runner, kind, {
     maxWorkS: getMaxWorkS(runner, request),
-    maxDistanceM: getRemainingM(WARMUP_OPTIONS[0]),
-    weekIndex: week.weekIndex,
+    maxDistanceM: maxDistanceM - getWarmupM(SHORTEST_WARMUP),
+    week,
   });
   if (!mainSet) return null;
 
   const mainSetM = createSizedWorkout(runner, { kind, steps: mainSet }).distanceM;
+  const maxWarmupM = Math.min(
+    Math.max(typicalDistanceM - mainSetM, getWarmupM(STANDARD_WARMUP)),
+    maxDistanceM - mainSetM,
+  );
   const { warmupS, cooldownS } =
-    WARMUP_OPTIONS.findLast((option) => getRemainingM(option) >= mainSetM) ?? WARMUP_OPTIONS[0];
-  const workout = createSizedWorkout(runner, {
+    WARMUP_OPTIONS.findLast((option) => getWarmupM(option) <= maxWarmupM) ?? SHORTEST_WARMUP;
+  return createSizedWorkout(runner, {
     kind,
     steps: [createTimeStep('warmup', warmupS), ...mainSet, createTimeStep('cooldown', cooldownS)],
   });
-  const { durationS } = estimateWorkout(workout, runner.fiveKSeconds);
-  return durationS >= MIN_SESSION_DURATION_S ? workout : null;
 }

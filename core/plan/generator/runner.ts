@@ -15,16 +15,28 @@ const RUN_CAPS: Record<GoalType, Estimate> = {
   marathon: { distanceM: 32_000, durationS: 210 * 60 },
 };
 
+/** What a loading week adds to the long run when the race date does not demand more. */
+const LONG_RUN_GROWTH_S: Record<GoalType, number> = {
+  habit: 4 * 60,
+  '5k': 4 * 60,
+  '10k': 5 * 60,
+  half: 7 * 60,
+  marathon: 8 * 60,
+};
+
 /** What the generator knows about the runner on the first day that it plans. */
 export interface Runner {
   goal: Goal;
   fiveKSeconds: number | null;
   speedsMps: Record<PaceZone, number>;
   longestRecentRunM: number;
+  /** The full weeks just before that day. Empty when they are not known. */
+  recentWeekDistancesM: number[];
   /** The distance of the shortest easy session. */
   minRunM: number;
   /** The distance at which training runs for the goal stop. */
   maxRunM: number;
+  longRunGrowthM: number;
   experienceLevel: number;
 }
 
@@ -45,8 +57,10 @@ export function createRunner(goal: Goal, fiveKSeconds: number | null): Runner {
     fiveKSeconds,
     speedsMps,
     longestRecentRunM: Math.max(goal.longestRecentRunM, MIN_LONGEST_RUN_M),
+    recentWeekDistancesM: [],
     minRunM: MIN_SESSION_DURATION_S * speedsMps.easy,
     maxRunM: Math.min(cap.distanceM, cap.durationS * speedsMps.long),
+    longRunGrowthM: LONG_RUN_GROWTH_S[goal.type] * speedsMps.long,
     experienceLevel: getInitialLevel(goal.longestRecentRunM, fiveKSeconds),
   };
 }

@@ -10,6 +10,10 @@ export interface SizedWorkout extends Workout {
   distanceM: number;
 }
 
+export interface ScheduledWorkout extends SizedWorkout {
+  dayIndex: number;
+}
+
 export function createSizedWorkout(
   { fiveKSeconds }: Runner,
   definition: WorkoutDefinition,

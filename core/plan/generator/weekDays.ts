@@ -1,93 +1,113 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import { DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
-import { getTemplateSlot, RACE_WEEK_TEMPLATES, type Slot } from '@/core/plan/weekTemplate';
+import { needsRecovery } from '@/core/plan/sessionKinds';
+import { getRaceWeekSlot, getTemplateSlot, type Slot } from '@/core/plan/weekTemplate';
 import { type WorkoutKind } from '@/core/workout/schema';
-import { listHardKinds } from './hardKinds';
+import { isTrialWeek, listHardKinds } from './hardKinds';
 import { type Runner } from './runner';
+import { type Timeline } from './timeline';
 import { type WeekOutline } from './weekOutline';
 
 // Stage 2: the days on which a week trains, and the kind of session on each.
 
-export interface TrainingDay {
+interface TemplateDay {
   dayIndex: number;
   slot: Slot;
+}
+
+export interface TrainingDay extends TemplateDay {
   kind: WorkoutKind;
 }
 
-interface TemplateDay {
-  dayIndex: number;
-  slot: Slot | null;
-}
-
-function createTrainingDay({ dayIndex, slot }: TemplateDay, hardKinds: WorkoutKind[]): TrainingDay {
-  const kinds: Record<Slot, WorkoutKind> = {
-    long: 'long',
-    firstHard: hardKinds.at(0) ?? 'easy',
-    secondHard: hardKinds.at(1) ?? 'easy',
-    easy: 'easy',
-    shortEasy: 'easy',
-    race: 'race',
-  };
-  return { dayIndex, slot: slot ?? 'easy', kind: kinds[slot ?? 'easy'] };
-}
-
-/** Prefers the runner's usual training days, and among them the one farthest from a session. */
-function findBestFreeDay(templateDays: TemplateDay[], days: TrainingDay[]): TemplateDay {
-  function countDaysToSession({ dayIndex }: TemplateDay): number {
-    return Math.min(...days.map((day) => Math.abs(day.dayIndex - dayIndex)));
+function getSlotKind(slot: Slot, hardKinds: WorkoutKind[]): WorkoutKind {
+  switch (slot) {
+    case 'long':
+    case 'race':
+      return slot;
+    case 'firstHard':
+      return hardKinds.at(0) ?? 'easy';
+    case 'secondHard':
+      return hardKinds.at(1) ?? 'easy';
+    default:
+      return 'easy';
   }
-  const freeDays = templateDays.filter((day) => countDaysToSession(day) > 0);
-  return sortBy(freeDays, [(day) => day.slot === null, (day) => -countDaysToSession(day)])[0];
 }
 
-/** Week 1 has 4-10 days, and starts with a session whichever weekday that is. */
+function createTrainingDay(
+  { dayIndex, slot }: TemplateDay,
+  hardKinds: WorkoutKind[],
+  { firstHardDayIndex, doneDays }: Timeline,
+): TrainingDay {
+  const kind = getSlotKind(slot, dayIndex >= firstHardDayIndex ? hardKinds : []);
+  const isNextToHardDay = doneDays.some(
+    (day) => needsRecovery(day) && Math.abs(day.dayIndex - dayIndex) === 1,
+  );
+  return { dayIndex, slot, kind: isNextToHardDay && kind !== 'race' ? 'easy' : kind };
+}
+
+/** Prefers the runner's usual training days, and among them the one farthest from the others. */
+function findBestFreeDay(templateDays: TemplateDay[], days: TrainingDay[]): TemplateDay {
+  function getSessionDensity({ dayIndex }: TemplateDay): number {
+    return sumBy(days, (day) => 1 / (day.dayIndex - dayIndex) ** 2);
+  }
+  const freeDays = templateDays.filter(({ dayIndex }) =>
+    days.every((day) => day.dayIndex !== dayIndex),
+  );
+  return sortBy(freeDays, [({ slot }) => slot === 'rest', getSessionDensity])[0];
+}
+
+function countFirstWeekSessions(daysPerWeek: number, dayCount: number): number {
+  if (dayCount >= DAYS_PER_WEEK) return daysPerWeek;
+  return Math.min(Math.round((daysPerWeek * dayCount) / DAYS_PER_WEEK), daysPerWeek - 1);
+}
+
+/** Week 1 has 4-10 days and at most one hard session, and trains on its first day. */
 function scheduleFirstWeek(
-  { goal, fiveKSeconds }: Runner,
+  { goal }: Runner,
   templateDays: TemplateDay[],
   hardKinds: WorkoutKind[],
+  timeline: Timeline,
 ): TrainingDay[] {
-  const startsWithTrial = fiveKSeconds === null;
-  const weekShare = Math.min(1, templateDays.length / DAYS_PER_WEEK);
-  const sessionCount = Math.min(
-    Math.round(goal.daysPerWeek * weekShare),
-    weekShare < 1 ? goal.daysPerWeek - 1 : goal.daysPerWeek,
-  );
+  const startsWithTrial =
+    hardKinds.includes('trial') ||
+    timeline.doneDays.some(({ dayIndex, kind }) => dayIndex === 0 && kind === 'trial');
   const days: TrainingDay[] = [
     { dayIndex: 0, slot: 'easy', kind: startsWithTrial ? 'trial' : 'easy' },
   ];
 
   const longDay = templateDays.findLast(({ slot }) => slot === 'long');
   if (longDay && longDay.dayIndex > (startsWithTrial ? 1 : 0)) {
-    days.push(createTrainingDay(longDay, []));
+    days.push(createTrainingDay(longDay, [], timeline));
   }
-  while (days.length < sessionCount) {
+
+  while (days.length < countFirstWeekSessions(goal.daysPerWeek, templateDays.length)) {
     const { dayIndex, slot } = findBestFreeDay(templateDays, days);
     const hasHardDay = days.some(({ kind }) => kind !== 'easy' && kind !== 'long');
-    const day = { dayIndex, slot: slot === 'long' ? null : slot };
-    days.push(createTrainingDay(day, hasHardDay ? [] : hardKinds));
+    const day = { dayIndex, slot: slot === 'long' ? 'shortEasy' : slot };
+    days.push(createTrainingDay(day, hasHardDay ? [] : hardKinds, timeline));
   }
   return sortBy(days, ({ dayIndex }) => dayIndex);
 }
 
-/** `startWeekday` is the weekday of day index 0. */
-export function scheduleWeek(
-  runner: Runner,
-  week: WeekOutline,
-  startWeekday: number,
-): TrainingDay[] {
+export function scheduleWeek(runner: Runner, week: WeekOutline, timeline: Timeline): TrainingDay[] {
   const { goal } = runner;
   const isRaceWeek = week.load.type === 'taper' && week.load.isRaceWeek;
   const templateDays = range(week.firstDayIndex, week.lastDayIndex + 1).map((dayIndex) => ({
     dayIndex,
     slot: isRaceWeek
-      ? RACE_WEEK_TEMPLATES[goal.daysPerWeek][dayIndex - week.lastDayIndex + DAYS_PER_WEEK - 1]
-      : getTemplateSlot(goal, startWeekday + dayIndex),
+      ? getRaceWeekSlot(goal, week.lastDayIndex - dayIndex)
+      : getTemplateSlot(goal, timeline.startWeekday + dayIndex),
   }));
-  const hardKinds = listHardKinds(runner, week);
-  if (week.weekIndex === 0 && !isRaceWeek)
-    return scheduleFirstWeek(runner, templateDays, hardKinds);
+  const hardKinds: WorkoutKind[] = isTrialWeek(runner, week, timeline)
+    ? ['trial']
+    : listHardKinds(runner, week);
+
+  if (week.weekIndex === 0 && !isRaceWeek) {
+    return scheduleFirstWeek(runner, templateDays, hardKinds, timeline);
+  }
   return templateDays
-    .filter(({ slot }) => slot !== null)
-    .map((day) => createTrainingDay(day, hardKinds));
+    .filter(({ slot }) => slot !== 'rest')
+    .map((day) => createTrainingDay(day, hardKinds, timeline));
 }

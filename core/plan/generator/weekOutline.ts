@@ -5,33 +5,29 @@ import {
   isLastWeekOfBlock,
   WEEKS_PER_BLOCK,
 } from '@/core/plan/phases';
-import { type GoalType, type RaceType } from '@/core/plan/schema';
-import { type WeekSpan } from '@/core/plan/weekCalendar';
+import { type RaceType } from '@/core/plan/schema';
+import { isRaceGoal, type WeekSpan } from '@/core/plan/weekCalendar';
 import { type Runner } from './runner';
 
 // Stage 1: what each week aims for, before the safety limits apply.
 
-export type WeekLoad =
+type WeekLoad =
   { type: 'loading' } | { type: 'cutback' } | { type: 'taper'; share: number; isRaceWeek: boolean };
 
-export interface WeekOutline extends WeekSpan {
+interface LoadedWeek extends WeekSpan {
   load: WeekLoad;
-  /** The long run that the plan has built up to. Cutback and taper weeks run less. */
-  longRunM: number;
-  experienceLevel: number;
-  /** From 0 to 1: how far the hard sessions have grown toward their limit. */
-  workProgress: number;
-  hasTrial: boolean;
 }
 
-/** What a loading week adds to the long run when the race date does not demand more. */
-const LONG_RUN_GROWTH_S: Record<GoalType, number> = {
-  habit: 4 * 60,
-  '5k': 4 * 60,
-  '10k': 5 * 60,
-  half: 7 * 60,
-  marathon: 8 * 60,
-};
+interface Progression {
+  /** The long run that the plan has built up to. Cutback and taper weeks run less. */
+  longRunM: number;
+  /** From 0 to 1: how far the hard sessions have grown from half size to full size. */
+  workProgress: number;
+}
+
+export interface WeekOutline extends LoadedWeek, Progression {
+  experienceLevel: number;
+}
 
 /** The final build aims for at least this long run. */
 const MIN_PEAK_LONG_RUNS_M: Record<RaceType, number> = {
@@ -41,102 +37,115 @@ const MIN_PEAK_LONG_RUNS_M: Record<RaceType, number> = {
   marathon: 32_000,
 };
 
-/** Shares of `Runner.maxRunM`. The second leaves an experienced runner room to build. */
-const LEVEL_BASE_SHARE = 0.7;
-const MAX_STARTING_SHARE = 0.8;
+/** Where training for a far-off race levels off. The share is of `Runner.maxRunM`. */
+const LEVEL_BASE = { longRunShare: 0.7, workProgress: 0.5 };
+
+/** Leaves an experienced runner room to build. It is a share of `Runner.maxRunM`. */
+const MAX_STARTING_LONG_RUN_SHARE = 0.8;
 
 /** A long run that has stopped growing cycles through these shares, by week of the block. */
 const LEVEL_CYCLE_SHARES = [0.9, 0.95, 1, 1];
 
-const TRIAL_INTERVAL_WEEK_COUNT = 8;
+/** With no race near, the hard sessions take at least this many weeks to level off. */
+const LEVEL_WORK_WEEK_COUNT = 16;
 
-/** `workProgress` by week of the block, where no race is near. */
-const LEVEL_WORK_PROGRESS = [0, 0.2, 0.4, 0];
+/** The last loading weeks have full-size hard sessions, unless that takes steps above the limit. */
+const FULL_WORK_WEEK_COUNT = 2;
+const MAX_WORK_STEP = 0.4;
 
-function countLoadingWeeks(spans: WeekSpan[], endWeekIndex: number): number {
-  return spans.filter(({ weekIndex }) => weekIndex < endWeekIndex && !isLastWeekOfBlock(weekIndex))
-    .length;
+function getWeekLoad({ goal }: Runner, weekIndex: number, weekCount: number): WeekLoad {
+  const taperShares = isRaceGoal(goal) ? getTaperShares(goal.type, weekCount) : [];
+  const taperIndex = weekCount - taperShares.length;
+  if (weekIndex >= taperIndex) {
+    const share = taperShares[weekIndex - taperIndex];
+    return { type: 'taper', share, isRaceWeek: weekIndex === weekCount - 1 };
+  }
+  // The taper gives the recovery that a cutback just before it would.
+  const precedesTaper = taperShares.length > 0 && weekIndex === taperIndex - 1;
+  return { type: isLastWeekOfBlock(weekIndex) && !precedesTaper ? 'cutback' : 'loading' };
+}
+
+function countLoadingWeeks(weeks: LoadedWeek[], lastWeekIndex = Infinity): number {
+  return weeks.filter(
+    ({ weekIndex, load }) => weekIndex <= lastWeekIndex && load.type === 'loading',
+  ).length;
 }
 
 function getStartingLongRunM({ longestRecentRunM, minRunM }: Runner): number {
   return Math.max(longestRecentRunM, minRunM);
 }
 
-/** Outlines weeks whose long run grows gently to `levelM` and stays there. */
-export function outlineLevelWeeks(
-  runner: Runner,
-  spans: WeekSpan[],
-  levelM: number,
-): WeekOutline[] {
-  const growthM = LONG_RUN_GROWTH_S[runner.goal.type] * runner.speedsMps.long;
-  return spans.map((span) => {
-    const { weekIndex } = span;
-    const grownM = getStartingLongRunM(runner) + growthM * countLoadingWeeks(spans, weekIndex + 1);
-    return {
-      ...span,
-      load: { type: isLastWeekOfBlock(weekIndex) ? 'cutback' : 'loading' },
-      longRunM: Math.min(grownM, levelM * LEVEL_CYCLE_SHARES[weekIndex % WEEKS_PER_BLOCK]),
-      experienceLevel: runner.experienceLevel + countLoadingWeeks(spans, weekIndex),
-      workProgress: LEVEL_WORK_PROGRESS[weekIndex % WEEKS_PER_BLOCK],
-      hasTrial: false,
-    };
+/** Grows gently to `level` and stays there. */
+function planLevelWeeks(runner: Runner, weeks: LoadedWeek[], level: Progression): Progression[] {
+  return weeks.map(({ weekIndex }) => {
+    const longRunM = Math.min(
+      getStartingLongRunM(runner) + runner.longRunGrowthM * countLoadingWeeks(weeks, weekIndex),
+      level.longRunM * LEVEL_CYCLE_SHARES[weekIndex % WEEKS_PER_BLOCK],
+    );
+    const share = Math.min(weekIndex / LEVEL_WORK_WEEK_COUNT, longRunM / level.longRunM);
+    return { longRunM, workProgress: level.workProgress * share };
   });
 }
 
-function getRaceWeekLoad(raceType: RaceType, weekCount: number, weekIndex: number): WeekLoad {
-  const { taperIndex } = getPhaseBoundaries(raceType, weekCount);
-  if (weekIndex >= taperIndex) {
-    const share = getTaperShares(raceType, weekCount)[weekIndex - taperIndex];
-    return { type: 'taper', share, isRaceWeek: weekIndex === weekCount - 1 };
-  }
-  // The taper is the recovery from the last week before it.
-  const isCutback = isLastWeekOfBlock(weekIndex) && weekIndex < taperIndex - 1;
-  return { type: isCutback ? 'cutback' : 'loading' };
-}
-
-/** Outlines `spans`, which end with race week: a level base if there is time, then the build. */
-export function outlineRaceWeeks(
+/** Grows in equal steps from `start` to the peak, which is the last loading week. */
+function planFinalBuild(
   runner: Runner,
   raceType: RaceType,
-  spans: WeekSpan[],
-): WeekOutline[] {
-  const weekCount = spans[spans.length - 1].weekIndex + 1;
-  const { finalBuildIndex, buildIndex, taperIndex } = getPhaseBoundaries(raceType, weekCount);
-  const weeks = outlineLevelWeeks(runner, spans, runner.maxRunM * LEVEL_BASE_SHARE).map((week) => ({
-    ...week,
-    load: getRaceWeekLoad(raceType, weekCount, week.weekIndex),
-    hasTrial:
-      week.phase === 'base' &&
-      week.weekIndex % TRIAL_INTERVAL_WEEK_COUNT === 0 &&
-      week.weekIndex >= spans[0].weekIndex + WEEKS_PER_BLOCK,
-  }));
-  const levelWeeks = weeks.filter(({ weekIndex }) => weekIndex < finalBuildIndex);
-  const buildWeeks = weeks.slice(levelWeeks.length);
-  const loadingWeeks = buildWeeks.filter(({ load }) => load.type === 'loading');
-
-  const startM =
-    levelWeeks.at(-1)?.longRunM ??
-    Math.min(getStartingLongRunM(runner), runner.maxRunM * MAX_STARTING_SHARE);
-  const growthM = LONG_RUN_GROWTH_S[raceType] * runner.speedsMps.long;
+  weeks: LoadedWeek[],
+  start: Progression,
+): Progression[] {
+  const stepCount = countLoadingWeeks(weeks);
   const peakM = Math.min(
-    Math.max(startM + growthM * loadingWeeks.length, MIN_PEAK_LONG_RUNS_M[raceType]),
+    Math.max(start.longRunM + runner.longRunGrowthM * stepCount, MIN_PEAK_LONG_RUNS_M[raceType]),
     runner.maxRunM,
   );
-  const firstWorkIndex = Math.max(buildIndex, spans[0].weekIndex + 1);
-  const workWeekCount = Math.max(3, taperIndex - 2 - firstWorkIndex);
+  const longRunStepM = (peakM - start.longRunM) / Math.max(1, stepCount);
 
-  return [
-    ...levelWeeks,
-    ...buildWeeks.map((week) => {
-      const laterCount = loadingWeeks.filter(({ weekIndex }) => weekIndex > week.weekIndex).length;
-      return {
-        ...week,
-        longRunM:
-          loadingWeeks.length === 0
-            ? startM
-            : peakM - ((peakM - startM) * laterCount) / loadingWeeks.length,
-        workProgress: clamp((week.weekIndex - firstWorkIndex) / workWeekCount, 0, 1),
-      };
-    }),
-  ];
+  // Hard sessions keep their starting size until the second loading week after the base phase.
+  const workWeeks = weeks.filter(({ phase }) => phase !== 'base');
+  const workStepCount = Math.max(1, countLoadingWeeks(workWeeks) - FULL_WORK_WEEK_COUNT);
+  const workStep = Math.min((1 - start.workProgress) / workStepCount, MAX_WORK_STEP);
+
+  return weeks.map(({ weekIndex }) => ({
+    longRunM: start.longRunM + longRunStepM * countLoadingWeeks(weeks, weekIndex),
+    workProgress: clamp(
+      start.workProgress + workStep * (countLoadingWeeks(workWeeks, weekIndex) - 1),
+      start.workProgress,
+      1,
+    ),
+  }));
+}
+
+function planProgression(runner: Runner, weeks: LoadedWeek[], weekCount: number): Progression[] {
+  const { goal, maxRunM } = runner;
+  if (!isRaceGoal(goal))
+    return planLevelWeeks(runner, weeks, { longRunM: maxRunM, workProgress: 1 });
+
+  const { finalBuildIndex } = getPhaseBoundaries(goal.type, weekCount);
+  const levelBase = planLevelWeeks(
+    runner,
+    weeks.filter(({ weekIndex }) => weekIndex < finalBuildIndex),
+    { longRunM: maxRunM * LEVEL_BASE.longRunShare, workProgress: LEVEL_BASE.workProgress },
+  );
+  const start = levelBase.at(-1) ?? {
+    longRunM: Math.min(getStartingLongRunM(runner), maxRunM * MAX_STARTING_LONG_RUN_SHARE),
+    workProgress: 0,
+  };
+  return [...levelBase, ...planFinalBuild(runner, goal.type, weeks.slice(levelBase.length), start)];
+}
+
+/** `spans` are the weeks to plan, through the plan's last. */
+export function outlineWeeks(runner: Runner, spans: WeekSpan[]): WeekOutline[] {
+  const weekCount = Math.max(0, ...spans.map(({ weekIndex }) => weekIndex + 1));
+  const weeks = spans.map((span) => ({
+    ...span,
+    load: getWeekLoad(runner, span.weekIndex, weekCount),
+  }));
+  const progressions = planProgression(runner, weeks, weekCount);
+  return weeks.map((week, index) => ({
+    ...week,
+    ...progressions[index],
+    experienceLevel:
+      runner.experienceLevel + Math.max(0, countLoadingWeeks(weeks, week.weekIndex) - 1),
+  }));
 }

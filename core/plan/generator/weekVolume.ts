@@ -1,22 +1,22 @@
 import sumBy from 'lodash/sumBy';
+import { DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
 import { getSafeRunLimitM, RECENT_DAY_COUNT } from '@/core/plan/runLimits';
 import { isTrainingRun } from '@/core/plan/sessionKinds';
 import { createTrialWorkout } from './fixedWorkouts';
 import { type Runner } from './runner';
-import { getLongestRunM, type SizedWorkout, sumDistanceM } from './sizedWorkout';
+import { getLongestRunM, type ScheduledWorkout, sumDistanceM } from './sizedWorkout';
+import { isOpenDay, type Timeline } from './timeline';
 import { type TrainingDay } from './weekDays';
 import { type WeekOutline } from './weekOutline';
 
 // Stage 3: a week's distance, from its outline and the limits that the earlier weeks set.
 
-export interface ScheduledWorkout extends SizedWorkout {
-  dayIndex: number;
-}
-
-export interface TrainingHistory {
-  /** The first day that is planned. Earlier workouts of its week are sized, but never run. */
-  firstDayIndex: number;
-  weeks: ScheduledWorkout[][];
+interface VolumeContext {
+  runner: Runner;
+  week: WeekOutline;
+  days: TrainingDay[];
+  timeline: Timeline;
+  earlierWeeks: ScheduledWorkout[][];
 }
 
 export interface WeekVolume {
@@ -37,8 +37,11 @@ const CUTBACK_SHARE = 0.8;
 /** In the taper the long run shrinks more than the week does, by this factor. */
 const TAPER_LONG_RUN_FACTOR = 0.9;
 
-/** A midweek run lasts `baseDurationS` plus a share of the long run, up to a larger share of it. */
-const MIDWEEK_RUN = { baseDurationS: 25 * 60, longRunShare: 0.2, maxLongRunShare: 0.75 };
+/** A midweek run lasts `baseDurationS` plus a share of the long run. */
+const MIDWEEK_RUN = { baseDurationS: 30 * 60, longRunShare: 0.18 };
+
+/** The average midweek run's largest share of the long run, by `daysPerWeek`. */
+const MAX_MIDWEEK_RUN_SHARES: Record<number, number> = { 3: 0.75, 4: 0.72, 5: 0.66, 6: 0.6 };
 
 /** Covers what rounding takes from the midweek runs, which would otherwise limit the long run. */
 const ROUNDING_MARGIN_M = 500;
@@ -52,74 +55,86 @@ export function getBalancedLongRunM({ goal }: Runner, otherRunsM: number): numbe
 function getMidweekRunM({ goal, speedsMps, minRunM }: Runner, longRunM: number): number {
   const typicalM = Math.min(
     MIDWEEK_RUN.baseDurationS * speedsMps.easy + longRunM * MIDWEEK_RUN.longRunShare,
-    longRunM * MIDWEEK_RUN.maxLongRunShare,
+    longRunM * MAX_MIDWEEK_RUN_SHARES[goal.daysPerWeek],
   );
   const minWeekM = longRunM / MAX_LONG_RUN_SHARES[goal.daysPerWeek] + ROUNDING_MARGIN_M;
   return Math.max(typicalM, (minWeekM - longRunM) / (goal.daysPerWeek - 1), minRunM);
 }
 
-function getLoadingWeekM(runner: Runner, days: TrainingDay[], longRunM: number): number {
+/** Returns the distance of a week that is built around a long run of `longRunM`. */
+function getLoadingWeekM({ runner, week, days }: VolumeContext, longRunM: number): number {
   const midweekRunM = getMidweekRunM(runner, longRunM);
   return sumBy(days, ({ kind }) => {
-    if (kind === 'trial') return Math.max(createTrialWorkout(runner).distanceM, midweekRunM);
+    if (kind === 'trial') return Math.max(createTrialWorkout(runner, week).distanceM, midweekRunM);
     return kind === 'long' || kind === 'race' ? longRunM : midweekRunM;
   });
 }
 
-function getRunLimitM(runner: Runner, week: WeekOutline, history: TrainingHistory): number {
-  // The window of the week's last day is the narrowest, so its limit is safe on every day.
+function getRunLimitM({ runner, week, timeline, earlierWeeks }: VolumeContext): number {
+  // The window of the week's last day holds the fewest runs, so its limit is safe on every day.
   const windowDayIndex = week.lastDayIndex - RECENT_DAY_COUNT + 1;
-  const recentWorkouts = history.weeks
-    .slice(-4)
+  const recentWorkouts = earlierWeeks
+    .slice(-Math.ceil(RECENT_DAY_COUNT / DAYS_PER_WEEK))
     .flat()
-    .filter(({ dayIndex }) => dayIndex >= Math.max(windowDayIndex, history.firstDayIndex));
-  const beforePlanM = windowDayIndex <= history.firstDayIndex ? runner.longestRecentRunM : 0;
+    .filter(({ dayIndex }) => dayIndex >= windowDayIndex && isOpenDay(timeline, dayIndex));
+  const beforePlanM = windowDayIndex <= timeline.firstDayIndex ? runner.longestRecentRunM : 0;
   const longestM = Math.max(getLongestRunM(recentWorkouts), beforePlanM);
   return Math.min(getSafeRunLimitM(longestM), runner.maxRunM);
 }
 
-function getWeekLimitM({ goal }: Runner, { weeks }: TrainingHistory): number {
-  const fullWeeks = weeks.filter(
-    (week) => week.length === goal.daysPerWeek && week.some(({ kind }) => kind === 'long'),
-  );
-  if (fullWeeks.length === 0) return Infinity;
-  const highestM = Math.max(...fullWeeks.map(sumDistanceM));
+/** A full week has all of its sessions and a long run. */
+export function isFullWeek({ goal }: Runner, days: Pick<TrainingDay, 'kind'>[]): boolean {
+  return days.length === goal.daysPerWeek && days.some(({ kind }) => kind === 'long');
+}
+
+function getWeekLimitM({ runner, earlierWeeks }: VolumeContext): number {
+  const fullWeeks = earlierWeeks.filter((workouts) => isFullWeek(runner, workouts));
+  const distancesM = [...runner.recentWeekDistancesM, ...fullWeeks.map(sumDistanceM)];
+  if (distancesM.length === 0) return Infinity;
+  const highestM = Math.max(...distancesM);
   return highestM + Math.max(highestM * MAX_WEEK_GROWTH_SHARE, MAX_WEEK_GROWTH_M);
 }
 
-export function getWeekVolume(
-  runner: Runner,
-  week: WeekOutline,
-  days: TrainingDay[],
-  history: TrainingHistory,
-): WeekVolume {
-  const runLimitM = getRunLimitM(runner, week, history);
-  const longRunM = Math.min(week.longRunM, runLimitM);
-  const loadingWeekM = getLoadingWeekM(runner, days, longRunM);
-  const previousWeek = history.weeks.at(-1);
+function getLoadingVolume(context: VolumeContext): WeekVolume {
+  const { runner, week } = context;
+  const runLimitM = getRunLimitM(context);
+  const weekLimitM = getWeekLimitM(context);
+  // Under the week's limit the midweek runs shrink first, for as long as the long run's share holds.
+  const longRunM = Math.min(
+    week.longRunM,
+    runLimitM,
+    (weekLimitM - ROUNDING_MARGIN_M) * MAX_LONG_RUN_SHARES[runner.goal.daysPerWeek],
+  );
+  return { totalM: Math.min(getLoadingWeekM(context, longRunM), weekLimitM), longRunM, runLimitM };
+}
 
-  if (week.load.type === 'taper') {
-    const weeksM = history.weeks.map((workouts) => sumDistanceM(workouts.filter(isTrainingRun)));
-    const highestM = previousWeek ? Math.max(...weeksM) : loadingWeekM;
-    const longestM = previousWeek ? getLongestRunM(history.weeks.flat()) : longRunM;
-    return {
-      totalM: highestM * week.load.share,
-      longRunM: longestM * (week.load.isRaceWeek ? 1 : week.load.share * TAPER_LONG_RUN_FACTOR),
-      runLimitM,
-    };
+/** A plan that is rebuilt in the taper has no earlier weeks, and tapers from a loading week. */
+function getPeakVolume(context: VolumeContext): WeekVolume {
+  const { earlierWeeks } = context;
+  const volume = getLoadingVolume(context);
+  if (context.timeline.spans[0].phase === 'taper') return volume;
+  return {
+    ...volume,
+    totalM: Math.max(...earlierWeeks.map((week) => sumDistanceM(week.filter(isTrainingRun)))),
+    longRunM: getLongestRunM(earlierWeeks.flat()),
+  };
+}
+
+export function getWeekVolume(context: VolumeContext): WeekVolume {
+  const { load } = context.week;
+  if (load.type === 'taper') {
+    const { totalM, longRunM, runLimitM } = getPeakVolume(context);
+    // Race week has no long run, so there `longRunM` only bounds the other sessions.
+    const longRunShare = load.isRaceWeek ? 1 : load.share * TAPER_LONG_RUN_FACTOR;
+    return { totalM: totalM * load.share, longRunM: longRunM * longRunShare, runLimitM };
   }
-  if (week.load.type === 'cutback' && previousWeek) {
+  const previousWeek = context.earlierWeeks.at(-1);
+  if (load.type === 'cutback' && previousWeek) {
     return {
       totalM: sumDistanceM(previousWeek) * CUTBACK_SHARE,
       longRunM: getLongestRunM(previousWeek) * CUTBACK_SHARE,
-      runLimitM,
+      runLimitM: getRunLimitM(context),
     };
   }
-  const totalM = Math.min(loadingWeekM, getWeekLimitM(runner, history));
-  const maxLongRunM = (totalM - ROUNDING_MARGIN_M) * MAX_LONG_RUN_SHARES[runner.goal.daysPerWeek];
-  return {
-    totalM,
-    longRunM: totalM < loadingWeekM ? Math.min(longRunM, maxLongRunM) : longRunM,
-    runLimitM,
-  };
+  return getLoadingVolume(context);
 }

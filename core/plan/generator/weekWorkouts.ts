@@ -3,16 +3,16 @@ import sumBy from 'lodash/sumBy';
 import { createRaceWorkout, createTrialWorkout } from './fixedWorkouts';
 import { createHardWorkout } from './hardWorkout';
 import { type Runner } from './runner';
-import { type SizedWorkout, sumDistanceM } from './sizedWorkout';
+import { type ScheduledWorkout, type SizedWorkout, sumDistanceM } from './sizedWorkout';
 import { createSteadyWorkout } from './steadyWorkout';
 import { type TrainingDay } from './weekDays';
 import { type WeekOutline } from './weekOutline';
-import { getBalancedLongRunM, type ScheduledWorkout, type WeekVolume } from './weekVolume';
+import { getBalancedLongRunM, isFullWeek, type WeekVolume } from './weekVolume';
 
 // Stage 4: shares a week's distance among its hard sessions, its easy runs and its long run.
 
-/** A hard session may exceed the week's average midweek run by this factor. */
-const HARD_SESSION_FACTOR = 1.2;
+/** The distance of a hard session, as a multiple of the week's average midweek run. */
+const HARD_SESSION_FACTORS = { typical: 1.12, max: 1.35 };
 
 /** Shares of the long run, which keep it the longest of the week. */
 const MAX_HARD_SESSION_SHARE = 0.95;
@@ -46,19 +46,21 @@ function createHardSessions(
   budgetM: number,
   longRunM: number,
 ): ScheduledWorkout[] {
-  const spareM = budgetM / days.length - runner.minRunM;
-  const hardDayCount = days.filter(({ kind }) => kind !== 'easy').length;
+  const averageM = budgetM / days.length;
+  const typicalDistanceM = averageM * HARD_SESSION_FACTORS.typical;
+  const easyDayCount = days.filter(({ kind }) => kind === 'easy').length;
   const maxDistanceM = Math.min(
-    (budgetM / days.length) * HARD_SESSION_FACTOR,
-    runner.minRunM + (spareM * days.length) / hardDayCount,
+    averageM * HARD_SESSION_FACTORS.max,
+    (budgetM - easyDayCount * runner.minRunM) / (days.length - easyDayCount),
     longRunM * MAX_HARD_SESSION_SHARE,
   );
+  const limits = { weekDistanceM: volume.totalM, typicalDistanceM, maxDistanceM };
   return days.flatMap(({ kind, dayIndex }) => {
     if (kind === 'easy' || kind === 'long' || kind === 'race') return [];
     const workout =
       kind === 'trial'
-        ? createTrialWorkout(runner)
-        : createHardWorkout(runner, { kind, week, weekDistanceM: volume.totalM, maxDistanceM });
+        ? createTrialWorkout(runner, week)
+        : createHardWorkout(runner, { kind, week, ...limits });
     return workout ? [{ ...workout, dayIndex }] : [];
   });
 }
@@ -102,14 +104,20 @@ function createMidweekRuns(context: WeekContext, days: TrainingDay[]): Scheduled
   return [...hardSessions, ...easyRuns];
 }
 
-export function createWeekWorkouts(context: WeekContext, days: TrainingDay[]): ScheduledWorkout[] {
+/** The long run takes what the other sessions left of the week. */
+function createLongRun(context: WeekContext, days: TrainingDay[], midweekM: number): SizedWorkout {
   const { runner, volume } = context;
-  const workouts = createMidweekRuns(context, days);
-  const midweekM = sumDistanceM(workouts);
+  const limitM = isFullWeek(runner, days) ? getBalancedLongRunM(runner, midweekM) : Infinity;
+  return createSteadyRun(context, 'long', Math.min(volume.totalM - midweekM, limitM));
+}
+
+export function createWeekWorkouts(context: WeekContext, days: TrainingDay[]): ScheduledWorkout[] {
+  const { runner } = context;
+  const midweekRuns = createMidweekRuns(context, days);
+  const workouts = [...midweekRuns];
   for (const { kind, dayIndex } of days) {
     if (kind === 'long') {
-      const distanceM = Math.min(volume.totalM - midweekM, getBalancedLongRunM(runner, midweekM));
-      workouts.push({ ...createSteadyRun(context, kind, distanceM), dayIndex });
+      workouts.push({ ...createLongRun(context, days, sumDistanceM(midweekRuns)), dayIndex });
     } else if (kind === 'race' && runner.goal.type !== 'habit') {
       workouts.push({ ...createRaceWorkout(runner, runner.goal.type), dayIndex });
     }

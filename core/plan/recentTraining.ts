@@ -1,0 +1,30 @@
+import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
+import { estimateWorkout } from '@/core/workout/estimates';
+import { RECENT_DAY_COUNT } from './runLimits';
+import { type Program, type Session } from './schema';
+import { isTrainingRun } from './sessionKinds';
+
+/** After this many days without a run, the runner's fitness no longer matches the plan. */
+export const BREAK_DAY_COUNT = 14;
+
+/** Trials and the race do not count. Returns 0 when there is no other session. */
+export function getLongestSessionM(sessions: Session[], fiveKSeconds: number | null): number {
+  const distancesM = sessions
+    .filter(isTrainingRun)
+    .map((session) => estimateWorkout(session, fiveKSeconds).distanceM);
+  return Math.max(0, ...distancesM);
+}
+
+/** Returns the longest done session of the last 30 days, or the run from before the plan. */
+export function getLongestRecentRunM(
+  { goal, plan }: Program,
+  fiveKSeconds: number | null,
+  today: CalendarDate,
+): number {
+  const windowStartDate = addDays(today, -RECENT_DAY_COUNT);
+  const doneSessions = plan.sessions.filter(
+    ({ date, status }) => status === 'done' && date >= windowStartDate,
+  );
+  const beforePlanM = plan.startDate > windowStartDate ? goal.longestRecentRunM : 0;
+  return Math.max(getLongestSessionM(doneSessions, fiveKSeconds), beforePlanM);
+}

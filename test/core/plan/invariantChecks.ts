@@ -1,0 +1,252 @@
+// The training rules, written from their text in docs/training-rules.md. Nothing here uses the
+// generator's code or constants. Each check returns a description of every violation.
+
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+
+const DAY_MS = 86_400_000;
+const TOLERANCE = 1e-6;
+const FIFTEEN_MINUTES_S = 900;
+const HARD_KINDS = ['tempo', 'intervals', 'fartlek', 'trial', 'race'];
+
+function countDays(startDate, endDate) {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+function exceeds(value, limit) {
+  return value > limit + TOLERANCE;
+}
+
+function measureStep(step, fiveKSeconds) {
+  const seconds = fiveKSeconds ?? 2100;
+  const easyPace = (Math.round((seconds * 125) / 500) + Math.round((seconds * 135) / 500)) / 2;
+  const pace = step.paceMin === null ? easyPace : (step.paceMin + step.paceMax) / 2;
+  return step.measure === 'time'
+    ? { type: step.type, durationS: step.amount, distanceM: (step.amount / pace) * 1000 }
+    : { type: step.type, durationS: (step.amount * pace) / 1000, distanceM: step.amount };
+}
+
+function listWeekDays({ goal, plan }) {
+  const days = range(countDays(plan.startDate, plan.endDate) + 1);
+  if (goal.type === 'habit') return chunk(days, 7);
+  const leftoverCount = days.length % 7;
+  const firstCount = leftoverCount < 4 ? leftoverCount + 7 : leftoverCount;
+  return [days.slice(0, firstCount), ...chunk(days.slice(firstCount), 7)];
+}
+
+function getTaperPercents(goalType, weekCount) {
+  const marathon = weekCount < 6 ? [55, 25] : [75, 55, 25];
+  return { habit: [], '5k': [40], '10k': [40], half: [75, 40], marathon }[goalType];
+}
+
+/** Adds the distances, durations and weeks that the rules speak of. */
+export function measureProgram({ goal, plan }, fiveKSeconds) {
+  const startWeekday = new Date(plan.startDate).getUTCDay();
+  const sessions = plan.sessions.map((session) => {
+    const steps = session.steps.map((step) => measureStep(step, fiveKSeconds));
+    return {
+      ...session,
+      steps,
+      day: countDays(plan.startDate, session.date),
+      distanceM: sumBy(steps, 'distanceM'),
+      durationS: sumBy(steps, 'durationS'),
+      isExempt: session.kind === 'trial' || session.kind === 'race',
+    };
+  });
+  const weekDays = listWeekDays({ goal, plan });
+  const taperPercents = getTaperPercents(goal.type, weekDays.length);
+  const weeks = weekDays.map((days, index) => {
+    const weekSessions = sessions.filter(({ day }) => day >= days[0] && day <= days.at(-1));
+    const longRuns = weekSessions.filter(({ kind }) => kind === 'long');
+    return {
+      index,
+      days,
+      longRunDays: days.filter((day) => (startWeekday + day) % 7 === goal.longRunDay),
+      sessions: weekSessions,
+      longRuns,
+      distanceM: sumBy(weekSessions, (run) => (run.kind === 'race' ? 0 : run.distanceM)),
+      trainingM: sumBy(weekSessions, (run) => (run.isExempt ? 0 : run.distanceM)),
+      isFull: weekSessions.length === goal.daysPerWeek && longRuns.length > 0,
+      isRaceWeek: goal.type !== 'habit' && index === weekDays.length - 1,
+      hasShortestSession: weekSessions.some(({ durationS }) => durationS === FIFTEEN_MINUTES_S),
+      taperPercent: taperPercents[index - weekDays.length + taperPercents.length] ?? null,
+    };
+  });
+  return { goal, sessions, weeks };
+}
+
+function describeSessions(sessions) {
+  return sessions.map(({ date, kind, distanceM }) => `${date} ${kind}: ${Math.round(distanceM)} m`);
+}
+
+function describeWeeks(weeks) {
+  return weeks.map(({ index, distanceM }) => `week ${index + 1}: ${Math.round(distanceM)} m`);
+}
+
+export function findWrongSessionCounts({ goal, weeks }) {
+  return describeWeeks(
+    weeks.filter(({ index, days, sessions }) => {
+      const expectedCount = (goal.daysPerWeek * Math.min(days.length, 7)) / 7;
+      const isMisnumbered = sessions.some(({ weekIndex }) => weekIndex !== index);
+      return Math.abs(sessions.length - expectedCount) >= 1 || isMisnumbered;
+    }),
+  );
+}
+
+export function findMisplacedSessions({ goal, sessions }) {
+  return describeSessions(
+    sessions.filter(({ day, date, kind }, index) => {
+      const isRaceExpected = goal.type !== 'habit' && index === sessions.length - 1;
+      const isRaceWrong = isRaceExpected
+        ? kind !== 'race' || date !== goal.raceDate
+        : kind === 'race';
+      return day <= (sessions[index - 1]?.day ?? -1) || isRaceWrong;
+    }),
+  );
+}
+
+export function findRunJumps({ goal, sessions }) {
+  const runs = sessions.filter(({ isExempt }) => !isExempt);
+  return describeSessions(
+    runs.filter((run) => {
+      const earlierRuns = runs.filter(
+        ({ day, weekIndex }) => day >= run.day - 30 && weekIndex < run.weekIndex,
+      );
+      const longestM = Math.max(
+        run.day < 30 ? Math.max(goal.longestRecentRunM, 2000) : 0,
+        ...earlierRuns.map(({ distanceM }) => distanceM),
+      );
+      const limitM = Math.max(longestM * 1.1, longestM + 1000);
+      return exceeds(run.durationS, FIFTEEN_MINUTES_S) && exceeds(run.distanceM, limitM);
+    }),
+  );
+}
+
+export function findWeekJumps({ weeks }) {
+  return describeWeeks(
+    weeks.filter((week) => {
+      const fullWeeks = weeks.filter(({ index, isFull }) => index < week.index && isFull);
+      const highestM = Math.max(...fullWeeks.map(({ distanceM }) => distanceM));
+      const limitM = Math.max(highestM * 1.15, highestM + 3000);
+      return fullWeeks.length > 0 && exceeds(week.distanceM, limitM);
+    }),
+  );
+}
+
+export function findRunsOverCap({ goal, sessions }) {
+  const [capKm, capMinutes] = {
+    '5k': [14, 90],
+    habit: [14, 90],
+    '10k': [16, 105],
+    half: [22, 150],
+    marathon: [32, 210],
+  }[goal.type];
+  return describeSessions(
+    sessions.filter(
+      ({ isExempt, distanceM, durationS }) =>
+        !isExempt && (exceeds(distanceM, capKm * 1000) || exceeds(durationS, capMinutes * 60)),
+    ),
+  );
+}
+
+export function findOversizedLongRuns({ goal, weeks }) {
+  const share = { 3: 0.55, 4: 0.5, 5: 0.45, 6: 0.4 }[goal.daysPerWeek];
+  return describeWeeks(
+    weeks.filter(
+      ({ isFull, longRuns, distanceM }) =>
+        isFull && exceeds(longRuns[0].distanceM, distanceM * share),
+    ),
+  );
+}
+
+export function findMisplacedLongRuns({ sessions, weeks }) {
+  const firstAllowedDay = sessions[0].kind === 'trial' ? 2 : 1;
+  return describeWeeks(
+    weeks.filter(({ isRaceWeek, longRunDays, longRuns }) => {
+      const expectedDays = longRunDays
+        .slice(-1)
+        .filter((day) => !isRaceWeek && day >= firstAllowedDay);
+      return longRuns.map(({ day }) => day).join() !== expectedDays.join();
+    }),
+  );
+}
+
+export function findAdjacentHardDays({ sessions }) {
+  const hardSessions = sessions.filter(({ kind }) => kind === 'long' || HARD_KINDS.includes(kind));
+  return describeSessions(
+    hardSessions.filter(({ day }, index) => index > 0 && day - hardSessions[index - 1].day < 2),
+  );
+}
+
+export function findExcessHardDays({ goal, weeks }) {
+  return describeWeeks(
+    weeks.filter(({ sessions }) => {
+      const hardDays = sessions.filter(({ kind }) => kind !== 'race' && HARD_KINDS.includes(kind));
+      return hardDays.length > (goal.daysPerWeek <= 4 ? 1 : 2);
+    }),
+  );
+}
+
+export function findExcessWork({ weeks }) {
+  const limits = {
+    tempo: { share: 0.1, totalS: 1200, repeatS: Infinity },
+    intervals: { share: 0.08, totalS: 960, repeatS: 300 },
+  };
+  return describeSessions(
+    weeks.flatMap((week) =>
+      week.sessions.filter(({ kind, steps }) => {
+        if (!(kind in limits)) return false;
+        const { share, totalS, repeatS } = limits[kind];
+        const work = steps.filter(({ type }) => type === 'run');
+        const isTooMuch =
+          exceeds(sumBy(work, 'durationS'), totalS) &&
+          exceeds(sumBy(work, 'distanceM'), week.distanceM * share);
+        return isTooMuch || work.some(({ durationS }) => exceeds(durationS, repeatS));
+      }),
+    ),
+  );
+}
+
+/** Every fourth week is expected to cut back, unless the taper follows it directly. */
+export function findMissingCutbacks({ weeks }) {
+  return describeWeeks(
+    weeks.filter((week, position) => {
+      const isNearTaper = week.taperPercent !== null || weeks[position + 1]?.taperPercent;
+      if (position === 0 || week.index % 4 !== 3 || isNearTaper) return false;
+      const share = week.distanceM / weeks[position - 1].distanceM;
+      return exceeds(0.7, share) || (exceeds(share, 0.85) && !week.hasShortestSession);
+    }),
+  );
+}
+
+export function findMalformedSessions({ sessions }) {
+  return describeSessions(
+    sessions.filter(
+      ({ durationS, steps }) => exceeds(FIFTEEN_MINUTES_S, durationS) || steps.length > 200,
+    ),
+  );
+}
+
+export function findWrongTaperWeeks({ weeks }) {
+  const highestM = Math.max(...weeks.map(({ trainingM }) => trainingM));
+  return describeWeeks(
+    weeks.filter(({ taperPercent, trainingM, hasShortestSession, sessions }) => {
+      if (sessions.some(({ phase }) => (phase === 'taper') !== (taperPercent !== null)))
+        return true;
+      if (taperPercent === null) return false;
+      const excessPoints = (100 * trainingM) / highestM - taperPercent;
+      return excessPoints < -10 || (excessPoints > 10 && !hasShortestSession);
+    }),
+  );
+}
+
+export function findRunsLongerThanLongRun({ weeks }) {
+  return describeSessions(
+    weeks.flatMap(({ sessions, longRuns: [longRun] }) =>
+      sessions.filter(
+        ({ isExempt, distanceM }) => longRun && !isExempt && exceeds(distanceM, longRun.distanceM),
+      ),
+    ),
+  );
+}

@@ -1,0 +1,184 @@
+import fc from 'fast-check';
+import { addDays } from '@/core/calendar/calendarDate';
+import { completeSession } from '@/core/plan/editSession';
+import { moveSession } from '@/core/plan/moveSession';
+import { rebuildPlan, shouldOfferRebuild } from '@/core/plan/rebuildPlan';
+import { createIdGenerator } from '@/test/support/ids';
+import { completeSessionsBefore, createProgram, PLAN_START_DATE } from '@/test/support/plans';
+import * as checks from './invariantChecks';
+import { createOptionsArbitrary, longestRunArbitrary } from './planArbitraries';
+
+const SIZE_CHECKS = [
+  checks.findRunJumps,
+  checks.findWeekJumps,
+  checks.findRunsOverCap,
+  checks.findOversizedLongRuns,
+  checks.findExcessWork,
+  checks.findMissingCutbacks,
+  checks.findMalformedSessions,
+];
+const CALENDAR_CHECKS = [
+  checks.findMisplacedSessions,
+  checks.findAdjacentHardDays,
+  checks.findExcessHardDays,
+];
+
+function rebuildOn(program, today, overrides = {}) {
+  const createId = createIdGenerator(1);
+  return rebuildPlan({
+    program,
+    today,
+    createId,
+    fiveKSeconds: 1500,
+    longestRecentRunM: 5000,
+    ...overrides,
+  });
+}
+
+function completeFirstSession({ goal, plan }) {
+  return { goal, plan: completeSession(plan, plan.sessions[0].id, null) };
+}
+
+/** Returns the part of a measured program from `firstDay` on, as if a plan started there. */
+function sliceFromDay({ goal, sessions, weeks }, firstDay) {
+  return {
+    goal,
+    weeks: weeks.filter(({ days }) => days[0] >= firstDay),
+    sessions: sessions
+      .filter(({ day }) => day >= firstDay)
+      .map((session) => ({ ...session, day: session.day - firstDay })),
+  };
+}
+
+describe('rebuildPlan', () => {
+  const today = '2027-02-01';
+  const program = completeSessionsBefore(createProgram(), '2027-01-15');
+  const rebuilt = rebuildOn(program, today);
+
+  it('keeps the past sessions with their ids and statuses', () => {
+    const expected = program.plan.sessions
+      .filter(({ date }) => date < today)
+      .map((session) => ({ ...session, planId: rebuilt.plan.id }));
+    expect(rebuilt.plan.sessions.filter(({ date }) => date < today)).toEqual(expected);
+  });
+
+  it('gives the plan a new id', () => {
+    expect(rebuilt.plan.id).not.toBe(program.plan.id);
+  });
+
+  it('keeps the dates and week numbers', () => {
+    const listWeeks = ({ plan }) => plan.sessions.map(({ date, weekIndex }) => [date, weekIndex]);
+    expect(listWeeks(rebuilt)).toEqual(listWeeks(program));
+  });
+
+  it('has no hard session in the first week back', () => {
+    const week = rebuilt.plan.sessions.filter(({ weekIndex }) => weekIndex === 4);
+    expect(week.map(({ kind }) => kind)).toEqual(['easy', 'easy', 'easy', 'long']);
+  });
+
+  it('keeps a future session that was done early', () => {
+    const early = completeSessionsBefore(program, '2027-02-03');
+    const sessions = rebuildOn(early, today).plan.sessions;
+    expect(sessions.filter(({ date }) => date === '2027-02-02')).toMatchObject([
+      { status: 'done' },
+    ]);
+  });
+
+  it('turns a long run on the day after a done trial into an easy run', () => {
+    const original = createProgram({ fiveKSeconds: null });
+    const trialId = original.plan.sessions[0].id;
+    const moved = moveSession(original, trialId, '2027-01-09', PLAN_START_DATE);
+    const { plan } = rebuildOn(
+      { ...original, plan: completeSession(moved, trialId, null) },
+      '2027-01-09',
+    );
+    expect(plan.sessions.find(({ date }) => date === '2027-01-10')?.kind).toBe('easy');
+  });
+
+  it('plans a new trial while the 5K time is unknown', () => {
+    const { plan } = rebuildOn(createProgram({ fiveKSeconds: null }), '2027-01-20', {
+      fiveKSeconds: null,
+    });
+    const trials = plan.sessions.filter(({ kind }) => kind === 'trial');
+    expect(trials.map(({ date }) => date)).toEqual([PLAN_START_DATE, '2027-02-02']);
+  });
+
+  it('adds nothing after the race', () => {
+    expect(rebuildOn(program, '2027-04-01').plan.sessions).toHaveLength(40);
+  });
+
+  it('rejects a negative longestRecentRunM', () => {
+    expect(() => rebuildOn(program, today, { longestRecentRunM: -1 })).toThrow(RangeError);
+  });
+
+  it('keeps every invariant when the first trial gives a time', () => {
+    const timeArbitrary = fc.integer({ min: 900, max: 3600 });
+    fc.assert(
+      fc.property(createOptionsArbitrary(), timeArbitrary, (options, fiveKSeconds) => {
+        const original = completeFirstSession(createProgram({ ...options, fiveKSeconds: null }));
+        const { longestRecentRunM } = options.goal;
+        const result = rebuildOn(original, options.startDate, { fiveKSeconds, longestRecentRunM });
+        const measured = checks.measureProgram(result, fiveKSeconds);
+        const allChecks = [
+          ...SIZE_CHECKS,
+          ...CALENDAR_CHECKS,
+          checks.findWrongSessionCounts,
+          checks.findMisplacedLongRuns,
+          checks.findWrongTaperWeeks,
+        ];
+        expect(allChecks.flatMap((check) => check(measured))).toEqual([]);
+      }),
+    );
+  });
+
+  it('keeps the safety limits with any number of days left', () => {
+    const raceOptions = createOptionsArbitrary(['5k', '10k', 'half', 'marathon']);
+    fc.assert(
+      fc.property(
+        raceOptions,
+        fc.nat(),
+        longestRunArbitrary,
+        (options, seed, longestRecentRunM) => {
+          const { fiveKSeconds, startDate, daysToRace } = options;
+          const day = daysToRace - (seed % daysToRace);
+          const result = rebuildOn(createProgram(options), addDays(startDate, day), {
+            fiveKSeconds,
+            longestRecentRunM,
+          });
+          const measured = sliceFromDay(checks.measureProgram(result, fiveKSeconds), day);
+          expect([...SIZE_CHECKS, ...CALENDAR_CHECKS].flatMap((check) => check(measured))).toEqual(
+            [],
+          );
+        },
+      ),
+    );
+  });
+});
+
+describe('shouldOfferRebuild', () => {
+  const program = createProgram();
+  const input = {
+    plan: program.plan,
+    today: '2027-02-01',
+    lastRunDate: null,
+    lastAnswerDate: null,
+  };
+
+  it.each([
+    ['14 days after the last run', { lastRunDate: '2027-01-18' }],
+    ['14 days into a plan with no run', { today: '2027-01-18' }],
+    ['14 days after the last answer', { lastAnswerDate: '2027-01-18' }],
+  ])('offers %s', (_name, overrides) => {
+    expect(shouldOfferRebuild({ ...input, ...overrides })).toBe(true);
+  });
+
+  it.each([
+    ['13 days after the last run', { lastRunDate: '2027-01-19' }],
+    ['for a break before the plan began', { today: '2027-01-05', lastRunDate: '2026-10-01' }],
+    ['right after a rebuild or a dismissal', { lastAnswerDate: '2027-01-31' }],
+    ['after a session marked as done', completeSessionsBefore(program, '2027-01-25')],
+    ['when only the race is left', { today: '2027-03-15' }],
+  ])('does not offer %s', (_name, overrides) => {
+    expect(shouldOfferRebuild({ ...input, ...overrides })).toBe(false);
+  });
+});
