@@ -1,0 +1,29 @@
+import round from 'lodash/round';
+import * as z from 'zod/mini';
+import { type RunDetails } from '@/core/runs/schema';
+import { projectRoute, simplifyToCount } from './routeGeometry';
+
+const UNIT_SQUARE = { width: 1, height: 1 };
+const MAX_POINT_COUNT = 64;
+const DECIMAL_COUNT = 2;
+const TOLERANCE = 0.01;
+
+export const routeThumbnailSchema = z.array(z.tuple([z.number(), z.number()]));
+
+/** One polyline of `[x, y]` points, centered in the unit square, with y growing southward. */
+export type RouteThumbnail = z.infer<typeof routeThumbnailSchema>;
+
+/** Floating-point error can put a point just outside the square, which would round to -0. */
+function roundCoordinate(value: number): number {
+  return round(Math.max(0, value), DECIMAL_COUNT);
+}
+
+/** Returns the outline of the route in true proportions, or null when the run has no route. */
+export function createRouteThumbnail({ route }: Pick<RunDetails, 'route'>): RouteThumbnail | null {
+  if (route.length < 2) return null;
+  const { points } = projectRoute(route, UNIT_SQUARE);
+  return simplifyToCount(points, MAX_POINT_COUNT, TOLERANCE).map(({ x, y }) => [
+    roundCoordinate(x),
+    roundCoordinate(y),
+  ]);
+}
