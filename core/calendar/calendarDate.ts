@@ -28,3 +28,7 @@ export function getWeekday(date: CalendarDate): number {
 export function getCalendarWeekStart(date: CalendarDate): CalendarDate {
   return moment.utc(date).startOf('isoWeek').format(moment.HTML5_FMT.DATE);
 }
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return moment.utc(date).startOf('month').format(moment.HTML5_FMT.DATE);
+}

@@ -1,1 +1,1 @@
-export const runs = {};
+export const runs = { loadFailed: 'Your earlier runs couldn’t be loaded. Try again.' };

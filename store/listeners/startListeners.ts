@@ -1,6 +1,7 @@
 import { type Unsubscribe } from '@/services/Unsubscribe';
 import { startDateTracking } from '@/store/calendar/startDateTracking';
 import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
+import { startRunRefresh } from '@/store/runs/startRunRefresh';
 import { startWatchSync } from '@/store/watch/startWatchSync';
 import { type ListenerContext } from './ListenerContext';
 
@@ -9,6 +10,7 @@ export function startListeners(context: ListenerContext): Unsubscribe {
   const subscriptions = [
     ...startDateTracking(context),
     ...startPermissionTracking(context),
+    ...startRunRefresh(context),
     ...startWatchSync(context),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,43 +1,100 @@
-import { getEpochMs } from '@/core/calendar/timestamp';
-import { completeSession } from '@/core/plan/editSession';
-import { runDetailsSchema, type RunRecord, runSummarySchema } from '@/core/runs/schema';
+import union from 'lodash/union';
+import { completeSession, reopenSessionOfRun } from '@/core/plan/editSession';
+import { type RunRecord, runSummarySchema } from '@/core/runs/schema';
 import { type Transaction } from '@/services/database/Database';
 import { type AppThunk } from '@/store/createStore';
 import { commitTransaction } from '@/store/storage/commitTransaction';
 import { createPlanEdit } from '@/store/training/createPlanEdit';
 import { selectTraining } from '@/store/training/trainingSlice';
-import { writeTrainingEdit } from '@/store/training/trainingStorage';
-import { runsLoaded, selectRunById } from './runsSlice';
+import { type TrainingEdit, writeTrainingEdit } from '@/store/training/trainingStorage';
+import { loadRuns } from './loadRuns';
+import { readRunDetails, readRunIds, readRunsById, type RunOrigin } from './runQueries';
+import { runsDeleted, selectSessionIdsByRunId } from './runsSlice';
+import { deleteRunRows, insertRunRows } from './runStatements';
 
-export function loadRuns(transaction: Transaction): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const rows = await transaction.queryRows<{ json: string }>('SELECT json FROM runs');
-    dispatch(runsLoaded(rows.map((row) => runSummarySchema.parse(JSON.parse(row.json)))));
+function createCompletionEdit({ id, sessionId }: RunRecord): TrainingEdit {
+  return createPlanEdit(({ plan }) => {
+    const isLinked = plan.sessions.some((session) => session.runId === id);
+    return isLinked || sessionId === null ? plan : completeSession(plan, sessionId, id);
+  });
+}
+
+function createDeletionEdit(runId: string): TrainingEdit {
+  const reopenSession = createPlanEdit(({ plan }) => reopenSessionOfRun(plan, runId));
+  return (training) =>
+    reopenSession({ ...training, deletedRunIds: union(training.deletedRunIds, [runId]) });
+}
+
+/**
+ * Stores `run` and completes its session. Returns false for a run that is stored or deleted
+ * already. Health can deliver a run before the watch does, so the watch's fuller record replaces it.
+ */
+export function writeRun(
+  transaction: Transaction,
+  run: RunRecord,
+  origin: RunOrigin,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (selectTraining(getState()).deletedRunIds.includes(run.id)) return false;
+    const [storedRun] = await readRunsById(transaction, [run.id]);
+    if (storedRun) {
+      const isReplacement = storedRun.origin === 'health' && origin === 'watch';
+      if (!isReplacement) return false;
+      await deleteRunRows(transaction, storedRun);
+    }
+    const healthId = storedRun?.healthId ?? run.healthId;
+    await insertRunRows(transaction, { ...run, healthId }, origin);
+    await dispatch(loadRuns(transaction));
+    await dispatch(writeTrainingEdit(transaction, createCompletionEdit(run)));
+    return true;
   };
 }
 
-/** Stores `run` and completes its session. A run that is stored or deleted already is ignored. */
+/** Stores a run from the watch in one transaction. Saving it again changes nothing. */
 export function saveRun(run: RunRecord): AppThunk<Promise<boolean>> {
-  return (dispatch, getState) =>
+  return (dispatch) =>
     dispatch(
       commitTransaction(async (transaction) => {
-        const isDeleted = selectTraining(getState()).deletedRunIds.includes(run.id);
-        if (isDeleted || selectRunById(getState(), run.id)) return;
-        const summary = runSummarySchema.parse(run);
-        await transaction.runStatement('INSERT INTO runs VALUES (?, ?, ?)', [
-          run.id,
-          getEpochMs(run.start),
-          JSON.stringify(summary),
-        ]);
-        await transaction.runStatement('INSERT INTO run_details VALUES (?, ?)', [
-          run.id,
-          JSON.stringify(runDetailsSchema.parse(run)),
-        ]);
-        transaction.afterCommit(() => dispatch(runsLoaded([summary])));
-        const { sessionId } = run;
-        if (sessionId === null) return;
-        const edit = createPlanEdit(({ plan }) => completeSession(plan, sessionId, run.id));
-        await dispatch(writeTrainingEdit(transaction, edit));
+        await dispatch(writeRun(transaction, run, 'watch'));
       }),
     );
+}
+
+/** Removes those of `runIds` that this device has, and reloads the rest. */
+export function removeRuns(transaction: Transaction, runIds: string[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    for (const run of await readRunsById(transaction, runIds)) {
+      await deleteRunRows(transaction, run);
+    }
+    transaction.afterCommit(() => dispatch(runsDeleted(runIds)));
+    await dispatch(loadRuns(transaction));
+  };
+}
+
+/** Deletes a run on every device and reopens its session. Its workout stays in Health. */
+export function deleteRun(runId: string): AppThunk<Promise<boolean>> {
+  return (dispatch) =>
+    dispatch(
+      commitTransaction(async (transaction) => {
+        await dispatch(writeTrainingEdit(transaction, createDeletionEdit(runId)));
+        await dispatch(removeRuns(transaction, [runId]));
+      }),
+    );
+}
+
+/** Reads a run with its samples, or null when it is not stored. Rejects on a storage error. */
+export function loadRunRecord(runId: string): AppThunk<Promise<RunRecord | null>> {
+  return (_dispatch, getState, { database }) =>
+    database.runTransaction(async (transaction) => {
+      const [run] = await readRunsById(transaction, [runId]);
+      if (!run) return null;
+      const sessionId = selectSessionIdsByRunId(getState()).get(runId) ?? null;
+      const summary = runSummarySchema.parse({ ...run, sessionId });
+      return { ...summary, ...(await readRunDetails(transaction, runId)) };
+    });
+}
+
+/** Returns the id of every stored run, oldest first. Rejects on a storage error. */
+export function listRunIds(): AppThunk<Promise<string[]>> {
+  return (_dispatch, _getState, { database }) => database.runTransaction(readRunIds);
 }

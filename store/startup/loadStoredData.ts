@@ -1,6 +1,6 @@
 import { type AppThunk } from '@/store/createStore';
 import { loadDeviceState } from '@/store/device/deviceStorage';
-import { loadRuns } from '@/store/runs/runThunks';
+import { loadRuns } from '@/store/runs/loadRuns';
 import { migrateDatabase } from '@/store/storage/migrations';
 import { loadTraining } from '@/store/training/trainingStorage';
 import { withTimeout } from '@/store/withTimeout';

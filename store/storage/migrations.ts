@@ -9,16 +9,40 @@ const MIGRATIONS = [
         key TEXT PRIMARY KEY,
         json TEXT NOT NULL
       );
+
       CREATE TABLE runs (
         id TEXT PRIMARY KEY,
+        kind TEXT NOT NULL,
+        start TEXT NOT NULL,
         start_epoch_ms INTEGER NOT NULL,
-        json TEXT NOT NULL
+        duration_s INTEGER NOT NULL,
+        distance_m REAL NOT NULL,
+        avg_pace_s INTEGER,
+        avg_hr INTEGER,
+        effort INTEGER NOT NULL,
+        health_id TEXT,
+        origin TEXT NOT NULL,
+        five_k_seconds INTEGER,
+        thumbnail_path TEXT
       );
-      CREATE INDEX runs_by_start ON runs (start_epoch_ms);
+      CREATE INDEX runs_by_start ON runs (start_epoch_ms, id);
+      CREATE INDEX runs_by_five_k ON runs (five_k_seconds);
+      CREATE INDEX runs_without_health_id ON runs (start_epoch_ms) WHERE health_id IS NULL;
+
       CREATE TABLE run_details (
         run_id TEXT PRIMARY KEY,
         json TEXT NOT NULL
       );
+
+      CREATE TABLE run_totals (
+        period TEXT NOT NULL,
+        start_date TEXT NOT NULL,
+        run_count INTEGER NOT NULL,
+        distance_m REAL NOT NULL,
+        is_streak_start INTEGER NOT NULL DEFAULT FALSE,
+        PRIMARY KEY (period, start_date)
+      );
+      CREATE INDEX streak_starts ON run_totals (start_date) WHERE is_streak_start;
     `,
   },
 ];

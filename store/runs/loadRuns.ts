@@ -1,0 +1,70 @@
+import { addDays, getMonthStart } from '@/core/calendar/calendarDate';
+import { getEpochMs, getLocalDate } from '@/core/calendar/timestamp';
+import { type Transaction } from '@/services/database/Database';
+import { selectToday } from '@/store/calendar/calendarSlice';
+import { type AppThunk } from '@/store/createStore';
+import { attemptAction } from '@/store/toast/attemptAction';
+import { readRunPage, readRunsById, readRunsSince } from './runQueries';
+import {
+  RUN_PAGE_SIZE,
+  type RunBatch,
+  runPageLoaded,
+  runsLoaded,
+  selectHasMoreRuns,
+  selectRunListLimit,
+  selectSessionIdsByRunId,
+} from './runsSlice';
+import { readRunStatistics } from './runStatistics';
+import { readPeriodTotals } from './runTotals';
+
+/** 30 days, and one more because the cutoff is midnight in UTC and not in the runner's zone. */
+const RECENT_DAY_COUNT = 31;
+
+async function readListedRuns(
+  transaction: Transaction,
+  page: { offset: number; limit: number },
+): Promise<RunBatch> {
+  const runs = await readRunPage(transaction, page);
+  const oldestRun = runs.at(-1);
+  if (!oldestRun) return { runs, monthTotals: {} };
+  // Across time zones, a later run can have an earlier local date.
+  const firstMonth = getMonthStart(addDays(getLocalDate(oldestRun.start), -2));
+  return { runs, monthTotals: await readPeriodTotals(transaction, 'month', firstMonth) };
+}
+
+/** Loads the statistics and the runs that screens need: listed, recent and linked to the plan. */
+export function loadRuns(transaction: Transaction): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const today = selectToday(state);
+    const recentEpochMs = getEpochMs(addDays(today, -RECENT_DAY_COUNT));
+    const listed = await readListedRuns(transaction, {
+      offset: 0,
+      limit: selectRunListLimit(state),
+    });
+    const action = runsLoaded({
+      runs: [
+        ...listed.runs,
+        ...(await readRunsSince(transaction, recentEpochMs)),
+        ...(await readRunsById(transaction, [...selectSessionIdsByRunId(state).keys()])),
+      ],
+      monthTotals: listed.monthTotals,
+      statistics: await readRunStatistics(transaction, today),
+    });
+    transaction.afterCommit(() => dispatch(action));
+  };
+}
+
+export function loadNextRunPage(): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    async function loadPage(transaction: Transaction): Promise<void> {
+      if (!selectHasMoreRuns(getState())) return;
+      const offset = selectRunListLimit(getState());
+      const page = await readListedRuns(transaction, { offset, limit: RUN_PAGE_SIZE });
+      dispatch(runPageLoaded(page));
+    }
+    return dispatch(
+      attemptAction(({ database }) => database.runTransaction(loadPage), 'runs.loadFailed'),
+    );
+  };
+}

@@ -1,0 +1,68 @@
+import { type RunDetails, runDetailsSchema, type RunSummary } from '@/core/runs/schema';
+import { type SqlConnection } from '@/services/database/Database';
+
+/** A run from Health lacks the step results and the cues of the watch's own recording. */
+export type RunOrigin = 'watch' | 'health';
+
+/** A row of `runs`. It has no `sessionId`, because the plan's `session.runId` holds that link. */
+export interface StoredRun extends Omit<RunSummary, 'sessionId'> {
+  origin: RunOrigin;
+  thumbnailPath: string | null;
+}
+
+const SELECT_RUNS = `
+  SELECT id, kind, start, duration_s AS durationS, distance_m AS distanceM,
+    avg_pace_s AS avgPaceS, avg_hr AS avgHr, effort, health_id AS healthId, origin,
+    thumbnail_path AS thumbnailPath
+  FROM runs`;
+
+export function readRunPage(
+  connection: SqlConnection,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<StoredRun[]> {
+  return connection.queryRows(
+    `${SELECT_RUNS} ORDER BY start_epoch_ms DESC, id DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+}
+
+export function readRunsSince(connection: SqlConnection, epochMs: number): Promise<StoredRun[]> {
+  return connection.queryRows(`${SELECT_RUNS} WHERE start_epoch_ms >= ?`, [epochMs]);
+}
+
+export function readRunsById(connection: SqlConnection, runIds: string[]): Promise<StoredRun[]> {
+  return connection.queryRows(`${SELECT_RUNS} WHERE id IN (SELECT value FROM json_each(?))`, [
+    JSON.stringify(runIds),
+  ]);
+}
+
+export async function readRunDetails(
+  connection: SqlConnection,
+  runId: string,
+): Promise<RunDetails> {
+  const [row] = await connection.queryRows<{ json: string }>(
+    'SELECT json FROM run_details WHERE run_id = ?',
+    [runId],
+  );
+  return runDetailsSchema.parse(JSON.parse(row.json));
+}
+
+async function readIds(connection: SqlConnection, sql: string): Promise<string[]> {
+  const rows = await connection.queryRows<{ id: string }>(sql);
+  return rows.map((row) => row.id);
+}
+
+export function readRunIds(connection: SqlConnection): Promise<string[]> {
+  return readIds(connection, 'SELECT id FROM runs ORDER BY start_epoch_ms');
+}
+
+export function readRunIdsWithoutHealthId(connection: SqlConnection): Promise<string[]> {
+  return readIds(connection, 'SELECT id FROM runs WHERE health_id IS NULL ORDER BY start_epoch_ms');
+}
+
+export async function readBestFiveKSeconds(connection: SqlConnection): Promise<number | null> {
+  const [row] = await connection.queryRows<{ fiveKSeconds: number | null }>(
+    'SELECT min(five_k_seconds) AS fiveKSeconds FROM runs',
+  );
+  return row.fiveKSeconds;
+}
