@@ -13,6 +13,7 @@ export const colors = {
   text: '#FFFFFF',
   textSecondary: '#AEAEB2',
   textMuted: '#98989F',
+  placeholder: '#6E6E73',
 
   accent: '#D4FF44',
   onAccent: '#0A0A0A',

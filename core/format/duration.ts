@@ -21,6 +21,12 @@ function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** Formats a 5K time, which is "60:00" at its limit and never "1:00:00". */
+export function formatMinutesAndSeconds(durationS: number): string {
+  const { hours, minutes, seconds } = splitDuration(durationS);
+  return `${hours * 60 + minutes}:${padToTwoDigits(seconds)}`;
+}
+
 /** Formats as a stopwatch does: "5:07" and "1:03:20". */
 export function formatDuration(durationS: number): string {
   const { hours, minutes, seconds } = splitDuration(durationS);

@@ -1,5 +1,6 @@
 import { common } from './common';
 import { cues } from './cues';
+import { fiveKTime } from './fiveKTime';
 import { format } from './format';
 import { goalSetup } from './goalSetup';
 import { importPlan } from './importPlan';
@@ -23,6 +24,7 @@ import { workoutDetail } from './workoutDetail';
 export const en = {
   common,
   cues,
+  fiveKTime,
   format,
   goalSetup,
   importPlan,

@@ -1,1 +1,31 @@
-export const plan = {};
+export const plan = {
+  progress: '%{doneCount} of %{sessionCount} runs',
+  weeksToGo: { one: 'Final week', other: '%{count} weeks to go' },
+  block: 'Block %{number}',
+  earlierWeeks: { one: 'Show 1 earlier week', other: 'Show %{count} earlier weeks' },
+  chart: {
+    title: { km: 'Kilometers a week', mi: 'Miles a week' },
+    week: 'Week %{number}, %{distance}',
+  },
+  empty: {
+    overline: 'No goal yet',
+    title: 'Your plan starts with a goal',
+    message: 'Tell us what you’re aiming for, and every week will be laid out here.',
+  },
+  actions: {
+    title: 'Your plan',
+    share: 'Share plan',
+    shareDetail: 'Sends the workouts, never your runs or paces',
+    changeGoal: 'Change goal',
+    changeGoalDetail: 'A new race, date or weekly rhythm',
+    delete: 'Delete plan',
+  },
+  deleteDialog: {
+    title: 'Delete this plan?',
+    message: 'It goes from your watch and your other devices too. Your finished runs stay in Runs.',
+  },
+  replacement: {
+    title: 'Replaces your %{goal} plan',
+    message: 'Your finished runs stay in Runs',
+  },
+};

@@ -2,6 +2,7 @@ import { type Unsubscribe } from '@/services/Unsubscribe';
 import { startDateTracking } from '@/store/calendar/startDateTracking';
 import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
 import { startRunRefresh } from '@/store/runs/startRunRefresh';
+import { startHabitRollover } from '@/store/training/startHabitRollover';
 import { startWatchSync } from '@/store/watch/startWatchSync';
 import { type ListenerContext } from './ListenerContext';
 
@@ -11,6 +12,7 @@ export function startListeners(context: ListenerContext): Unsubscribe {
     ...startDateTracking(context),
     ...startPermissionTracking(context),
     ...startRunRefresh(context),
+    ...startHabitRollover(context),
     ...startWatchSync(context),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

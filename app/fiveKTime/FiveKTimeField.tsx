@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { ZoneLabel } from '@/components/workout/ZoneLabel';
+import { formatMinutesAndSeconds } from '@/core/format/duration';
+import { getPaceQuantity, getPaceRangeQuantity } from '@/core/format/pace';
+import { getPaceRange, PACE_ZONES } from '@/core/pace/paceZones';
+import { parseFiveKTime } from '@/core/pace/parseFiveKTime';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectUnits } from '@/store/training/trainingSlice';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
+import { maxFontScales, typography } from '@/theme/typography';
+
+interface FiveKTimeFieldProps {
+  text: string;
+  onChangeText(text: string): void;
+}
+
+/** A 5K time input that shows the pace zones of a valid time, and the error of an invalid one. */
+export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): ReactElement {
+  const units = useAppSelector(selectUnits);
+  const [isFocused, setIsFocused] = useState(false);
+  const result = parseFiveKTime(text);
+  const placeholder = translate('fiveKTime.placeholder');
+  const isIncomplete = text === '' || (isFocused && text.length < placeholder.length);
+  const error = result.success || isIncomplete ? null : result.error;
+
+  function finishEditing(): void {
+    setIsFocused(false);
+    if (!result.success) return;
+    const formattedText = formatMinutesAndSeconds(result.fiveKSeconds);
+    if (formattedText !== text) onChangeText(formattedText);
+  }
+
+  return (
+    <Card isSelected={isFocused || result.success} style={error && styles.invalid}>
+      <TextInput
+        aria-label={translate('fiveKTime.fieldLabel')}
+        value={text}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={finishEditing}
+        placeholder={placeholder}
+        placeholderTextColor={colors.placeholder}
+        selectionColor={colors.accent}
+        keyboardType="numbers-and-punctuation"
+        keyboardAppearance="dark"
+        returnKeyType="done"
+        autoCorrect={false}
+        maxFontSizeMultiplier={maxFontScales.numeral}
+        style={styles.input}
+      />
+      {error && (
+        <AppText role="alert" variant="detail" color={colors.warning} isCentered>
+          {translate(`fiveKTime.error.${error}`)}
+        </AppText>
+      )}
+      <View style={styles.zones}>
+        {PACE_ZONES.map((zone) => {
+          const { value, unit } = result.success
+            ? getPaceRangeQuantity(getPaceRange(zone, result.fiveKSeconds), units)
+            : getPaceQuantity(null, units);
+          return (
+            <View key={zone} accessible style={styles.zone}>
+              <ZoneLabel zone={zone} isCaption />
+              <AppText variant="label" isTabular>
+                {value}
+                <AppText variant="unit" color={colors.textSecondary}>{` ${unit}`}</AppText>
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  invalid: { borderColor: colors.warning, backgroundColor: colors.card },
+  input: {
+    ...typography.numeral,
+    color: colors.text,
+    textAlign: 'center',
+    // The card's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  zones: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  zone: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,96 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
+import { type Units } from '@/core/format/units';
+import { type PlanWeek } from '@/core/plan/planWeeks';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { radius } from '@/theme/spacing';
+import { PhaseAxis } from './PhaseAxis';
+
+const MAX_BAR_HEIGHT = 62;
+/** A chart that can be tapped scrolls instead of making its columns narrower than this. */
+const MIN_PRESSABLE_COLUMN_WIDTH = 25;
+const MIN_LABELLED_COLUMN_WIDTH = 17;
+
+interface VolumeChartProps {
+  weeks: PlanWeek[];
+  units: Units;
+  /** Highlights this week, and dims those before and after it. */
+  currentWeekIndex?: number;
+  onSelectWeek?(weekIndex: number): void;
+}
+
+function getBarColor(weekIndex: number, currentWeekIndex = weekIndex): string {
+  if (weekIndex === currentWeekIndex) return colors.accent;
+  return weekIndex < currentWeekIndex ? colors.accentDimmed : colors.inactive;
+}
+
+/** The planned distance of each week, above the plan's phases. */
+export function VolumeChart({
+  weeks,
+  units,
+  currentWeekIndex,
+  onSelectWeek,
+}: VolumeChartProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const [visibleWidth, setVisibleWidth] = useState(0);
+  const minWidth = onSelectWeek ? weeks.length * MIN_PRESSABLE_COLUMN_WIDTH : 0;
+  const columnWidth = Math.max(visibleWidth, minWidth) / weeks.length;
+  const maxDistanceM = Math.max(...weeks.map((week) => week.distanceM));
+  const currentColumnIndex = weeks.findIndex((week) => week.weekIndex === currentWeekIndex);
+  const centeredOffset = Math.max(0, currentColumnIndex * columnWidth - visibleWidth / 2);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: centeredOffset, animated: false });
+  }, [centeredOffset]);
+
+  function renderColumn({ weekIndex, distanceM }: PlanWeek): ReactElement {
+    const barStyle = {
+      height: (MAX_BAR_HEIGHT * distanceM) / maxDistanceM,
+      backgroundColor: getBarColor(weekIndex, currentWeekIndex),
+    };
+    return (
+      <Pressable
+        key={weekIndex}
+        role={onSelectWeek ? 'button' : 'img'}
+        aria-label={translate('plan.chart.week', {
+          number: weekIndex + 1,
+          distance: formatDistance(distanceM, units, 0),
+        })}
+        onPress={onSelectWeek && (() => onSelectWeek(weekIndex))}
+        style={({ pressed }) => [styles.column, pressed && onSelectWeek && styles.pressed]}
+      >
+        <AppText variant="axis" color={colors.textMuted} allowFontScaling={false}>
+          {columnWidth < MIN_LABELLED_COLUMN_WIDTH
+            ? ' '
+            : getDistanceQuantity(distanceM, units, 0).value}
+        </AppText>
+        <View style={[styles.bar, barStyle]} />
+      </Pressable>
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
+      contentContainerStyle={[styles.content, { minWidth }]}
+    >
+      <View style={styles.columns}>{weeks.map(renderColumn)}</View>
+      <PhaseAxis weeks={weeks} columnWidth={columnWidth} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', flexDirection: 'column', overflow: 'hidden' },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  pressed: { opacity: 0.6 },
+  bar: { width: '86%', minHeight: 3, borderRadius: radius.bar },
+});

@@ -1,0 +1,36 @@
+import { getLocalDate } from '@/core/calendar/timestamp';
+import { type FiveKTime } from '@/core/pace/schema';
+import { rebuildPlan } from '@/core/plan/rebuildPlan';
+import { type Program } from '@/core/plan/schema';
+import { updatePlanPaces } from '@/core/plan/updatePaces';
+import { type Services } from '@/services/Services';
+import { type TrainingEdit } from './trainingStorage';
+
+/** Returns an edit that sets the 5K time and applies it to the planned sessions from today on. */
+export function createPaceProfileEdit(
+  { fiveKSeconds, source }: FiveKTime,
+  { clock, system }: Services,
+): TrainingEdit {
+  const updatedAt = clock.getNow();
+  const today = getLocalDate(updatedAt);
+
+  function updateProgram(program: Program, isFirstTime: boolean): Program {
+    const { goal, plan } = program;
+    if (!isFirstTime) return { goal, plan: updatePlanPaces(plan, fiveKSeconds, today) };
+    // The sessions were sized for an estimated pace, so new targets alone would not fit them.
+    const { longestRecentRunM } = goal;
+    return rebuildPlan({
+      program,
+      fiveKSeconds,
+      longestRecentRunM,
+      today,
+      createId: system.createId,
+    });
+  }
+
+  return (training) => ({
+    ...training,
+    paceProfile: { fiveKSeconds, source, updatedAt },
+    program: training.program && updateProgram(training.program, training.paceProfile === null),
+  });
+}
