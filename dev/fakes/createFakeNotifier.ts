@@ -5,7 +5,7 @@ import { type Permission } from '@/services/Permission';
 import { createEmitter } from './createEmitter';
 import { createFakePermission, type FakePermission } from './createFakePermission';
 
-interface PendingReminder {
+export interface PendingReminder {
   sessionId: string;
   date: CalendarDate;
   time: TimeOfDay;

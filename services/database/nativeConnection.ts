@@ -1,8 +1,8 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { type SqlConnection } from './Database';
 
-export async function openNativeConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('pacenote.db');
+export async function openNativeConnection(fileName = 'pacenote.db'): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(fileName);
   return {
     executeScript: (sql) => database.execAsync(sql),
     async runStatement(sql, parameters) {
