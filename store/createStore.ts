@@ -11,6 +11,8 @@ import { createEmptyTrainingData } from '@/core/sync/trainingData';
 import { type Services } from '@/services/Services';
 import { calendarSlice } from './calendar/calendarSlice';
 import { deviceSlice } from './device/deviceSlice';
+import { healthSlice } from './health/healthSlice';
+import { paceUpdateSlice } from './paceUpdate/paceUpdateSlice';
 import { permissionsSlice } from './permissions/permissionsSlice';
 import { runsSlice } from './runs/runsSlice';
 import { startupSlice } from './startup/startupSlice';
@@ -21,6 +23,8 @@ import { watchSlice } from './watch/watchSlice';
 const rootReducer = combineSlices(
   calendarSlice,
   deviceSlice,
+  healthSlice,
+  paceUpdateSlice,
   permissionsSlice,
   runsSlice,
   startupSlice,

@@ -10,12 +10,26 @@ export interface HealthRun {
   distanceM: number;
 }
 
+export interface AddedRuns {
+  /** Newest first. */
+  runIds: string[];
+  /** Marks the end of this list for the next call. */
+  anchor: string | null;
+}
+
 export interface HealthStore {
   /** Returns the permission to save workouts. Health does not reveal the permission to read. */
   getPermission(): Promise<Permission>;
   requestPermission(): Promise<void>;
   /** Returns the runs from `minKm` to `maxKm` long, newest first. */
   listRuns(minKm: number, maxKm: number): Promise<HealthRun[]>;
-  /** Saves `run` with its route and effort score, and returns its `healthId`. */
+  /**
+   * Saves `run` unless Health has it already, and returns its `healthId`. The route and the effort
+   * score are added as far as they are allowed.
+   */
   saveWorkout(run: RunRecord): Promise<string>;
+  /** Lists the Pacenote runs that reached Health after `anchor`, or all of them when it is null. */
+  listAddedRuns(anchor: string | null): Promise<AddedRuns>;
+  /** Rebuilds a Pacenote run from its workout. Returns null when Health no longer has it. */
+  readRun(runId: string): Promise<RunRecord | null>;
 }

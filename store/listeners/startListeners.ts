@@ -1,5 +1,6 @@
 import { type Unsubscribe } from '@/services/Unsubscribe';
 import { startDateTracking } from '@/store/calendar/startDateTracking';
+import { startHealthSync } from '@/store/health/startHealthSync';
 import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
 import { startRunRefresh } from '@/store/runs/startRunRefresh';
 import { startHabitRollover } from '@/store/training/startHabitRollover';
@@ -10,6 +11,7 @@ import { type ListenerContext } from './ListenerContext';
 export function startListeners(context: ListenerContext): Unsubscribe {
   const subscriptions = [
     ...startDateTracking(context),
+    ...startHealthSync(context),
     ...startPermissionTracking(context),
     ...startRunRefresh(context),
     ...startHabitRollover(context),

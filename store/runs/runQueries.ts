@@ -7,13 +7,14 @@ export type RunOrigin = 'watch' | 'health';
 /** A row of `runs`. It has no `sessionId`, because the plan's `session.runId` holds that link. */
 export interface StoredRun extends Omit<RunSummary, 'sessionId'> {
   origin: RunOrigin;
-  thumbnailPath: string | null;
+  /** The `points` of an SVG polyline in the unit square, or null without a route. */
+  thumbnailPoints: string | null;
 }
 
 const SELECT_RUNS = `
   SELECT id, kind, start, duration_s AS durationS, distance_m AS distanceM,
     avg_pace_s AS avgPaceS, avg_hr AS avgHr, effort, health_id AS healthId, origin,
-    thumbnail_path AS thumbnailPath
+    thumbnail_points AS thumbnailPoints
   FROM runs`;
 
 export function readRunPage(

@@ -1,4 +1,6 @@
 import { getEpochMs } from '@/core/calendar/timestamp';
+import { createRouteThumbnail } from '@/core/runs/analysis/routeThumbnail';
+import { measureFiveK } from '@/core/runs/measureFiveK';
 import { runDetailsSchema, type RunRecord } from '@/core/runs/schema';
 import { type SqlConnection } from '@/services/database/Database';
 import { type RunOrigin, type StoredRun } from './runQueries';
@@ -12,7 +14,7 @@ export async function insertRunRows(
   await connection.runStatement(
     `INSERT INTO runs (
       id, kind, start, start_epoch_ms, duration_s, distance_m, avg_pace_s, avg_hr, effort,
-      health_id, origin, five_k_seconds, thumbnail_path
+      health_id, origin, five_k_seconds, thumbnail_points
     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       run.id,
@@ -26,8 +28,8 @@ export async function insertRunRows(
       run.effort,
       run.healthId,
       origin,
-      null,
-      null,
+      measureFiveK(run)?.durationS ?? null,
+      createRouteThumbnail(run)?.flat().join(' ') ?? null,
     ],
   );
   await connection.runStatement('INSERT INTO run_details (run_id, json) VALUES (?, ?)', [

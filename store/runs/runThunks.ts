@@ -1,8 +1,10 @@
 import union from 'lodash/union';
 import { completeSession, reopenSessionOfRun } from '@/core/plan/editSession';
+import { measureFiveK } from '@/core/runs/measureFiveK';
 import { type RunRecord, runSummarySchema } from '@/core/runs/schema';
 import { type Transaction } from '@/services/database/Database';
 import { type AppThunk } from '@/store/createStore';
+import { proposePaceUpdate } from '@/store/paceUpdate/paceUpdateThunks';
 import { commitTransaction } from '@/store/storage/commitTransaction';
 import { createPlanEdit } from '@/store/training/createPlanEdit';
 import { selectTraining } from '@/store/training/trainingSlice';
@@ -26,8 +28,8 @@ function createDeletionEdit(runId: string): TrainingEdit {
 }
 
 /**
- * Stores `run` and completes its session. Returns false for a run that is stored or deleted
- * already. Health can deliver a run before the watch does, so the watch's fuller record replaces it.
+ * Stores `run` and completes its session. Returns false for a run that is deleted, or that the watch
+ * has delivered already. A copy from Health is replaced, because it is less complete.
  */
 export function writeRun(
   transaction: Transaction,
@@ -37,12 +39,9 @@ export function writeRun(
   return async (dispatch, getState) => {
     if (selectTraining(getState()).deletedRunIds.includes(run.id)) return false;
     const [storedRun] = await readRunsById(transaction, [run.id]);
-    if (storedRun) {
-      const isReplacement = storedRun.origin === 'health' && origin === 'watch';
-      if (!isReplacement) return false;
-      await deleteRunRows(transaction, storedRun);
-    }
-    const healthId = storedRun?.healthId ?? run.healthId;
+    if (storedRun?.origin === 'watch') return false;
+    if (storedRun) await deleteRunRows(transaction, storedRun);
+    const healthId = run.healthId ?? storedRun?.healthId ?? null;
     await insertRunRows(transaction, { ...run, healthId }, origin);
     await dispatch(loadRuns(transaction));
     await dispatch(writeTrainingEdit(transaction, createCompletionEdit(run)));
@@ -55,7 +54,9 @@ export function saveRun(run: RunRecord): AppThunk<Promise<boolean>> {
   return (dispatch) =>
     dispatch(
       commitTransaction(async (transaction) => {
-        await dispatch(writeRun(transaction, run, 'watch'));
+        const isNew = await dispatch(writeRun(transaction, run, 'watch'));
+        const fiveK = isNew ? measureFiveK(run) : null;
+        if (fiveK) await dispatch(proposePaceUpdate(transaction, { ...fiveK, runId: run.id }));
       }),
     );
 }

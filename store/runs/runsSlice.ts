@@ -66,6 +66,7 @@ export const runsSlice = createSlice({
     selectStoredRuns: runsAdapter.getSelectors().selectAll,
     selectRunListLimit: (state) => state.listLimit,
     selectHasMoreRuns: (state) => state.listLimit < state.statistics.allTimeTotal.runCount,
+    selectRunCount: (state) => state.statistics.allTimeTotal.runCount,
     selectMonthTotals: (state) => state.monthTotals,
     selectRunStatistics: (state) => state.statistics,
   },
@@ -76,6 +77,7 @@ export const {
   selectStoredRuns,
   selectRunListLimit,
   selectHasMoreRuns,
+  selectRunCount,
   selectMonthTotals,
   selectRunStatistics,
 } = runsSlice.selectors;

@@ -1,5 +1,6 @@
 import { type AppThunk } from '@/store/createStore';
 import { loadDeviceState } from '@/store/device/deviceStorage';
+import { loadPaceUpdate } from '@/store/paceUpdate/paceUpdateThunks';
 import { loadRuns } from '@/store/runs/loadRuns';
 import { migrateDatabase } from '@/store/storage/migrations';
 import { loadTraining } from '@/store/training/trainingStorage';
@@ -17,6 +18,7 @@ export function loadStoredData(): AppThunk<Promise<void>> {
           await dispatch(loadDeviceState(transaction));
           await dispatch(loadTraining(transaction));
           await dispatch(loadRuns(transaction));
+          await dispatch(loadPaceUpdate(transaction));
         }),
       );
       dispatch(startupStatusChanged('ready'));

@@ -23,7 +23,7 @@ const MIGRATIONS = [
         health_id TEXT,
         origin TEXT NOT NULL,
         five_k_seconds INTEGER,
-        thumbnail_path TEXT
+        thumbnail_points TEXT
       );
       CREATE INDEX runs_by_start ON runs (start_epoch_ms, id);
       CREATE INDEX runs_by_five_k ON runs (five_k_seconds);
