@@ -1,5 +1,5 @@
 export const format = {
-  unit: { km: 'km', mi: 'mi', m: 'm', h: 'h', min: 'min', s: 's', bpm: 'bpm' },
+  unit: { km: 'km', mi: 'mi', m: 'm', ft: 'ft', h: 'h', min: 'min', s: 's', bpm: 'bpm' },
   paceUnit: { km: '/km', mi: '/mi' },
   noPace: '–:––',
   today: 'Today',

@@ -1,14 +1,10 @@
-import { bisector, groups, pairs, range } from 'd3-array';
+import { groups, pairs, range } from 'd3-array';
 import { RUN_START } from '@/core/runs/computeSplits';
 import { type DistanceSample, type RoutePoint, type RunDetails } from '@/core/runs/schema';
-
-/** Route points are stored about every 3 s. A longer interval than this one is a GPS gap. */
-const MAX_ROUTE_INTERVAL_S = 15;
-
-const timeBisector = bisector((item: { elapsedS: number }) => item.elapsedS);
+import { MAX_SAMPLE_INTERVAL_S, sliceByTime, timeBisector } from './timeline';
 
 /** A part of a run with no pause and no GPS gap in it. */
-export interface ContinuousSegment {
+interface ContinuousSegment {
   route: RoutePoint[];
   /** Cumulative from the start of the run. */
   samples: DistanceSample[];
@@ -21,14 +17,14 @@ export function splitRouteAtPauses({ route, pauses }: RunDetails): RoutePoint[][
 
 function splitRouteAtGaps(route: RoutePoint[]): RoutePoint[][] {
   const gapIndexes = range(1, route.length).filter(
-    (index) => route[index].t - route[index - 1].t > MAX_ROUTE_INTERVAL_S,
+    (index) => route[index].t - route[index - 1].t > MAX_SAMPLE_INTERVAL_S,
   );
   return pairs([0, ...gapIndexes, route.length], (start, end) => route.slice(start, end));
 }
 
 /** The few seconds between a start, pause or finish and the nearest route point are no gap. */
 function snapToBoundary(pointS: number, boundaryS: number): number {
-  return Math.abs(pointS - boundaryS) > MAX_ROUTE_INTERVAL_S ? pointS : boundaryS;
+  return Math.abs(pointS - boundaryS) > MAX_SAMPLE_INTERVAL_S ? pointS : boundaryS;
 }
 
 /** Splits `run` at its pauses and GPS gaps. A run without a route has no segments. */
@@ -41,12 +37,6 @@ export function listContinuousSegments(run: RunDetails): ContinuousSegment[] {
       const pauseCount = timeBisector.left(run.pauses, route[0].t);
       const startS = snapToBoundary(route[0].t, boundaries[pauseCount].elapsedS);
       const endS = snapToBoundary(route[route.length - 1].t, boundaries[pauseCount + 1].elapsedS);
-      return {
-        route,
-        samples: samples.slice(
-          timeBisector.left(samples, startS),
-          timeBisector.right(samples, endS),
-        ),
-      };
+      return { route, samples: sliceByTime(samples, { startS, endS }) };
     });
 }

@@ -1,7 +1,7 @@
 import { extent } from 'd3-array';
 import { geoOrthographic } from 'd3-geo';
 import simplify from 'simplify-js';
-import { type RoutePoint } from '@/core/runs/schema';
+import { type RoutePoint, type RunDetails } from '@/core/runs/schema';
 import { EARTH_RADIUS_M } from '@/core/tracking/geodesy';
 
 /** A smaller route is not enlarged further, because its shape would be mostly GPS noise. */
@@ -25,6 +25,14 @@ export interface ProjectedPoint extends Point {
 interface ProjectedRoute {
   points: ProjectedPoint[];
   unitsPerM: number;
+}
+
+export function hasRoute({ route }: Pick<RunDetails, 'route'>): boolean {
+  return route.length >= 2;
+}
+
+export function getPointDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
 /** Centers a non-empty `route` in `size`, with north up and one scale for both axes. */

@@ -1,7 +1,7 @@
 import round from 'lodash/round';
 import * as z from 'zod/mini';
 import { type RunDetails } from '@/core/runs/schema';
-import { projectRoute, simplifyToCount } from './routeGeometry';
+import { hasRoute, projectRoute, simplifyToCount } from './routeGeometry';
 
 const UNIT_SQUARE = { width: 1, height: 1 };
 const MAX_POINT_COUNT = 64;
@@ -19,9 +19,9 @@ function roundCoordinate(value: number): number {
 }
 
 /** Returns the outline of the route in true proportions, or null when the run has no route. */
-export function createRouteThumbnail({ route }: Pick<RunDetails, 'route'>): RouteThumbnail | null {
-  if (route.length < 2) return null;
-  const { points } = projectRoute(route, UNIT_SQUARE);
+export function createRouteThumbnail(run: Pick<RunDetails, 'route'>): RouteThumbnail | null {
+  if (!hasRoute(run)) return null;
+  const { points } = projectRoute(run.route, UNIT_SQUARE);
   return simplifyToCount(points, MAX_POINT_COUNT, TOLERANCE).map(({ x, y }) => [
     roundCoordinate(x),
     roundCoordinate(y),

@@ -1,0 +1,37 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { formatDuration } from '@/core/format/duration';
+import { type SpokenCue } from '@/core/runs/schema';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
+import { ExpandableList } from './ExpandableList';
+import { TitledCard } from './TitledCard';
+
+export function CuesCard({ cues }: { cues: SpokenCue[] }): ReactElement {
+  return (
+    <TitledCard title={translate('runDetail.cues.title')}>
+      <ExpandableList
+        items={cues}
+        expandTitle={translate('runDetail.cues.showAll', { count: cues.length })}
+        renderItem={({ elapsedS, text }) => (
+          <View style={styles.cue}>
+            <AppText variant="detail" color={colors.textMuted} isTabular style={styles.time}>
+              {formatDuration(elapsedS)}
+            </AppText>
+            <AppText variant="detail" style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+        )}
+      />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: { flexDirection: 'row', gap: spacing.sm },
+  time: { minWidth: 44 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { max } from 'd3-array';
+import { type ReactElement } from 'react';
+import { LineChart } from '@/components/charts/LineChart';
+import { type CursorReadout } from '@/components/charts/LineChartCursor';
+import { Notice } from '@/components/Notice';
+import { createHeartRateChart } from '@/core/runs/analysis/charts';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { type SeriesCardProps } from './cardProps';
+import { formatDistanceAndTime } from './formatDistanceAndTime';
+import { TitledCard } from './TitledCard';
+
+export function HeartRateCard({ run, series, units }: SeriesCardProps): ReactElement | null {
+  if (run.avgHr === null) {
+    return (
+      <Notice
+        icon="heart-outline"
+        color={colors.textSecondary}
+        title={translate('runDetail.heartRate.missingTitle')}
+        message={translate('runDetail.heartRate.missingMessage')}
+      />
+    );
+  }
+  const chart = createHeartRateChart(series, units);
+  const maxBpm = max(run.samples, (sample) => sample.heartRateBpm);
+  if (chart === null || maxBpm === undefined) return null;
+
+  function getReadout(pointIndex: number): CursorReadout {
+    const bpm = series[pointIndex].heartRateBpm;
+    return {
+      value:
+        bpm === null
+          ? translate('runDetail.cursor.noHeartRate')
+          : translate('runDetail.heartRate.value', { bpm }),
+      position: formatDistanceAndTime(series[pointIndex], units),
+    };
+  }
+
+  return (
+    <TitledCard
+      title={translate('runDetail.heartRate.title')}
+      detail={translate('runDetail.heartRate.max', { bpm: maxBpm })}
+    >
+      <LineChart
+        data={chart}
+        color={colors.health}
+        getReadout={getReadout}
+        summary={translate('runDetail.heartRate.summary', { averageBpm: run.avgHr, maxBpm })}
+      />
+    </TitledCard>
+  );
+}

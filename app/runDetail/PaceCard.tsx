@@ -1,0 +1,58 @@
+import { type ReactElement } from 'react';
+import { LineChart } from '@/components/charts/LineChart';
+import { type CursorReadout } from '@/components/charts/LineChartCursor';
+import { Pill } from '@/components/Pill';
+import { formatSpokenPace } from '@/core/cues/spokenQuantities';
+import { formatPace } from '@/core/format/pace';
+import { createPaceChart } from '@/core/runs/analysis/charts';
+import { getBestPace } from '@/core/runs/analysis/series';
+import { getOnTargetFraction, listTargetBands } from '@/core/runs/analysis/targets';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { type SeriesCardProps } from './cardProps';
+import { formatDistanceAndTime } from './formatDistanceAndTime';
+import { TitledCard } from './TitledCard';
+
+const MIN_HIGHLIGHTED_FRACTION = 0.5;
+
+function OnTargetPill({ fraction }: { fraction: number }): ReactElement {
+  return (
+    <Pill
+      label={translate('runDetail.pace.onTarget', { percent: Math.round(fraction * 100) })}
+      color={fraction >= MIN_HIGHLIGHTED_FRACTION ? colors.accent : colors.textSecondary}
+    />
+  );
+}
+
+export function PaceCard({ run, series, units }: SeriesCardProps): ReactElement | null {
+  const chart = createPaceChart(series, listTargetBands(run), units);
+  const bestPace = getBestPace(series);
+  if (chart === null || bestPace === null || run.avgPaceS === null) return null;
+  const onTargetFraction = getOnTargetFraction(run);
+
+  function getReadout(pointIndex: number): CursorReadout {
+    const pace = series[pointIndex].paceSecondsPerKm;
+    return {
+      value: pace === null ? translate('runDetail.cursor.stopped') : formatPace(pace, units),
+      position: formatDistanceAndTime(series[pointIndex], units),
+    };
+  }
+
+  return (
+    <TitledCard
+      title={translate('runDetail.pace.title')}
+      detail={translate('runDetail.pace.best', { pace: formatPace(bestPace, units) })}
+      accessory={onTargetFraction === null ? null : <OnTargetPill fraction={onTargetFraction} />}
+    >
+      <LineChart
+        data={chart}
+        color={colors.accent}
+        getReadout={getReadout}
+        summary={translate('runDetail.pace.summary', {
+          averagePace: formatSpokenPace(run.avgPaceS, units),
+          bestPace: formatSpokenPace(bestPace, units),
+        })}
+      />
+    </TitledCard>
+  );
+}

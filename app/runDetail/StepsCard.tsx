@@ -1,0 +1,105 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { SpacedRow } from '@/components/SpacedRow';
+import { formatDurationWithUnits } from '@/core/format/duration';
+import { joinDetails } from '@/core/format/joinDetails';
+import { formatPace, getPaceRangeQuantity } from '@/core/format/pace';
+import { type Units } from '@/core/format/units';
+import { getAveragePace } from '@/core/pace/averagePace';
+import { getTargetDeviationS } from '@/core/runs/analysis/targets';
+import { type StepResult } from '@/core/runs/schema';
+import { getStepTitle } from '@/core/workout/stepTitle';
+import { getStepTarget } from '@/core/workout/targets';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { radius, spacing } from '@/theme/spacing';
+import { workoutKindStyles } from '@/theme/workoutKinds';
+import { type RunCardProps } from './cardProps';
+import { ExpandableList } from './ExpandableList';
+import { formatDistanceAndTime } from './formatDistanceAndTime';
+import { TitledCard } from './TitledCard';
+
+interface StepResultProps {
+  result: StepResult;
+  units: Units;
+}
+
+function formatDeviation(deviationS: number): string {
+  if (deviationS === 0) return translate('runDetail.steps.onTarget');
+  const duration = formatDurationWithUnits(Math.abs(deviationS));
+  return translate(`runDetail.steps.${deviationS > 0 ? 'slow' : 'fast'}`, { duration });
+}
+
+/** Missing the advised pace of a warm-up or cool-down deserves no warning. */
+function getDeviationColor(deviationS: number, { step }: StepResult): string {
+  if (deviationS === 0) return colors.accent;
+  return step.type === 'run' ? colors.warning : colors.textSecondary;
+}
+
+function TargetComparison({ result, units }: StepResultProps): ReactElement | null {
+  const target = getStepTarget(result.step);
+  const deviationS = getTargetDeviationS(result, units);
+  if (target === null || deviationS === null) return null;
+  return (
+    <SpacedRow>
+      <AppText variant="caption" color={colors.textMuted}>
+        {translate('runDetail.steps.target', { range: getPaceRangeQuantity(target, units).value })}
+      </AppText>
+      <AppText variant="unit" color={getDeviationColor(deviationS, result)}>
+        {formatDeviation(deviationS)}
+      </AppText>
+    </SpacedRow>
+  );
+}
+
+function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number }): ReactElement {
+  const result = run.stepResults[stepIndex];
+  const steps = run.stepResults.map(({ step }) => step);
+  const pace = getAveragePace(result);
+  const stripeColor =
+    result.step.type === 'run' ? workoutKindStyles[run.kind].color : colors.inactive;
+  return (
+    <View style={styles.step}>
+      <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
+      <View style={styles.text}>
+        <SpacedRow>
+          <AppText variant="label">{getStepTitle({ kind: run.kind, steps }, stepIndex)}</AppText>
+          {pace !== null && (
+            <AppText variant="label" isTabular>
+              {formatPace(pace, units)}
+            </AppText>
+          )}
+        </SpacedRow>
+        <TargetComparison result={result} units={units} />
+        <AppText variant="caption" color={colors.textMuted}>
+          {joinDetails(
+            formatDistanceAndTime(
+              { distanceM: result.distanceM, elapsedS: result.durationS },
+              units,
+            ),
+            result.isComplete ? null : translate('runDetail.steps.endedEarly'),
+          )}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function StepsCard({ run, units }: RunCardProps): ReactElement {
+  return (
+    <TitledCard title={translate('runDetail.steps.title')}>
+      <ExpandableList
+        items={run.stepResults}
+        expandTitle={translate('runDetail.steps.showAll', { count: run.stepResults.length })}
+        renderItem={(_result, index) => <StepItem run={run} stepIndex={index} units={units} />}
+      />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: spacing.md },
+  stripe: { width: 4, borderRadius: radius.pill },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,48 @@
+import { type ReactElement } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
+import { type SplitMarker } from '@/core/runs/analysis/routeAnnotations';
+import { type Point } from '@/core/runs/analysis/routeGeometry';
+import { colors } from '@/theme/colors';
+import { routeStartColor } from '@/theme/runColors';
+import { fonts } from '@/theme/typography';
+import { ChartLabel } from './ChartLabel';
+
+/** The dark squares of a 3 × 3 checkered flag, centered on the origin. */
+const CHECKERED_FLAG_PATH =
+  'M-4.5 -4.5h3v3h-3z M1.5 -4.5h3v3h-3z M-1.5 -1.5h3v3h-3z M-4.5 1.5h3v3h-3z M1.5 1.5h3v3h-3z';
+
+interface RouteMarkersProps {
+  start: Point;
+  finish: Point;
+  splitMarkers: SplitMarker[];
+}
+
+/** The start is larger than the finish, so that it still shows as a ring where a loop closes. */
+export function RouteMarkers({ start, finish, splitMarkers }: RouteMarkersProps): ReactElement {
+  return (
+    <>
+      {splitMarkers.map(({ x, y, splitNumber }) => (
+        <G key={splitNumber}>
+          <Circle cx={x} cy={y} r={10} fill={colors.text} stroke={colors.sheet} />
+          <ChartLabel
+            x={x}
+            y={y}
+            textAnchor="middle"
+            fill={colors.onAccent}
+            fontFamily={fonts.bold}
+          >
+            {splitNumber}
+          </ChartLabel>
+        </G>
+      ))}
+      <G transform={`translate(${start.x} ${start.y})`}>
+        <Circle r={11} fill={routeStartColor} stroke={colors.sheet} />
+        <Path d="M-3 -4.5l8 4.5l-8 4.5z" fill={colors.onAccent} />
+      </G>
+      <G transform={`translate(${finish.x} ${finish.y})`}>
+        <Circle r={8.5} fill={colors.text} stroke={colors.sheet} />
+        <Path d={CHECKERED_FLAG_PATH} fill={colors.onAccent} />
+      </G>
+    </>
+  );
+}

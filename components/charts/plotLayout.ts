@@ -1,0 +1,30 @@
+import { type ScaleLinear, scaleLinear } from 'd3-scale';
+import { type ChartData } from '@/core/runs/analysis/charts';
+import { type Size } from '@/core/runs/analysis/routeGeometry';
+
+/** Room for the cursor's values above the plot, and for the axis labels beside and below it. */
+const MARGIN = { top: 28, right: 2, bottom: 22, left: 38 };
+
+export interface PlotLayout {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+  xScale: ScaleLinear<number, number>;
+  yScale: ScaleLinear<number, number>;
+}
+
+/** Both scales clamp, so a value beyond an axis is drawn at the edge of the plot. */
+export function createPlotLayout({ xAxis, yAxis }: ChartData, size: Size): PlotLayout {
+  const { left, top } = MARGIN;
+  const right = size.width - MARGIN.right;
+  const bottom = size.height - MARGIN.bottom;
+  return {
+    left,
+    right,
+    top,
+    bottom,
+    xScale: scaleLinear(xAxis.domain, [left, right]).clamp(true),
+    yScale: scaleLinear(yAxis.domain, [bottom, top]).clamp(true),
+  };
+}

@@ -1,0 +1,72 @@
+import { getLocalDate } from '@/core/calendar/timestamp';
+import { hasRoute } from '@/core/runs/analysis/routeGeometry';
+import { getTrackName, serializeGpx } from '@/core/runs/gpx';
+import { type RunRecord } from '@/core/runs/schema';
+import { translate } from '@/i18n';
+import { type SqlConnection } from '@/services/database/Database';
+import { type Services } from '@/services/Services';
+import { type AppDispatch, type AppThunk } from '@/store/createStore';
+import { listRunIds, loadRunRecord } from '@/store/runs/runThunks';
+import { attemptAction } from '@/store/toast/attemptAction';
+import { toastShown } from '@/store/toast/toastSlice';
+
+// Every GPX point needs a position, so a run without a route cannot be exported.
+
+function readRunsWithRoute(connection: SqlConnection): Promise<{ id: string }[]> {
+  return connection.queryRows(
+    'SELECT id FROM runs WHERE thumbnail_path IS NOT NULL ORDER BY start_epoch_ms',
+  );
+}
+
+/** Reads each record only when it is needed, and skips a run that was deleted in the meantime. */
+async function* loadRecords(
+  dispatch: AppDispatch,
+  runs: { id: string }[],
+): AsyncGenerator<RunRecord> {
+  for (const { id } of runs) {
+    const record = await dispatch(loadRunRecord(id));
+    if (record) yield record;
+  }
+}
+
+async function shareRun(dispatch: AppDispatch, { files }: Services, runId: string): Promise<void> {
+  const run = await dispatch(loadRunRecord(runId));
+  if (!run || !hasRoute(run)) {
+    dispatch(toastShown(translate('runDetail.export.noRoute')));
+    return;
+  }
+  await files.shareFile({ name: getTrackName(run), type: 'gpx', chunks: serializeGpx([run]) });
+}
+
+async function shareAllRuns(dispatch: AppDispatch, services: Services): Promise<void> {
+  const runs = await services.database.runTransaction(readRunsWithRoute);
+  const skippedCount = (await dispatch(listRunIds())).length - runs.length;
+  if (runs.length === 0) {
+    dispatch(toastShown(translate(`runDetail.export.${skippedCount > 0 ? 'noRoutes' : 'noRuns'}`)));
+    return;
+  }
+  const date = getLocalDate(services.clock.getNow());
+  await services.files.shareFile({
+    name: translate('runDetail.export.allRunsFileName', { date }),
+    type: 'gpx',
+    chunks: serializeGpx(loadRecords(dispatch, runs)),
+  });
+  if (skippedCount > 0) {
+    dispatch(toastShown(translate('runDetail.export.skippedRuns', { count: skippedCount })));
+  }
+}
+
+export function exportRun(runId: string): AppThunk<Promise<boolean>> {
+  return (dispatch) =>
+    dispatch(
+      attemptAction((services) => shareRun(dispatch, services, runId), 'runDetail.export.failed'),
+    );
+}
+
+/** Shares one GPX file with a track for each run, oldest first. */
+export function exportAllRuns(): AppThunk<Promise<boolean>> {
+  return (dispatch) =>
+    dispatch(
+      attemptAction((services) => shareAllRuns(dispatch, services), 'runDetail.export.failed'),
+    );
+}
