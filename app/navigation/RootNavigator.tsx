@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
+import { RunDetailScreen } from '@/app/runDetail/RunDetailScreen';
 import { colors } from '@/theme/colors';
 import { type RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +24,12 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="RunDetail"
+          component={RunDetailScreen}
+          // A swipe back from anywhere but the edge would compete with the chart cursor.
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );
