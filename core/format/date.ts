@@ -31,6 +31,12 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
   }
 }
 
+/** Formats as "February", or "December 2026" outside the year of `today`. */
+export function formatMonth(date: CalendarDate, today: CalendarDate): string {
+  const isThisYear = moment.utc(date).isSame(moment.utc(today), 'year');
+  return formatDate(date, isThisYear ? 'month' : 'monthYear');
+}
+
 /** `weekday` is 0 for Sunday through 6 for Saturday. */
 export function formatWeekday(weekday: number): string {
   return moment.weekdays(weekday);

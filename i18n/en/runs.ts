@@ -1,1 +1,34 @@
-export const runs = { loadFailed: 'Your earlier runs couldn’t be loaded. Try again.' };
+export const runs = {
+  overline: 'Your history',
+  loadFailed: 'Your earlier runs couldn’t be loaded. Scroll down to try again.',
+  empty: {
+    title: 'No runs yet',
+    message: 'Finish a run on your watch and it lands here, with its map, splits and effort.',
+    action: 'Go to Today',
+  },
+  thisWeek: 'This week',
+  bestFiveK: 'Best 5K',
+  streak: 'Streak',
+  streakUnit: { one: 'week', other: 'weeks' },
+  chartLabel: 'Distance in each of the last %{weekCount} weeks, up to this one: %{distances}',
+  effort: 'Effort',
+  rowLabel: '%{kind}, %{date}, %{distance} in %{duration}, %{pace}, effort %{effort} of 10',
+  noPace: 'no pace',
+  health: {
+    notSaving: 'Not saving to Health',
+    allowWithRuns: 'Your runs are safe here. Allow access to count them toward your rings.',
+    allowWithoutRuns: 'Allow access to save your runs there and bring back earlier ones.',
+    retry: 'Your runs are safe here, but Health didn’t take them all. Tap to try again.',
+    restoring: 'Restoring from Health',
+    restoringProgress: 'Run %{number} of %{total}',
+    instructions: {
+      title: 'Allow Health access',
+      openProfile: 'Open Health and tap your picture',
+      choosePacenote: 'Under Privacy, tap Apps, then Pacenote',
+      turnOn: 'Tap Turn On All',
+      result: 'When you come back, the runs you’ve already done are saved to Health too.',
+      open: 'Open Health',
+      openFailed: 'Health couldn’t be opened. Look for it on your Home Screen.',
+    },
+  },
+};

@@ -3,7 +3,13 @@ import { type PaceUpdate, shouldOfferUpdate } from '@/core/pace/paceUpdate';
 import { type RootState } from '@/store/createStore';
 import { selectFiveKSeconds, selectTraining } from '@/store/training/trainingSlice';
 
-const initialState: { unanswered: PaceUpdate | null } = { unanswered: null };
+interface PaceUpdateState {
+  unanswered: PaceUpdate | null;
+  /** The prompt was closed without an answer. It opens again on the next launch. */
+  isPostponed: boolean;
+}
+
+const initialState: PaceUpdateState = { unanswered: null, isPostponed: false };
 
 export const paceUpdateSlice = createSlice({
   name: 'paceUpdate',
@@ -11,11 +17,17 @@ export const paceUpdateSlice = createSlice({
   reducers: {
     paceUpdateChanged: (_state, action: PayloadAction<PaceUpdate | null>) => ({
       unanswered: action.payload,
+      isPostponed: false,
     }),
+    paceUpdatePostponed: (state) => ({ ...state, isPostponed: true }),
+    paceUpdateReopened: (state) => ({ ...state, isPostponed: false }),
   },
+  selectors: { selectIsPaceUpdatePostponed: (state) => state.isPostponed },
 });
 
-export const { paceUpdateChanged } = paceUpdateSlice.actions;
+export const { paceUpdateChanged, paceUpdatePostponed, paceUpdateReopened } =
+  paceUpdateSlice.actions;
+export const { selectIsPaceUpdatePostponed } = paceUpdateSlice.selectors;
 
 /** An update is withdrawn when its run is deleted, or when the 5K time has overtaken it. */
 export function selectPendingPaceUpdate(state: RootState): PaceUpdate | null {

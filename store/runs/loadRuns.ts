@@ -33,7 +33,10 @@ async function readListedRuns(
 }
 
 /** Loads the statistics and the runs that screens need: listed, recent and linked to the plan. */
-export function loadRuns(transaction: Transaction): AppThunk<Promise<void>> {
+export function loadRuns(
+  transaction: Transaction,
+  removedRunIds: string[] = [],
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
     const today = selectToday(state);
@@ -48,6 +51,7 @@ export function loadRuns(transaction: Transaction): AppThunk<Promise<void>> {
         ...(await readRunsSince(transaction, recentEpochMs)),
         ...(await readRunsById(transaction, [...selectSessionIdsByRunId(state).keys()])),
       ],
+      removedRunIds,
       monthTotals: listed.monthTotals,
       statistics: await readRunStatistics(transaction, today),
     });

@@ -57,6 +57,13 @@ export function readRunIds(connection: SqlConnection): Promise<string[]> {
   return readIds(connection, 'SELECT id FROM runs ORDER BY start_epoch_ms');
 }
 
+export function readRunIdsWithRoute(connection: SqlConnection): Promise<string[]> {
+  return readIds(
+    connection,
+    'SELECT id FROM runs WHERE thumbnail_points IS NOT NULL ORDER BY start_epoch_ms',
+  );
+}
+
 export function readRunIdsWithoutHealthId(connection: SqlConnection): Promise<string[]> {
   return readIds(connection, 'SELECT id FROM runs WHERE health_id IS NULL ORDER BY start_epoch_ms');
 }

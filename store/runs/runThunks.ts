@@ -11,7 +11,7 @@ import { selectTraining } from '@/store/training/trainingSlice';
 import { type TrainingEdit, writeTrainingEdit } from '@/store/training/trainingStorage';
 import { loadRuns } from './loadRuns';
 import { readRunDetails, readRunIds, readRunsById, type RunOrigin } from './runQueries';
-import { runsDeleted, selectSessionIdsByRunId } from './runsSlice';
+import { selectSessionIdsByRunId } from './runsSlice';
 import { deleteRunRows, insertRunRows } from './runStatements';
 
 function createCompletionEdit({ id, sessionId }: RunRecord): TrainingEdit {
@@ -67,8 +67,7 @@ export function removeRuns(transaction: Transaction, runIds: string[]): AppThunk
     for (const run of await readRunsById(transaction, runIds)) {
       await deleteRunRows(transaction, run);
     }
-    transaction.afterCommit(() => dispatch(runsDeleted(runIds)));
-    await dispatch(loadRuns(transaction));
+    await dispatch(loadRuns(transaction, runIds));
   };
 }
 

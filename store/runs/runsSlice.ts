@@ -22,6 +22,11 @@ export interface RunBatch {
   monthTotals: Record<CalendarDate, RunTotal>;
 }
 
+interface RunReload extends RunBatch {
+  removedRunIds: string[];
+  statistics: RunStatistics;
+}
+
 interface HistoryState extends Pick<RunBatch, 'monthTotals'> {
   /** The Runs list shows at most this many of the newest runs. */
   listLimit: number;
@@ -49,7 +54,8 @@ export const runsSlice = createSlice({
   name: 'runs',
   initialState,
   reducers: {
-    runsLoaded(state, { payload }: PayloadAction<RunBatch & { statistics: RunStatistics }>) {
+    runsLoaded(state, { payload }: PayloadAction<RunReload>) {
+      runsAdapter.removeMany(state, payload.removedRunIds);
       runsAdapter.upsertMany(state, payload.runs);
       state.monthTotals = payload.monthTotals;
       state.statistics = payload.statistics;
@@ -60,7 +66,6 @@ export const runsSlice = createSlice({
       state.listLimit += RUN_PAGE_SIZE;
     },
     runUpdated: runsAdapter.updateOne,
-    runsDeleted: runsAdapter.removeMany,
   },
   selectors: {
     selectStoredRuns: runsAdapter.getSelectors().selectAll,
@@ -72,7 +77,7 @@ export const runsSlice = createSlice({
   },
 });
 
-export const { runsLoaded, runPageLoaded, runUpdated, runsDeleted } = runsSlice.actions;
+export const { runsLoaded, runPageLoaded, runUpdated } = runsSlice.actions;
 export const {
   selectStoredRuns,
   selectRunListLimit,

@@ -1,0 +1,70 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { ListRow } from '@/components/list/ListRow';
+import { getLocalDate } from '@/core/calendar/timestamp';
+import {
+  formatSpokenDuration,
+  formatSpokenMeasuredDistance,
+  formatSpokenPace,
+} from '@/core/cues/spokenQuantities';
+import { formatDate } from '@/core/format/date';
+import { formatMeasuredDistance } from '@/core/format/distance';
+import { formatDuration } from '@/core/format/duration';
+import { joinDetails } from '@/core/format/joinDetails';
+import { formatPace } from '@/core/format/pace';
+import { type Units } from '@/core/format/units';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { type StoredRun } from '@/store/runs/runQueries';
+import { selectUnits } from '@/store/training/trainingSlice';
+import { colors } from '@/theme/colors';
+import { RouteThumbnail } from './RouteThumbnail';
+
+interface RunRowProps {
+  run: StoredRun;
+  isSelected: boolean;
+  onSelect(runId: string): void;
+}
+
+function describeRun(run: StoredRun, units: Units): string {
+  return translate('runs.rowLabel', {
+    kind: translate(`workout.kind.${run.kind}`),
+    date: formatDate(getLocalDate(run.start), 'weekdayMonthDay'),
+    distance: formatSpokenMeasuredDistance(run.distanceM, units),
+    duration: formatSpokenDuration(run.durationS),
+    pace: run.avgPaceS === null ? translate('runs.noPace') : formatSpokenPace(run.avgPaceS, units),
+    effort: run.effort,
+  });
+}
+
+export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement {
+  const units = useAppSelector(selectUnits);
+  return (
+    <ListRow
+      aria-label={describeRun(run, units)}
+      leading={<RouteThumbnail run={run} />}
+      title={joinDetails(
+        formatMeasuredDistance(run.distanceM, units),
+        translate(`workout.kind.${run.kind}`),
+      )}
+      subtitle={joinDetails(
+        formatDate(getLocalDate(run.start), 'shortWeekdayMonthDay'),
+        formatDuration(run.durationS),
+        formatPace(run.avgPaceS, units),
+      )}
+      trailing={
+        <View>
+          <AppText variant="button" isCentered isTabular>
+            {run.effort}
+          </AppText>
+          <AppText variant="axis" color={colors.textMuted} isCentered>
+            {translate('runs.effort')}
+          </AppText>
+        </View>
+      }
+      isHighlighted={isSelected}
+      onPress={() => onSelect(run.id)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HealthBanner } from '@/app/health/HealthBanner';
+import { RestoreNotice } from '@/app/health/RestoreNotice';
+import { PaceUpdateNotice } from '@/app/paceUpdate/PaceUpdateNotice';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectRunStatistics } from '@/store/runs/runsSlice';
+import { selectUnits } from '@/store/training/trainingSlice';
+import { spacing } from '@/theme/spacing';
+import { formatRunTotal } from './formatRunTotal';
+import { StatisticsCard } from './StatisticsCard';
+
+export function RunsHeader(): ReactElement {
+  const units = useAppSelector(selectUnits);
+  const { allTimeTotal } = useAppSelector(selectRunStatistics);
+  const hasRuns = allTimeTotal.runCount > 0;
+  return (
+    <View style={styles.header}>
+      <ScreenHeader
+        overline={hasRuns ? formatRunTotal(allTimeTotal, units, 0) : translate('runs.overline')}
+        title={translate('common.tab.Runs')}
+      />
+      <HealthBanner />
+      <RestoreNotice />
+      <PaceUpdateNotice />
+      {hasRuns && <StatisticsCard />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

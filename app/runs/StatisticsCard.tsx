@@ -1,0 +1,35 @@
+import { type ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { StatRow } from '@/components/StatRow';
+import { getDistanceQuantity } from '@/core/format/distance';
+import { formatMinutesAndSeconds } from '@/core/format/duration';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectRunStatistics } from '@/store/runs/runsSlice';
+import { selectUnits } from '@/store/training/trainingSlice';
+import { WeeklyDistanceChart } from './WeeklyDistanceChart';
+
+export function StatisticsCard(): ReactElement {
+  const units = useAppSelector(selectUnits);
+  const { recentWeeks, bestFiveKSeconds, streakWeekCount } = useAppSelector(selectRunStatistics);
+  const currentWeek = recentWeeks[recentWeeks.length - 1];
+  const bestFiveK =
+    bestFiveKSeconds === null
+      ? translate('format.noPace')
+      : formatMinutesAndSeconds(bestFiveKSeconds);
+  const stats = [
+    { label: translate('runs.thisWeek'), ...getDistanceQuantity(currentWeek.distanceM, units) },
+    { label: translate('runs.bestFiveK'), value: bestFiveK },
+    {
+      label: translate('runs.streak'),
+      value: String(streakWeekCount),
+      unit: translate('runs.streakUnit', { count: streakWeekCount }),
+    },
+  ];
+  return (
+    <Card>
+      <StatRow stats={stats} />
+      <WeeklyDistanceChart weeks={recentWeeks} units={units} />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { scaleLinear } from 'd3-scale';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { SpacedRow } from '@/components/SpacedRow';
+import { formatDate } from '@/core/format/date';
+import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
+import { type Units } from '@/core/format/units';
+import { translate } from '@/i18n';
+import { type WeekDistance } from '@/store/runs/runStatistics';
+import { colors } from '@/theme/colors';
+import { radius, spacing } from '@/theme/spacing';
+
+const BAR_HEIGHT_RANGE = [4, 52];
+/** Keeps a first short run from filling the whole chart. */
+const MIN_AXIS_DISTANCE_M = 10_000;
+
+interface WeeklyDistanceChartProps {
+  /** The last one is the current week. */
+  weeks: WeekDistance[];
+  units: Units;
+}
+
+export function WeeklyDistanceChart({ weeks, units }: WeeklyDistanceChartProps): ReactElement {
+  const distancesM = weeks.map((week) => week.distanceM);
+  const getHeight = scaleLinear(
+    [0, Math.max(MIN_AXIS_DISTANCE_M, ...distancesM)],
+    BAR_HEIGHT_RANGE,
+  );
+  const label = translate('runs.chartLabel', {
+    weekCount: weeks.length,
+    distances: distancesM.map((distanceM) => formatDistance(distanceM, units, 0)).join(', '),
+  });
+
+  function renderColumn({ startDate, distanceM }: WeekDistance, index: number): ReactElement {
+    const isCurrent = index === weeks.length - 1;
+    const pastColor = distanceM > 0 ? colors.accentDimmed : colors.inactive;
+    const backgroundColor = isCurrent ? colors.accent : pastColor;
+    return (
+      <View key={startDate} style={styles.column}>
+        {distanceM > 0 && (
+          <AppText variant="axis" color={colors.textMuted} allowFontScaling={false} isCentered>
+            {getDistanceQuantity(distanceM, units, 0).value}
+          </AppText>
+        )}
+        <View style={[styles.bar, { height: getHeight(distanceM), backgroundColor }]} />
+      </View>
+    );
+  }
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      <View style={styles.columns}>{weeks.map(renderColumn)}</View>
+      <SpacedRow>
+        <AppText variant="axis" color={colors.textMuted}>
+          {formatDate(weeks[0].startDate, 'shortMonthDay')}
+        </AppText>
+        <AppText variant="axis" color={colors.textMuted}>
+          {translate('runs.thisWeek')}
+        </AppText>
+      </SpacedRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.xs },
+  columns: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -2 },
+  column: { flex: 1, gap: 2 },
+  bar: { marginHorizontal: 2, borderRadius: radius.bar },
+});
