@@ -16,6 +16,7 @@ import { paceUpdateSlice } from './paceUpdate/paceUpdateSlice';
 import { permissionsSlice } from './permissions/permissionsSlice';
 import { runsSlice } from './runs/runsSlice';
 import { startupSlice } from './startup/startupSlice';
+import { syncSlice } from './sync/syncSlice';
 import { toastSlice } from './toast/toastSlice';
 import { trainingSlice } from './training/trainingSlice';
 import { watchSlice } from './watch/watchSlice';
@@ -28,6 +29,7 @@ const rootReducer = combineSlices(
   permissionsSlice,
   runsSlice,
   startupSlice,
+  syncSlice,
   toastSlice,
   trainingSlice,
   watchSlice,

@@ -6,6 +6,7 @@ import {
   getWeekday,
 } from '@/core/calendar/calendarDate';
 import { getLocalDate, type Timestamp } from '@/core/calendar/timestamp';
+import { getDefaultLongestRunM } from '@/core/plan/goalLimits';
 import { type Program, type Session } from '@/core/plan/schema';
 import { getSessionPurpose } from '@/core/plan/sessionPurpose';
 import { createSessionSteps } from '@/core/plan/sessionSteps';
@@ -28,7 +29,8 @@ export interface AdoptionRequest {
   /** A plan whose race date cannot be kept starts today, whatever this value is. */
   timing: PlanTiming;
   fiveKSeconds: number | null;
-  longestRecentRunM: number;
+  /** Null when the recipient has no recent run. */
+  longestRecentRunM: number | null;
   now: Timestamp;
   createId: () => string;
 }
@@ -82,11 +84,12 @@ function adoptSession(
 
 /** Returns the recipient's own copy of a shared plan: new ids, their paces, no past session. */
 export function adoptPlan(request: AdoptionRequest): Program {
-  const { sharedPlan, sharedFrom, timing, longestRecentRunM, now, createId } = request;
+  const { sharedPlan, sharedFrom, timing, fiveKSeconds, now, createId } = request;
   const today = getLocalDate(now);
   const keepsDates = timing === 'keepRaceDate' && canKeepRaceDate(sharedPlan, today);
   const scheduledPlan = keepsDates ? sharedPlan : shiftPlan(sharedPlan, today);
 
+  const longestRecentRunM = request.longestRecentRunM ?? getDefaultLongestRunM(fiveKSeconds);
   const goal = { ...scheduledPlan.goal, id: createId(), longestRecentRunM, createdAt: now };
   const id = createId();
   const firstDate = scheduledPlan.sessions[0].date;

@@ -3,12 +3,16 @@ import { goalSchema, planSchema, type Session, sessionSchema } from '@/core/plan
 import { createSessionSteps } from '@/core/plan/sessionSteps';
 import { expandStepGroups, groupSteps } from '@/core/workout/groupSteps';
 import { type WorkoutStep, workoutStepSchema } from '@/core/workout/schema';
+import { parseVersionedJson, type VersionedResult } from './parseVersionedJson';
 import { type TrainingData, trainingDataSchema } from './trainingData';
 
 // The document that iCloud and the watch receive. Steps are grouped tuples, because a year of
 // steps as objects exceeds the size limits of both transports.
 
 export const SYNC_DOCUMENT_VERSION = 1;
+
+/** Keeps a damaged `stepCount` from expanding without bound. */
+const MAX_GROUP_STEP_COUNT = 1000;
 
 const stepFields = workoutStepSchema.shape;
 
@@ -25,7 +29,7 @@ const packedSessionSchema = z.extend(z.omit(sessionSchema, { planId: true, steps
     .array(
       z.object({
         pattern: z.array(packedStepSchema).check(z.minLength(1)),
-        stepCount: z.int().check(z.positive()),
+        stepCount: z.int().check(z.positive(), z.lte(MAX_GROUP_STEP_COUNT)),
       }),
     )
     .check(z.minLength(1)),
@@ -79,4 +83,8 @@ export function unpackTrainingData({ version, program, ...fields }: SyncDocument
   const { goal, plan } = program;
   const sessions = plan.sessions.map((session) => unpackSession(session, plan.id));
   return { ...fields, program: { goal, plan: { ...plan, sessions } } };
+}
+
+export function parseSyncDocument(text: string): VersionedResult<SyncDocument> {
+  return parseVersionedJson(text, syncDocumentSchema, SYNC_DOCUMENT_VERSION);
 }

@@ -36,3 +36,8 @@ export function createEmptyTrainingData(units: Units): TrainingData {
     editTimes: { program: null, settings: null, sessions: {} },
   };
 }
+
+/** Settings do not count, because Onboarding can change them before iCloud has answered. */
+export function isFreshInstall({ editTimes, paceProfile, deletedRunIds }: TrainingData): boolean {
+  return editTimes.program === null && paceProfile === null && deletedRunIds.length === 0;
+}

@@ -3,6 +3,7 @@ import { startDateTracking } from '@/store/calendar/startDateTracking';
 import { startHealthSync } from '@/store/health/startHealthSync';
 import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
 import { startRunRefresh } from '@/store/runs/startRunRefresh';
+import { startCloudSync } from '@/store/sync/startCloudSync';
 import { startHabitRollover } from '@/store/training/startHabitRollover';
 import { startWatchSync } from '@/store/watch/startWatchSync';
 import { type ListenerContext } from './ListenerContext';
@@ -16,6 +17,7 @@ export function startListeners(context: ListenerContext): Unsubscribe {
     ...startRunRefresh(context),
     ...startHabitRollover(context),
     ...startWatchSync(context),
+    ...startCloudSync(context),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

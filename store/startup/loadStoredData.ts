@@ -3,6 +3,7 @@ import { loadDeviceState } from '@/store/device/deviceStorage';
 import { loadPaceUpdate } from '@/store/paceUpdate/paceUpdateThunks';
 import { loadRuns } from '@/store/runs/loadRuns';
 import { migrateDatabase } from '@/store/storage/migrations';
+import { loadSyncState } from '@/store/sync/syncStorage';
 import { loadTraining } from '@/store/training/trainingStorage';
 import { withTimeout } from '@/store/withTimeout';
 import { startupStatusChanged } from './startupSlice';
@@ -16,6 +17,7 @@ export function loadStoredData(): AppThunk<Promise<void>> {
         database.runTransaction(async (transaction) => {
           await migrateDatabase(transaction);
           await dispatch(loadDeviceState(transaction));
+          await dispatch(loadSyncState(transaction));
           await dispatch(loadTraining(transaction));
           await dispatch(loadRuns(transaction));
           await dispatch(loadPaceUpdate(transaction));

@@ -1,6 +1,7 @@
-import { packTrainingData } from '@/core/sync/syncDocument';
+import { createWatchDocument } from '@/core/sync/createWatchDocument';
 import { MESSAGE_VERSION, serializeMessage } from '@/core/watch/messages';
 import { type Unsubscribe } from '@/services/Unsubscribe';
+import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
 import { createSerialTask } from '@/store/listeners/createSerialTask';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
@@ -21,7 +22,7 @@ function sendContext(): AppThunk<Promise<void>> {
       type: 'context',
       revision,
       sentAt: clock.getNow(),
-      document: packTrainingData(selectTraining(getState())),
+      document: createWatchDocument(selectTraining(getState()), selectToday(getState())),
     });
     await withTimeout(watchLink.updateContext(context));
   };
