@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
+import { PaceUpdatePrompt } from '@/app/paceUpdate/PaceUpdatePrompt';
 import { RunDetailScreen } from '@/app/runDetail/RunDetailScreen';
 import { colors } from '@/theme/colors';
 import { type RootRoutes } from './routes';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement {
           options={{ fullScreenGestureEnabled: false }}
         />
       </Stack.Navigator>
+      <PaceUpdatePrompt />
     </NavigationContainer>
   );
 }

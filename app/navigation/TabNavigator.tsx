@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { RunsScreen } from '@/app/runs/RunsScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { Icon } from '@/components/Icon';
 import { translate } from '@/i18n';
@@ -37,6 +38,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Runs" component={RunsScreen} />
     </Tab.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import { translate } from '@/i18n';
 import { selectRunStatistics } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { spacing } from '@/theme/spacing';
+import { ExportButton } from './ExportButton';
 import { formatRunTotal } from './formatRunTotal';
 import { StatisticsCard } from './StatisticsCard';
 
@@ -21,7 +22,9 @@ export function RunsHeader(): ReactElement {
       <ScreenHeader
         overline={hasRuns ? formatRunTotal(allTimeTotal, units, 0) : translate('runs.overline')}
         title={translate('common.tab.Runs')}
-      />
+      >
+        {hasRuns && <ExportButton />}
+      </ScreenHeader>
       <HealthBanner />
       <RestoreNotice />
       <PaceUpdateNotice />

@@ -6,6 +6,7 @@ export const runs = {
     message: 'Finish a run on your watch and it lands here, with its map, splits and effort.',
     action: 'Go to Today',
   },
+  exportAll: 'Export all runs',
   thisWeek: 'This week',
   bestFiveK: 'Best 5K',
   streak: 'Streak',
