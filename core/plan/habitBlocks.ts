@@ -1,16 +1,17 @@
-import groupBy from 'lodash/groupBy';
-import sumBy from 'lodash/sumBy';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
-import { estimateWorkout } from '@/core/workout/estimates';
 import { getInitialLevel, getRunWalkLevel } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
 import { createRunner, type Runner } from './generator/runner';
 import { createTimeline } from './generator/timeline';
-import { isFullWeek } from './generator/weekVolume';
 import { MIN_LONGEST_RUN_M } from './goalLimits';
 import { getBlockIndex, WEEKS_PER_BLOCK } from './phases';
-import { BREAK_DAY_COUNT, getLongestRecentRunM, getLongestSessionM } from './recentTraining';
+import {
+  BREAK_DAY_COUNT,
+  getLongestRecentRunM,
+  getLongestSessionM,
+  listFullWeekDistancesM,
+} from './recentTraining';
 import { type Program, type Session } from './schema';
 import { getPlanEndDate, getWeekIndex } from './weekCalendar';
 
@@ -43,14 +44,6 @@ function isReadyForGrowth({ program, today }: HabitRequest): boolean {
   );
 }
 
-function listFullWeekDistancesM(runner: Runner, sessions: Session[]): number[] {
-  return Object.values(groupBy(sessions, ({ weekIndex }) => weekIndex))
-    .filter((week) => isFullWeek(runner, week))
-    .map((week) =>
-      sumBy(week, (session) => estimateWorkout(session, runner.fiveKSeconds).distanceM),
-    );
-}
-
 /**
  * A block that grows starts where the last one ended, and any other starts where the last one did.
  * Neither starts above what the runner has recently done.
@@ -70,7 +63,7 @@ function createNextBlockRunner(request: HabitRequest): Runner {
   return {
     ...runner,
     longestRecentRunM: Math.max(startM, MIN_LONGEST_RUN_M),
-    recentWeekDistancesM: listFullWeekDistancesM(runner, lastBlock),
+    earlierWeekDistancesM: listFullWeekDistancesM(program.goal, lastBlock, fiveKSeconds),
     experienceLevel:
       isGrowing && runWalkLevels.length > 0
         ? Math.max(...runWalkLevels) + 1

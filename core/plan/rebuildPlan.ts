@@ -4,7 +4,7 @@ import { generateSessions } from './generator/generateSessions';
 import { createRunner } from './generator/runner';
 import { addRestart, createTimeline } from './generator/timeline';
 import { validateRunner } from './planRequest';
-import { BREAK_DAY_COUNT } from './recentTraining';
+import { BREAK_DAY_COUNT, listFullWeekDistancesM } from './recentTraining';
 import { type Plan, type Program } from './schema';
 import { getSessionStatus } from './sessionStatus';
 import { getPlanEndDate } from './weekCalendar';
@@ -45,7 +45,10 @@ export function rebuildPlan(request: RebuildRequest): Program {
   const calendar = { goal, startDate: plan.startDate };
   const endDate = getPlanEndDate(calendar, today > plan.endDate ? today : plan.endDate);
   const timeline = addRestart(createTimeline(calendar, today, endDate), keptSessions);
-  const runner = createRunner(goal, fiveKSeconds);
+  const runner = {
+    ...createRunner(goal, fiveKSeconds),
+    earlierWeekDistancesM: listFullWeekDistancesM(goal, keptSessions, fiveKSeconds),
+  };
   const newSessions = generateSessions(runner, timeline, id, () => createId());
 
   const sessions = sortBy([...keptSessions, ...newSessions], ({ date }) => date);

@@ -1,8 +1,10 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
 import { estimateWorkout } from '@/core/workout/estimates';
 import { RECENT_DAY_COUNT } from './runLimits';
-import { type Program, type Session } from './schema';
-import { isTrainingRun } from './sessionKinds';
+import { type Goal, type Program, type Session } from './schema';
+import { isFullWeek, isTrainingRun } from './sessionKinds';
 
 /** After this many days without a run, the runner's fitness no longer matches the plan. */
 export const BREAK_DAY_COUNT = 14;
@@ -13,6 +15,16 @@ export function getLongestSessionM(sessions: Session[], fiveKSeconds: number | n
     .filter(isTrainingRun)
     .map((session) => estimateWorkout(session, fiveKSeconds).distanceM);
   return Math.max(0, ...distancesM);
+}
+
+export function listFullWeekDistancesM(
+  goal: Goal,
+  sessions: Session[],
+  fiveKSeconds: number | null,
+): number[] {
+  return Object.values(groupBy(sessions, ({ weekIndex }) => weekIndex))
+    .filter((week) => isFullWeek(goal, week))
+    .map((week) => sumBy(week, (session) => estimateWorkout(session, fiveKSeconds).distanceM));
 }
 
 /** Returns the longest done session of the last 30 days, or the run from before the plan. */

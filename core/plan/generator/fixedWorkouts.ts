@@ -3,7 +3,9 @@ import { type RaceType } from '@/core/plan/schema';
 import { createDistanceStep, createTimeStep } from '@/core/workout/steps';
 import { MIN_LEVELS } from './experience';
 import { type Runner } from './runner';
-import { createSizedWorkout, type SizedWorkout } from './sizedWorkout';
+import { addDistance, createSizedWorkout, type SizedWorkout } from './sizedWorkout';
+import { findDoneFirstTrial } from './timeline';
+import { type WeekContext } from './weekContext';
 import { type WeekOutline } from './weekOutline';
 
 const TRIAL_STEP = createDistanceStep('run', RACE_DISTANCES_M['5k']);
@@ -15,7 +17,11 @@ export function isComfortableTrial({ experienceLevel }: WeekOutline): boolean {
   return experienceLevel < MIN_LEVELS.fartlek;
 }
 
-export function createTrialWorkout(runner: Runner, week: WeekOutline): SizedWorkout {
+export function createTrialWorkout({ runner, timeline, week }: WeekContext): SizedWorkout {
+  // A rebuilt week 1 is sized around the trial as it stands, with the paces that it had.
+  const doneTrial = week.weekIndex === 0 && findDoneFirstTrial(timeline);
+  if (doneTrial) return addDistance(runner, doneTrial);
+
   const steps = isComfortableTrial(week)
     ? [TRIAL_STEP]
     : [TRIAL_WARMUP, TRIAL_STEP, TRIAL_COOLDOWN];

@@ -24,9 +24,10 @@ interface PlannedWorkout extends ScheduledWorkout {
 export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout[] {
   const plannedWeeks: PlannedWorkout[][] = [];
   for (const week of outlineWeeks(runner, timeline.spans)) {
-    const days = scheduleWeek(runner, week, timeline);
-    const volume = getWeekVolume({ runner, week, days, timeline, earlierWeeks: plannedWeeks });
-    const workouts = createWeekWorkouts({ runner, week, volume }, days);
+    const context = { runner, timeline, week };
+    const days = scheduleWeek(context);
+    const volume = getWeekVolume({ ...context, days, earlierWeeks: plannedWeeks });
+    const workouts = createWeekWorkouts({ ...context, volume }, days);
     plannedWeeks.push(workouts.map((workout) => ({ ...workout, week })));
   }
   return plannedWeeks.flat().filter(({ dayIndex }) => isOpenDay(timeline, dayIndex));

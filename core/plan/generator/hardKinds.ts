@@ -5,7 +5,7 @@ import { type GoalType } from '@/core/plan/schema';
 import { isRaceGoal } from '@/core/plan/weekCalendar';
 import { MIN_LEVELS } from './experience';
 import { type Runner } from './runner';
-import { type Timeline } from './timeline';
+import { type WeekContext } from './weekContext';
 import { type WeekOutline } from './weekOutline';
 
 export type HardKind = keyof typeof MIN_LEVELS;
@@ -32,7 +32,7 @@ function needsFirstTrial({ fiveKSeconds, longestRecentRunM }: Runner, weekIndex:
 }
 
 /** Trials open a block, when the runner is fresh from a cutback week. */
-export function isTrialWeek(runner: Runner, week: WeekOutline, timeline: Timeline): boolean {
+export function isTrialWeek({ runner, timeline, week }: WeekContext): boolean {
   const { weekIndex, firstDayIndex, phase } = week;
   const opensBlock = weekIndex % WEEKS_PER_BLOCK === 0 && firstDayIndex >= timeline.firstDayIndex;
   if (!opensBlock || phase === 'taper') return false;

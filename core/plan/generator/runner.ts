@@ -30,8 +30,8 @@ export interface Runner {
   fiveKSeconds: number | null;
   speedsMps: Record<PaceZone, number>;
   longestRecentRunM: number;
-  /** The full weeks just before that day. Empty when they are not known. */
-  recentWeekDistancesM: number[];
+  /** The plan's full weeks before that day, which limit the first new one. */
+  earlierWeekDistancesM: number[];
   /** The distance of the shortest easy session. */
   minRunM: number;
   /** The distance at which training runs for the goal stop. */
@@ -57,7 +57,7 @@ export function createRunner(goal: Goal, fiveKSeconds: number | null): Runner {
     fiveKSeconds,
     speedsMps,
     longestRecentRunM: Math.max(goal.longestRecentRunM, MIN_LONGEST_RUN_M),
-    recentWeekDistancesM: [],
+    earlierWeekDistancesM: [],
     minRunM: MIN_SESSION_DURATION_S * speedsMps.easy,
     maxRunM: Math.min(cap.distanceM, cap.durationS * speedsMps.long),
     longRunGrowthM: LONG_RUN_GROWTH_S[goal.type] * speedsMps.long,

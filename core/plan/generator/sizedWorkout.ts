@@ -14,13 +14,13 @@ export interface ScheduledWorkout extends SizedWorkout {
   dayIndex: number;
 }
 
-export function createSizedWorkout(
-  { fiveKSeconds }: Runner,
-  definition: WorkoutDefinition,
-): SizedWorkout {
-  const { kind } = definition;
-  const steps = applyTargets(definition, fiveKSeconds);
+export function addDistance({ fiveKSeconds }: Runner, { kind, steps }: Workout): SizedWorkout {
   return { kind, steps, distanceM: estimateWorkout({ kind, steps }, fiveKSeconds).distanceM };
+}
+
+export function createSizedWorkout(runner: Runner, definition: WorkoutDefinition): SizedWorkout {
+  const steps = applyTargets(definition, runner.fiveKSeconds);
+  return addDistance(runner, { kind: definition.kind, steps });
 }
 
 export function sumDistanceM(workouts: SizedWorkout[]): number {

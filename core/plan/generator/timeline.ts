@@ -6,7 +6,7 @@ import {
 } from '@/core/calendar/calendarDate';
 import { type Session } from '@/core/plan/schema';
 import { listWeekSpans, type PlanCalendar, type WeekSpan } from '@/core/plan/weekCalendar';
-import { type WorkoutKind } from '@/core/workout/schema';
+import { type Workout } from '@/core/workout/schema';
 
 /** The part of a plan's calendar to fill. A day index counts the days since `startDate`. */
 export interface Timeline {
@@ -17,7 +17,7 @@ export interface Timeline {
   /** No tempo, interval or fartlek session comes before this day. */
   firstHardDayIndex: number;
   /** The done sessions that the new ones must fit around. */
-  doneDays: { dayIndex: number; kind: WorkoutKind }[];
+  doneDays: (Workout & { dayIndex: number })[];
 }
 
 export function createTimeline(
@@ -46,10 +46,19 @@ export function addRestart(timeline: Timeline, sessions: Session[]): Timeline {
     firstHardDayIndex: Math.max(firstDayIndex + DAYS_PER_WEEK, secondWeekDayIndex),
     doneDays: sessions
       .filter(({ status }) => status === 'done')
-      .map(({ date, kind }) => ({ dayIndex: countDaysBetween(startDate, date), kind })),
+      .map((session) => ({ ...session, dayIndex: countDaysBetween(startDate, session.date) })),
   };
 }
 
-export function isOpenDay({ firstDayIndex, doneDays }: Timeline, dayIndex: number): boolean {
-  return dayIndex >= firstDayIndex && doneDays.every((day) => day.dayIndex !== dayIndex);
+/** Returns the trial that opened the plan, once it is done. */
+export function findDoneFirstTrial({ doneDays }: Timeline): Workout | undefined {
+  return doneDays.find(({ dayIndex, kind }) => dayIndex === 0 && kind === 'trial');
+}
+
+export function isDoneDay({ doneDays }: Timeline, dayIndex: number): boolean {
+  return doneDays.some((day) => day.dayIndex === dayIndex);
+}
+
+export function isOpenDay(timeline: Timeline, dayIndex: number): boolean {
+  return dayIndex >= timeline.firstDayIndex && !isDoneDay(timeline, dayIndex);
 }

@@ -6,9 +6,8 @@ import { needsRecovery } from '@/core/plan/sessionKinds';
 import { getRaceWeekSlot, getTemplateSlot, type Slot } from '@/core/plan/weekTemplate';
 import { type WorkoutKind } from '@/core/workout/schema';
 import { isTrialWeek, listHardKinds } from './hardKinds';
-import { type Runner } from './runner';
-import { type Timeline } from './timeline';
-import { type WeekOutline } from './weekOutline';
+import { findDoneFirstTrial, type Timeline } from './timeline';
+import { type WeekContext } from './weekContext';
 
 // Stage 2: the days on which a week trains, and the kind of session on each.
 
@@ -65,14 +64,11 @@ function countFirstWeekSessions(daysPerWeek: number, dayCount: number): number {
 
 /** Week 1 has 4-10 days and at most one hard session, and trains on its first day. */
 function scheduleFirstWeek(
-  { goal }: Runner,
+  { runner, timeline }: WeekContext,
   templateDays: TemplateDay[],
   hardKinds: WorkoutKind[],
-  timeline: Timeline,
 ): TrainingDay[] {
-  const startsWithTrial =
-    hardKinds.includes('trial') ||
-    timeline.doneDays.some(({ dayIndex, kind }) => dayIndex === 0 && kind === 'trial');
+  const startsWithTrial = hardKinds.includes('trial') || findDoneFirstTrial(timeline) !== undefined;
   const days: TrainingDay[] = [
     { dayIndex: 0, slot: 'easy', kind: startsWithTrial ? 'trial' : 'easy' },
   ];
@@ -82,7 +78,7 @@ function scheduleFirstWeek(
     days.push(createTrainingDay(longDay, [], timeline));
   }
 
-  while (days.length < countFirstWeekSessions(goal.daysPerWeek, templateDays.length)) {
+  while (days.length < countFirstWeekSessions(runner.goal.daysPerWeek, templateDays.length)) {
     const { dayIndex, slot } = findBestFreeDay(templateDays, days);
     const hasHardDay = days.some(({ kind }) => kind !== 'easy' && kind !== 'long');
     const day = { dayIndex, slot: slot === 'long' ? 'shortEasy' : slot };
@@ -91,7 +87,8 @@ function scheduleFirstWeek(
   return sortBy(days, ({ dayIndex }) => dayIndex);
 }
 
-export function scheduleWeek(runner: Runner, week: WeekOutline, timeline: Timeline): TrainingDay[] {
+export function scheduleWeek(context: WeekContext): TrainingDay[] {
+  const { runner, timeline, week } = context;
   const { goal } = runner;
   const isRaceWeek = week.load.type === 'taper' && week.load.isRaceWeek;
   const templateDays = range(week.firstDayIndex, week.lastDayIndex + 1).map((dayIndex) => ({
@@ -100,12 +97,10 @@ export function scheduleWeek(runner: Runner, week: WeekOutline, timeline: Timeli
       ? getRaceWeekSlot(goal, week.lastDayIndex - dayIndex)
       : getTemplateSlot(goal, timeline.startWeekday + dayIndex),
   }));
-  const hardKinds: WorkoutKind[] = isTrialWeek(runner, week, timeline)
-    ? ['trial']
-    : listHardKinds(runner, week);
+  const hardKinds: WorkoutKind[] = isTrialWeek(context) ? ['trial'] : listHardKinds(runner, week);
 
   if (week.weekIndex === 0 && !isRaceWeek) {
-    return scheduleFirstWeek(runner, templateDays, hardKinds, timeline);
+    return scheduleFirstWeek(context, templateDays, hardKinds);
   }
   return templateDays
     .filter(({ slot }) => slot !== 'rest')

@@ -1,21 +1,18 @@
 import sumBy from 'lodash/sumBy';
 import { DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
 import { getSafeRunLimitM, RECENT_DAY_COUNT } from '@/core/plan/runLimits';
-import { isTrainingRun } from '@/core/plan/sessionKinds';
+import { isFullWeek, isTrainingRun } from '@/core/plan/sessionKinds';
 import { createTrialWorkout } from './fixedWorkouts';
 import { type Runner } from './runner';
 import { getLongestRunM, type ScheduledWorkout, sumDistanceM } from './sizedWorkout';
-import { isOpenDay, type Timeline } from './timeline';
+import { isDoneDay, isOpenDay } from './timeline';
+import { type WeekContext } from './weekContext';
 import { type TrainingDay } from './weekDays';
-import { type WeekOutline } from './weekOutline';
 
 // Stage 3: a week's distance, from its outline and the limits that the earlier weeks set.
 
-interface VolumeContext {
-  runner: Runner;
-  week: WeekOutline;
+interface VolumeContext extends WeekContext {
   days: TrainingDay[];
-  timeline: Timeline;
   earlierWeeks: ScheduledWorkout[][];
 }
 
@@ -62,10 +59,10 @@ function getMidweekRunM({ goal, speedsMps, minRunM }: Runner, longRunM: number):
 }
 
 /** Returns the distance of a week that is built around a long run of `longRunM`. */
-function getLoadingWeekM({ runner, week, days }: VolumeContext, longRunM: number): number {
-  const midweekRunM = getMidweekRunM(runner, longRunM);
-  return sumBy(days, ({ kind }) => {
-    if (kind === 'trial') return Math.max(createTrialWorkout(runner, week).distanceM, midweekRunM);
+function getLoadingWeekM(context: VolumeContext, longRunM: number): number {
+  const midweekRunM = getMidweekRunM(context.runner, longRunM);
+  return sumBy(context.days, ({ kind }) => {
+    if (kind === 'trial') return Math.max(createTrialWorkout(context).distanceM, midweekRunM);
     return kind === 'long' || kind === 'race' ? longRunM : midweekRunM;
   });
 }
@@ -82,14 +79,14 @@ function getRunLimitM({ runner, week, timeline, earlierWeeks }: VolumeContext): 
   return Math.min(getSafeRunLimitM(longestM), runner.maxRunM);
 }
 
-/** A full week has all of its sessions and a long run. */
-export function isFullWeek({ goal }: Runner, days: Pick<TrainingDay, 'kind'>[]): boolean {
-  return days.length === goal.daysPerWeek && days.some(({ kind }) => kind === 'long');
-}
-
-function getWeekLimitM({ runner, earlierWeeks }: VolumeContext): number {
-  const fullWeeks = earlierWeeks.filter((workouts) => isFullWeek(runner, workouts));
-  const distancesM = [...runner.recentWeekDistancesM, ...fullWeeks.map(sumDistanceM)];
+function getWeekLimitM({ runner, timeline, earlierWeeks }: VolumeContext): number {
+  const fullWeeks = earlierWeeks
+    .map((week) =>
+      week.filter(({ dayIndex }) => isOpenDay(timeline, dayIndex) || isDoneDay(timeline, dayIndex)),
+    )
+    .filter((week) => isFullWeek(runner.goal, week));
+  const distancesM =
+    fullWeeks.length > 0 ? fullWeeks.map(sumDistanceM) : runner.earlierWeekDistancesM;
   if (distancesM.length === 0) return Infinity;
   const highestM = Math.max(...distancesM);
   return highestM + Math.max(highestM * MAX_WEEK_GROWTH_SHARE, MAX_WEEK_GROWTH_M);
@@ -99,7 +96,7 @@ function getLoadingVolume(context: VolumeContext): WeekVolume {
   const { runner, week } = context;
   const runLimitM = getRunLimitM(context);
   const weekLimitM = getWeekLimitM(context);
-  // Under the week's limit the midweek runs shrink first, for as long as the long run's share holds.
+  // When the week's limit applies, the midweek runs shrink before the long run does.
   const longRunM = Math.min(
     week.longRunM,
     runLimitM,

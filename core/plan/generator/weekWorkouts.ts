@@ -1,13 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { isFullWeek } from '@/core/plan/sessionKinds';
 import { createRaceWorkout, createTrialWorkout } from './fixedWorkouts';
 import { createHardWorkout } from './hardWorkout';
-import { type Runner } from './runner';
 import { type ScheduledWorkout, type SizedWorkout, sumDistanceM } from './sizedWorkout';
 import { createSteadyWorkout } from './steadyWorkout';
+import { type WeekContext } from './weekContext';
 import { type TrainingDay } from './weekDays';
-import { type WeekOutline } from './weekOutline';
-import { getBalancedLongRunM, isFullWeek, type WeekVolume } from './weekVolume';
+import { getBalancedLongRunM, type WeekVolume } from './weekVolume';
 
 // Stage 4: shares a week's distance among its hard sessions, its easy runs and its long run.
 
@@ -21,14 +21,12 @@ const MAX_EASY_RUN_SHARE = 0.85;
 /** A short easy run takes this much of the spare distance for each unit that another takes. */
 const SHORT_EASY_WEIGHT = 0.6;
 
-interface WeekContext {
-  runner: Runner;
-  week: WeekOutline;
+interface WorkoutContext extends WeekContext {
   volume: WeekVolume;
 }
 
 function createSteadyRun(
-  { runner, week, volume }: WeekContext,
+  { runner, week, volume }: WorkoutContext,
   kind: 'easy' | 'long',
   distanceM: number,
 ): SizedWorkout {
@@ -41,11 +39,12 @@ function createSteadyRun(
 
 /** Omits a hard session that does not fit, so that its day gets an easy run. */
 function createHardSessions(
-  { runner, week, volume }: WeekContext,
+  context: WorkoutContext,
   days: TrainingDay[],
   budgetM: number,
   longRunM: number,
 ): ScheduledWorkout[] {
+  const { runner, week, volume } = context;
   const averageM = budgetM / days.length;
   const typicalDistanceM = averageM * HARD_SESSION_FACTORS.typical;
   const easyDayCount = days.filter(({ kind }) => kind === 'easy').length;
@@ -59,7 +58,7 @@ function createHardSessions(
     if (kind === 'easy' || kind === 'long' || kind === 'race') return [];
     const workout =
       kind === 'trial'
-        ? createTrialWorkout(runner, week)
+        ? createTrialWorkout(context)
         : createHardWorkout(runner, { kind, week, ...limits });
     return workout ? [{ ...workout, dayIndex }] : [];
   });
@@ -71,7 +70,7 @@ function getEasyWeight({ slot }: TrainingDay): number {
 
 /** Sizes the longer runs first. What rounding takes from one run is left for the next. */
 function createEasyRuns(
-  context: WeekContext,
+  context: WorkoutContext,
   days: TrainingDay[],
   budgetM: number,
 ): ScheduledWorkout[] {
@@ -90,7 +89,7 @@ function createEasyRuns(
   return runs;
 }
 
-function createMidweekRuns(context: WeekContext, days: TrainingDay[]): ScheduledWorkout[] {
+function createMidweekRuns(context: WorkoutContext, days: TrainingDay[]): ScheduledWorkout[] {
   const { volume } = context;
   const longRunM = createSteadyRun(context, 'long', volume.longRunM).distanceM;
   const budgetM = volume.totalM - (days.some(({ kind }) => kind === 'long') ? longRunM : 0);
@@ -105,13 +104,20 @@ function createMidweekRuns(context: WeekContext, days: TrainingDay[]): Scheduled
 }
 
 /** The long run takes what the other sessions left of the week. */
-function createLongRun(context: WeekContext, days: TrainingDay[], midweekM: number): SizedWorkout {
+function createLongRun(
+  context: WorkoutContext,
+  days: TrainingDay[],
+  midweekM: number,
+): SizedWorkout {
   const { runner, volume } = context;
-  const limitM = isFullWeek(runner, days) ? getBalancedLongRunM(runner, midweekM) : Infinity;
+  const limitM = isFullWeek(runner.goal, days) ? getBalancedLongRunM(runner, midweekM) : Infinity;
   return createSteadyRun(context, 'long', Math.min(volume.totalM - midweekM, limitM));
 }
 
-export function createWeekWorkouts(context: WeekContext, days: TrainingDay[]): ScheduledWorkout[] {
+export function createWeekWorkouts(
+  context: WorkoutContext,
+  days: TrainingDay[],
+): ScheduledWorkout[] {
   const { runner } = context;
   const midweekRuns = createMidweekRuns(context, days);
   const workouts = [...midweekRuns];

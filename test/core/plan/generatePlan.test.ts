@@ -7,7 +7,7 @@ import { addDays } from '@/core/calendar/calendarDate';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { isRunWalk } from '@/core/workout/steps';
 import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
-import { measureProgram } from './invariantChecks';
+import { measureProgram } from './measureProgram';
 
 const MARATHON = {
   goal: { type: 'marathon', longestRecentRunM: 13_000 },

@@ -8,6 +8,7 @@ import { programSchema } from '@/core/plan/schema';
 import { isRunWalk } from '@/core/workout/steps';
 import { completeSessionsBefore, createProgram } from '@/test/support/plans';
 import * as checks from './invariantChecks';
+import { measureProgram } from './measureProgram';
 import { createOptionsArbitrary } from './planArbitraries';
 
 const LAST_WEEK_DATE = '2027-01-25';
@@ -72,13 +73,12 @@ describe('extendHabitPlan', () => {
   });
 
   it('keeps every invariant across blocks', () => {
-    const { measureProgram, ...allChecks } = checks;
     fc.assert(
       fc.property(createOptionsArbitrary(['habit']), (options) => {
         const { fiveKSeconds } = options;
         const habit = followPlan(createProgram(options), 4, fiveKSeconds);
         const measured = measureProgram(programSchema.parse(habit), fiveKSeconds);
-        expect(Object.values(allChecks).flatMap((check) => check(measured))).toEqual([]);
+        expect(Object.values(checks).flatMap((check) => check(measured))).toEqual([]);
       }),
     );
   });
@@ -108,7 +108,7 @@ describe('after months away', () => {
   });
 
   it('starts again within 3 km', () => {
-    const { sessions } = checks.measureProgram(extendOn(trained, today), 1500);
+    const { sessions } = measureProgram(extendOn(trained, today), 1500);
     const longRun = sessions.find(({ date, kind }) => date >= today && kind === 'long');
     expect(longRun.distanceM).toBeLessThanOrEqual(3000);
   });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { programSchema } from '@/core/plan/schema';
 import { createProgram } from '@/test/support/plans';
 import * as checks from './invariantChecks';
+import { measureProgram } from './measureProgram';
 import { createOptionsArbitrary } from './planArbitraries';
 
 describe('every generated plan', () => {
@@ -23,7 +24,7 @@ describe('every generated plan', () => {
   ])('%s', (_rule, findViolations) => {
     fc.assert(
       fc.property(createOptionsArbitrary(), (options) => {
-        const program = checks.measureProgram(createProgram(options), options.fiveKSeconds);
+        const program = measureProgram(createProgram(options), options.fiveKSeconds);
         expect(findViolations(program)).toEqual([]);
       }),
     );

@@ -6,6 +6,7 @@ import { rebuildPlan, shouldOfferRebuild } from '@/core/plan/rebuildPlan';
 import { createIdGenerator } from '@/test/support/ids';
 import { completeSessionsBefore, createProgram, PLAN_START_DATE } from '@/test/support/plans';
 import * as checks from './invariantChecks';
+import { measureProgram } from './measureProgram';
 import { createOptionsArbitrary, longestRunArbitrary } from './planArbitraries';
 
 const SIZE_CHECKS = [
@@ -43,7 +44,7 @@ function completeFirstSession({ goal, plan }) {
 function sliceFromDay({ goal, sessions, weeks }, firstDay) {
   return {
     goal,
-    weeks: weeks.filter(({ days }) => days[0] >= firstDay),
+    weeks: weeks.filter((week) => week.sessions.every(({ day }) => day >= firstDay)),
     sessions: sessions
       .filter(({ day }) => day >= firstDay)
       .map((session) => ({ ...session, day: session.day - firstDay })),
@@ -118,7 +119,7 @@ describe('rebuildPlan', () => {
         const original = completeFirstSession(createProgram({ ...options, fiveKSeconds: null }));
         const { longestRecentRunM } = options.goal;
         const result = rebuildOn(original, options.startDate, { fiveKSeconds, longestRecentRunM });
-        const measured = checks.measureProgram(result, fiveKSeconds);
+        const measured = measureProgram(result, fiveKSeconds);
         const allChecks = [
           ...SIZE_CHECKS,
           ...CALENDAR_CHECKS,
@@ -145,7 +146,7 @@ describe('rebuildPlan', () => {
             fiveKSeconds,
             longestRecentRunM,
           });
-          const measured = sliceFromDay(checks.measureProgram(result, fiveKSeconds), day);
+          const measured = sliceFromDay(measureProgram(result, fiveKSeconds), day);
           expect([...SIZE_CHECKS, ...CALENDAR_CHECKS].flatMap((check) => check(measured))).toEqual(
             [],
           );
