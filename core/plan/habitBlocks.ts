@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
-import { getInitialLevel, getRunWalkLevel } from './generator/experience';
+import { getInitialLevel, getWorkoutLevel } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
 import { createRunner, type Runner } from './generator/runner';
 import { createTimeline } from './generator/timeline';
@@ -59,15 +60,15 @@ function createNextBlockRunner(request: HabitRequest): Runner {
   const blockStartM = blockEndM - runner.longRunGrowthM * LOADING_WEEKS_PER_BLOCK;
   const startM = Math.min(doneM, isGrowing ? blockEndM : blockStartM);
 
-  const runWalkLevels = lastBlock.map(getRunWalkLevel).filter((level) => level !== null);
+  const blockEndLevel = Math.max(0, ...lastBlock.map(getWorkoutLevel)) + 1;
+  const doneLevel = getInitialLevel(doneM, fiveKSeconds);
+  const repeatLevel = clamp(blockEndLevel - LOADING_WEEKS_PER_BLOCK, 0, doneLevel);
+
   return {
     ...runner,
     longestRecentRunM: Math.max(startM, MIN_LONGEST_RUN_M),
     earlierWeekDistancesM: listFullWeekDistancesM(program.goal, lastBlock, fiveKSeconds),
-    experienceLevel:
-      isGrowing && runWalkLevels.length > 0
-        ? Math.max(...runWalkLevels) + 1
-        : Math.min(getInitialLevel(doneM, fiveKSeconds), ...runWalkLevels),
+    experienceLevel: isGrowing ? blockEndLevel : repeatLevel,
   };
 }
 

@@ -1,3 +1,4 @@
+import sortedIndex from 'lodash/sortedIndex';
 import { type Workout } from '@/core/workout/schema';
 import { isRunWalk } from '@/core/workout/steps';
 import { isEasyZoneNearWalking } from '@/core/workout/targets';
@@ -31,11 +32,14 @@ export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number 
   return isEasyZoneNearWalking(fiveKSeconds) ? row.slowLevel : row.level;
 }
 
-/** Returns the level at which `workout` is planned, or null when it has no walking breaks. */
-export function getRunWalkLevel(workout: Workout): number | null {
-  const runStep = workout.steps.find(({ type, measure }) => type === 'run' && measure === 'time');
-  if (!runStep || !isRunWalk(workout)) return null;
-  return RUN_WALK_STEP_DURATIONS_S.filter((durationS) => durationS < runStep.amount).length;
+/** Returns the lowest level at which `workout` is planned. */
+export function getWorkoutLevel(workout: Workout): number {
+  const { kind, steps } = workout;
+  if (kind === 'trial' || kind === 'race') return 0;
+  if (kind !== 'easy' && kind !== 'long') return MIN_LEVELS[kind];
+  if (!isRunWalk(workout)) return CONTINUOUS_LEVEL;
+  const runStep = steps.find(({ type, measure }) => type === 'run' && measure === 'time');
+  return sortedIndex(RUN_WALK_STEP_DURATIONS_S, runStep?.amount ?? 0);
 }
 
 /** Returns null for a runner who needs no walking breaks. */

@@ -1,7 +1,7 @@
 import { RACE_DISTANCES_M } from '@/core/pace/racePace';
 import { getBlockIndex, WEEKS_PER_BLOCK } from '@/core/plan/phases';
 import { getSafeRunLimitM } from '@/core/plan/runLimits';
-import { type GoalType } from '@/core/plan/schema';
+import { type GoalType, type Phase, type RaceType } from '@/core/plan/schema';
 import { isRaceGoal } from '@/core/plan/weekCalendar';
 import { MIN_LEVELS } from './experience';
 import { type Runner } from './runner';
@@ -11,14 +11,14 @@ import { type WeekOutline } from './weekOutline';
 export type HardKind = keyof typeof MIN_LEVELS;
 
 /** Loading weeks with one hard session cycle through these kinds. */
-const BUILD_ROTATIONS: Record<GoalType, HardKind[]> = {
-  habit: ['fartlek', 'tempo', 'intervals'],
+const BASE_ROTATION: HardKind[] = ['fartlek', 'fartlek', 'tempo', 'intervals', 'fartlek', 'tempo'];
+const HABIT_ROTATION: HardKind[] = ['fartlek', 'tempo', 'intervals'];
+const BUILD_ROTATIONS: Record<RaceType, HardKind[]> = {
   '5k': ['intervals', 'tempo', 'intervals'],
   '10k': ['tempo', 'intervals'],
   half: ['tempo', 'intervals', 'tempo'],
   marathon: ['tempo', 'intervals', 'tempo'],
 };
-const BASE_ROTATION: HardKind[] = ['fartlek', 'fartlek', 'tempo', 'intervals', 'fartlek', 'tempo'];
 
 /** Two hard sessions a week need the endurance of a long run of this duration. */
 const MIN_LONG_RUN_FOR_TWO_SESSIONS_S = 45 * 60;
@@ -44,6 +44,11 @@ export function isTrialWeek({ runner, timeline, week }: WeekContext): boolean {
   return isDue && isRaceGoal(runner.goal) && phase === 'base';
 }
 
+function getRotation(goalType: GoalType, phase: Phase): HardKind[] {
+  if (goalType === 'habit') return HABIT_ROTATION;
+  return phase === 'base' ? BASE_ROTATION : BUILD_ROTATIONS[goalType];
+}
+
 function listCandidateKinds({ goal, speedsMps }: Runner, week: WeekOutline): HardKind[] {
   const { load, phase, weekIndex } = week;
   if (load.type === 'cutback') return ['fartlek'];
@@ -59,7 +64,7 @@ function listCandidateKinds({ goal, speedsMps }: Runner, week: WeekOutline): Har
     week.longRunM >= MIN_LONG_RUN_FOR_TWO_SESSIONS_S * speedsMps.long;
   if (hasTwoSessions) return ['tempo', 'intervals'];
 
-  const rotation = phase === 'base' ? BASE_ROTATION : BUILD_ROTATIONS[goal.type];
+  const rotation = getRotation(goal.type, phase);
   const loadingWeekIndex = weekIndex - getBlockIndex(weekIndex);
   return [rotation[loadingWeekIndex % rotation.length]];
 }

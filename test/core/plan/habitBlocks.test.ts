@@ -6,7 +6,7 @@ import { extendHabitPlan } from '@/core/plan/habitBlocks';
 import { listPlanWeeks } from '@/core/plan/planWeeks';
 import { programSchema } from '@/core/plan/schema';
 import { isRunWalk } from '@/core/workout/steps';
-import { completeSessionsBefore, createProgram } from '@/test/support/plans';
+import { completeSessionsBefore, createProgram, findSessionOfKind } from '@/test/support/plans';
 import * as checks from './invariantChecks';
 import { measureProgram } from './measureProgram';
 import { createOptionsArbitrary } from './planArbitraries';
@@ -65,6 +65,13 @@ describe('extendHabitPlan', () => {
     const beginner = createProgram({ goal: { type: 'habit', longestRecentRunM: 0 } });
     const runWalks = followPlan(beginner, 3).plan.sessions.filter(isRunWalk);
     expect(runWalks.at(-1).weekIndex).toBe(7);
+  });
+
+  it('introduces a new runner to one kind of hard session a block', () => {
+    const beginner = createProgram({ goal: { type: 'habit', longestRecentRunM: 0 } });
+    const habit = followPlan(beginner, 4);
+    const kinds = ['fartlek', 'tempo', 'intervals'] as const;
+    expect(kinds.map((kind) => findSessionOfKind(habit, kind).weekIndex)).toEqual([9, 13, 18]);
   });
 
   it('drops the blocks that are more than a year old', () => {
