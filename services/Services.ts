@@ -5,6 +5,7 @@ import { type Haptics } from './haptics/Haptics';
 import { type HealthStore } from './healthStore/HealthStore';
 import { type Notifier } from './notifier/Notifier';
 import { type PlanSync } from './planSync/PlanSync';
+import { type Siri } from './siri/Siri';
 import { type Speech } from './speech/Speech';
 import { type System } from './system/System';
 import { type TimePicker } from './timePicker/TimePicker';
@@ -19,6 +20,7 @@ export interface Services {
   healthStore: HealthStore;
   notifier: Notifier;
   planSync: PlanSync;
+  siri: Siri;
   speech: Speech;
   system: System;
   TimePicker: TimePicker;

@@ -13,6 +13,7 @@ import {
   createFakePlanSync,
   type FakePlanSync,
 } from '@/dev/fakes/createFakePlanSync';
+import { createFakeSiri } from '@/dev/fakes/createFakeSiri';
 import { createFakeSystem, type FakeSystem } from '@/dev/fakes/createFakeSystem';
 import { createFakeWatchLink, type FakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
 import { type Scenario } from '@/dev/state/scenario';
@@ -76,6 +77,7 @@ export async function loadPhoneServices(
     healthStore: connectPermission(healthStore, scenario.health),
     notifier: connectPermission(createPreviewNotifier(), scenario.notifications),
     planSync: createPlanSync(scenario),
+    siri: createFakeSiri(),
     speech: nativeSpeech,
     system: createSystem(scenario, openSettings),
     TimePicker: BrowserTimePicker,

@@ -3,6 +3,7 @@ import { createFakeClock } from '@/dev/fakes/createFakeClock';
 import { createFakeFiles } from '@/dev/fakes/createFakeFiles';
 import { createFakeNotifier } from '@/dev/fakes/createFakeNotifier';
 import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
+import { createFakeSiri } from '@/dev/fakes/createFakeSiri';
 import { createFakeSystem } from '@/dev/fakes/createFakeSystem';
 import { createFakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
 import { createDatabase } from '@/services/database/createDatabase';
@@ -41,6 +42,7 @@ export function createTestServices({ now = '2027-01-11T06:00:00-05:00' } = {}) {
     healthStore: createFakeHealthStore(),
     notifier: createFakeNotifier(),
     planSync: createFakePlanSync(),
+    siri: createFakeSiri(),
     speech: createFakeSpeech(),
     system: createFakeSystem(),
     TimePicker: FakeTimePicker,
