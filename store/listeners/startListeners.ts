@@ -3,11 +3,8 @@ import { startDateTracking } from '@/store/calendar/startDateTracking';
 import { startHealthSync } from '@/store/health/startHealthSync';
 import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
 import { startRunRefresh } from '@/store/runs/startRunRefresh';
-<<<<<<< Updated upstream
 import { startCloudSync } from '@/store/sync/startCloudSync';
-=======
 import { startSiriSchedule } from '@/store/siri/startSiriSchedule';
->>>>>>> Stashed changes
 import { startHabitRollover } from '@/store/training/startHabitRollover';
 import { startWatchSync } from '@/store/watch/startWatchSync';
 import { type ListenerContext } from './ListenerContext';
