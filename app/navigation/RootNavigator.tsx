@@ -1,6 +1,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
+import { ImportPlanScreen } from '@/app/importPlan/ImportPlanScreen';
+import { OpenedFileListener } from '@/app/importPlan/OpenedFileListener';
 import { PaceUpdatePrompt } from '@/app/paceUpdate/PaceUpdatePrompt';
 import { RunDetailScreen } from '@/app/runDetail/RunDetailScreen';
 import { colors } from '@/theme/colors';
@@ -31,7 +33,13 @@ export function RootNavigator(): ReactElement {
           // A swipe back from anywhere but the edge would compete with the chart cursor.
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen
+          name="ImportPlan"
+          component={ImportPlanScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
       </Stack.Navigator>
+      <OpenedFileListener />
       <PaceUpdatePrompt />
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationProp,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { type PlanFileResult } from '@/core/planFile/parsePlanFile';
 
 export type TabRoutes = {
   Today: undefined;
@@ -20,6 +21,7 @@ export type RootRoutes = {
   RunDetail: { runId: string };
   FiveKTime: undefined;
   Privacy: undefined;
+  ImportPlan: { fileName: string; result: PlanFileResult };
 };
 
 export type RootScreenProps<Route extends keyof RootRoutes> = NativeStackScreenProps<

@@ -35,10 +35,6 @@ export interface AdoptionRequest {
   createId: () => string;
 }
 
-export function countPastSessions({ sessions }: SharedPlan, today: CalendarDate): number {
-  return sessions.filter(({ date }) => date < today).length;
-}
-
 export function canKeepRaceDate({ goal, sessions }: SharedPlan, today: CalendarDate): boolean {
   return isRaceGoal(goal) && goal.raceDate >= today && sessions.some(({ date }) => date >= today);
 }

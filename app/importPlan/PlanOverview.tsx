@@ -1,0 +1,51 @@
+import { type ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { VolumeChart } from '@/components/plan/VolumeChart';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { StatRow } from '@/components/StatRow';
+import { formatDate } from '@/core/format/date';
+import { listPlanWeeks } from '@/core/plan/planWeeks';
+import { type Program } from '@/core/plan/schema';
+import { isRaceGoal } from '@/core/plan/weekCalendar';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectUnits } from '@/store/training/trainingSlice';
+import { colors } from '@/theme/colors';
+
+interface PlanOverviewProps {
+  program: Program;
+  fiveKSeconds: number | null;
+}
+
+export function PlanOverview({ program, fiveKSeconds }: PlanOverviewProps): ReactElement {
+  const units = useAppSelector(selectUnits);
+  const { goal, plan } = program;
+  const weeks = listPlanWeeks(program, fiveKSeconds);
+  const title = translate(isRaceGoal(goal) ? 'importPlan.raceTitle' : 'importPlan.habitTitle', {
+    goal: translate(`common.goal.${goal.type}`),
+    weeks: translate('common.weekCount', { count: weeks.length }),
+  });
+  const stats = [
+    { label: translate('importPlan.stat.runs'), value: String(plan.sessions.length) },
+    { label: translate('importPlan.stat.days'), value: String(goal.daysPerWeek) },
+    {
+      label: translate(isRaceGoal(goal) ? 'importPlan.stat.raceDay' : 'importPlan.stat.firstRun'),
+      value: formatDate(goal.raceDate ?? plan.startDate, 'shortMonthDay'),
+    },
+  ];
+  return (
+    <>
+      <ScreenHeader overline={translate('importPlan.overline')} title={title} />
+      <Card>
+        <AppText variant="overline" color={colors.textMuted}>
+          {translate(`plan.chart.title.${units}`)}
+        </AppText>
+        <VolumeChart weeks={weeks} units={units} />
+      </Card>
+      <Card>
+        <StatRow stats={stats} />
+      </Card>
+    </>
+  );
+}
