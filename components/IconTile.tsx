@@ -20,6 +20,7 @@ export function IconTile({ icon, color = colors.accent }: IconTileProps): ReactE
 const styles = StyleSheet.create({
   tile: {
     width: sizes.iconTile,
+    maxWidth: '100%',
     aspectRatio: 1,
     borderRadius: radius.tile,
     alignItems: 'center',

@@ -25,11 +25,11 @@ export function ActionSheet({ title, actions, onDismiss }: ActionSheetProps): Re
   return (
     <Sheet title={title} onDismiss={onDismiss}>
       <ListGroup>
-        {actions.map((action) => {
+        {actions.map((action, index) => {
           const color = action.isDestructive ? colors.danger : undefined;
           return (
             <ListRow
-              key={action.title}
+              key={index}
               leading={<IconTile icon={action.icon} color={color} />}
               title={action.title}
               titleColor={color}

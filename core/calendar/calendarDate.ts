@@ -8,10 +8,17 @@ export type CalendarDate = string;
 
 export const DAYS_PER_WEEK = 7;
 
+/** In the order of a calendar week, from Monday. Sunday is 0. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
 // The arithmetic runs in UTC, where daylight saving time cannot change the length of a day.
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return moment.utc(date).add(dayCount, 'days').format(moment.HTML5_FMT.DATE);
+}
+
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return moment.utc(date).add(monthCount, 'months').format(moment.HTML5_FMT.DATE);
 }
 
 /** The result is negative when `endDate` precedes `startDate`. */

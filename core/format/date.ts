@@ -4,7 +4,7 @@ import { type TimeOfDay } from '@/core/calendar/timestamp';
 import { translate } from '@/i18n';
 import { type format } from '@/i18n/en/format';
 
-type DateStyle = keyof typeof format.date;
+export type DateStyle = keyof typeof format.date;
 
 export function formatDate(date: CalendarDate, style: DateStyle): string {
   return moment.utc(date).format(translate(`format.date.${style}`));

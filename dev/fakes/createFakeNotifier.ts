@@ -1,25 +1,17 @@
-import { type CalendarDate } from '@/core/calendar/calendarDate';
-import { type TimeOfDay } from '@/core/calendar/timestamp';
+import { type Reminder } from '@/core/reminders/listReminders';
 import { type Notifier } from '@/services/notifier/Notifier';
 import { type Permission } from '@/services/Permission';
 import { createEmitter } from './createEmitter';
 import { createFakePermission, type FakePermission } from './createFakePermission';
 
-export interface PendingReminder {
-  sessionId: string;
-  date: CalendarDate;
-  time: TimeOfDay;
-  title: string;
-}
-
 export interface FakeNotifier extends Notifier, FakePermission {
-  listPendingReminders(): PendingReminder[];
+  listPendingReminders(): Reminder[];
   tapReminder(sessionId: string): void;
 }
 
 export function createFakeNotifier(initialPermission: Permission = 'granted'): FakeNotifier {
   const permission = createFakePermission(initialPermission);
-  const reminders = new Map<string, PendingReminder>();
+  const reminders = new Map<string, Reminder>();
   const taps = createEmitter<string>();
   return {
     ...permission,

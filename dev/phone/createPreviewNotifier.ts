@@ -1,17 +1,14 @@
-import {
-  createFakeNotifier,
-  type FakeNotifier,
-  type PendingReminder,
-} from '@/dev/fakes/createFakeNotifier';
+import { type Reminder } from '@/core/reminders/listReminders';
+import { createFakeNotifier, type FakeNotifier } from '@/dev/fakes/createFakeNotifier';
 import { createObservable, type Observable } from '@/dev/state/observable';
 
 export interface PreviewNotifier extends FakeNotifier {
-  reminders: Observable<PendingReminder[]>;
+  reminders: Observable<Reminder[]>;
 }
 
 export function createPreviewNotifier(): PreviewNotifier {
   const notifier = createFakeNotifier();
-  const reminders = createObservable<PendingReminder[]>([]);
+  const reminders = createObservable<Reminder[]>([]);
 
   function publishReminders(): void {
     reminders.setValue(notifier.listPendingReminders());

@@ -10,12 +10,14 @@ export const fiveKTime = {
   health: {
     title: 'Pick a run from Health',
     allow: 'Allow access to see your runs',
-    loading: 'Looking for runs near 5 km',
-    failed: 'Health isn’t answering right now',
-    runCount: {
-      zero: 'No runs near 5 km found',
-      one: '1 recent run near 5 km',
-      other: '%{count} recent runs near 5 km',
+    status: {
+      loading: 'Looking for runs near 5 km',
+      failed: 'Health isn’t answering right now',
+      loaded: {
+        zero: 'No runs near 5 km found',
+        one: '1 recent run near 5 km',
+        other: '%{count} recent runs near 5 km',
+      },
     },
     emptyMessage:
       'Type a time instead, or run a time trial. If you expected runs here, check that Pacenote can read Workouts in the Health app.',

@@ -1,1 +1,67 @@
-export const goalSetup = {};
+export const goalSetup = {
+  progress: 'Step %{stepNumber} of %{stepCount}',
+  goal: {
+    title: 'What’s your goal?',
+    subtitle: 'Every run in your plan leads there.',
+    badge: {
+      km: { '5k': '5K', '10k': '10K', half: '21.1', marathon: '42.2' },
+      mi: { '5k': '5K', '10k': '10K', half: '13.1', marathon: '26.2' },
+    },
+    detail: {
+      '5k': 'Short and fast · best with %{weekCount}+ weeks',
+      '10k': 'Speed meets stamina · %{weekCount}+ weeks',
+      half: 'A real test of endurance · %{weekCount}+ weeks',
+      marathon: 'The big one · %{weekCount}+ weeks',
+      habit: 'No race, just a habit that lasts',
+    },
+  },
+  raceDate: {
+    title: 'When’s race day?',
+    subtitle: 'At least 4 weeks from today.',
+    unset: 'Pick your race day',
+    recommended: 'A %{goal} is best with %{weekCount} weeks or more',
+    weeksToTrain: '%{weekCount} weeks to train',
+    plenty: 'Plenty of time for a strong %{goal}',
+  },
+  week: {
+    title: 'Shape your week',
+    subtitle: 'You can move any run later.',
+    daysPerWeek: 'Runs a week',
+    longRunDay: 'Long run day',
+    typicalWeek: 'A typical week',
+    rest: 'Rest',
+  },
+  longestRun: {
+    title: 'Your longest run in the last month?',
+    subtitle: 'Your plan starts there and builds gently.',
+    decrease: 'Shorter',
+    increase: 'Longer',
+    presets: 'Common distances',
+    none: 'None',
+    foundTitle: { health: 'Found in Health', runs: 'Found in your runs' },
+    found: '%{distance} on %{date}',
+  },
+  preview: {
+    raceTitle: '%{weekCount} weeks to your ',
+    habitTitle: 'The start of your ',
+    raceSubtitle: 'Race day is %{date}.',
+    habitSubtitle: 'Four weeks at a time, growing as you do.',
+    runCount: 'Runs',
+    total: 'In total',
+    longest: 'Longest run',
+    prediction: 'About %{duration}',
+    predictionDetail: 'Your %{goal} at today’s fitness',
+    estimate: 'Paces are an estimate for now',
+    estimateDetail: 'Your time trial will fit the plan to you',
+    firstSession: 'First up: %{name}',
+    build: 'Build my plan',
+    start: 'Start my plan',
+  },
+  tooLittleTime: {
+    title: 'A big step for this date',
+    message:
+      'A safe build reaches %{longest}, and a %{goal} calls for a run of %{required}. We won’t rush it, but you can still go ahead.',
+    shorterRace: 'Train for a %{goal}',
+    laterDate: 'Move race day to %{date}',
+  },
+};

@@ -1,7 +1,8 @@
 export const plan = {
   progress: '%{doneCount} of %{sessionCount} runs',
-  weeksToGo: { one: 'Final week', other: '%{count} weeks to go' },
+  weeksToGo: { zero: 'Finished', one: 'Final week', other: '%{count} weeks to go' },
   block: 'Block %{number}',
+  emptyWeek: 'No runs',
   earlierWeeks: { one: 'Show 1 earlier week', other: 'Show %{count} earlier weeks' },
   chart: {
     title: { km: 'Kilometers a week', mi: 'Miles a week' },

@@ -1,7 +1,32 @@
 export const today = {
+  purposeTitle: 'Why today',
+  restDay: 'Rest day',
+  nextUp: 'Next up',
+  openDetail: 'See every step',
   noGoal: {
     title: 'What are you running for?',
     message: 'Choose a race or just run more. We’ll plan every day from here to there.',
-    action: 'Set a goal',
+  },
+  done: {
+    title: 'Done for today',
+    distance: 'Distance',
+    time: 'Time',
+    pace: 'Avg pace',
+    openRun: 'See your run',
+  },
+  missed: { title: 'You missed %{weekday}’s run' },
+  longBreak: {
+    title: 'Welcome back',
+    message:
+      'It’s been two weeks or more since your last run. We can rebuild the remaining weeks from where you are now.',
+    rebuild: 'Rebuild my plan',
+    keep: 'Keep my plan',
+  },
+  finished: {
+    racedTitle: 'You ran your %{goal}',
+    racedMessage: 'Every run led here. Take a few easy days and enjoy it, then choose what’s next.',
+    unracedTitle: 'Your plan is complete',
+    unracedMessage: 'The fitness you built stays with you. Choose what’s next when you’re ready.',
+    markRace: 'I ran the race',
   },
 };

@@ -1,1 +1,62 @@
-export const workoutDetail = {};
+export const workoutDetail = {
+  distance: 'Distance',
+  time: 'Time',
+  pace: { target: 'Target %{unit}', average: 'Average %{unit}', estimate: 'Estimate %{unit}' },
+  byFeel: 'By feel',
+  byFeelLabel: 'Pace',
+  purposeTitle: 'Why this run',
+  chart: { one: 'One steady effort', other: 'Effort across %{count} steps' },
+  outline: {
+    warmup: '%{amount} warm-up',
+    run: '%{amount} runs',
+    surge: '%{amount} surges',
+    recover: '%{amount} jogs',
+    walk: '%{amount} walks',
+    cooldown: '%{amount} cool-down',
+    single: '%{amount} from start to finish',
+  },
+  repeat: 'Repeat %{count} times',
+  stepHint: {
+    warmup: 'Easy jog',
+    run: 'By feel',
+    surge: 'Quick and relaxed, by feel',
+    recover: 'Jog or walk between repeats',
+    walk: 'Brisk, between the runs',
+    cooldown: 'Easy jog',
+  },
+  actions: {
+    move: 'Move',
+    skip: 'Skip',
+    undo: 'Undo',
+    listen: 'Listen',
+    stop: 'Stop',
+    markDone: 'Mark as done',
+  },
+  status: {
+    skipped: 'One run won’t make or break your goal.',
+    missed: 'No harm done. Move it or let it go.',
+    missedRace: 'If you ran it without Pacenote, mark it as done.',
+    done: 'It counts toward your goal.',
+  },
+  move: {
+    title: 'Move this run',
+    confirm: { unavailable: 'Pick a day', move: 'Move to %{date}', swap: 'Swap the two runs' },
+    swapTitle: 'Swaps with %{name}',
+    swapMessage: 'That run moves to %{date}.',
+    warningTitle: 'Two hard days in a row',
+    warningMessage: 'Your legs do best with an easy or rest day between them.',
+  },
+  markDone: {
+    title: 'Which run was it?',
+    elsewhere: 'I recorded it somewhere else',
+    elsewhereDetail: 'It counts toward your plan',
+  },
+  nothingSelected: {
+    title: 'Pick a run',
+    message: 'Choose a day to see its steps and paces here.',
+  },
+  notFound: {
+    title: 'This run has left your plan',
+    message: 'Your plan has changed since. Go back to see what’s coming up.',
+  },
+};

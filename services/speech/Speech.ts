@@ -1,5 +1,5 @@
 export interface Speech {
-  /** Speaks `text` after any queued text, and resolves when the speech ends. */
-  speakText(text: string): Promise<'finished' | 'stopped'>;
+  /** Speaks `text` after any queued text, and resolves when it finishes or is stopped. */
+  speakText(text: string): Promise<void>;
   stopSpeaking(): Promise<void>;
 }

@@ -8,8 +8,8 @@ export const nativeSpeech: Speech = {
         language: 'en-US',
         // The system's speech session ducks other audio and is audible in Silent Mode.
         useApplicationAudioSession: false,
-        onDone: () => resolve('finished'),
-        onStopped: () => resolve('stopped'),
+        onDone: () => resolve(),
+        onStopped: () => resolve(),
         onError: reject,
       });
     }),

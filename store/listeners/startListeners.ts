@@ -2,10 +2,12 @@ import { type Unsubscribe } from '@/services/Unsubscribe';
 import { startDateTracking } from '@/store/calendar/startDateTracking';
 import { startHealthSync } from '@/store/health/startHealthSync';
 import { startPermissionTracking } from '@/store/permissions/startPermissionTracking';
+import { startReminderSync } from '@/store/reminders/startReminderSync';
 import { startRunRefresh } from '@/store/runs/startRunRefresh';
 import { startCloudSync } from '@/store/sync/startCloudSync';
 import { startSiriSchedule } from '@/store/siri/startSiriSchedule';
 import { startHabitRollover } from '@/store/training/startHabitRollover';
+import { startRequestExpiry } from '@/store/watch/startRequestExpiry';
 import { startWatchSync } from '@/store/watch/startWatchSync';
 import { type ListenerContext } from './ListenerContext';
 
@@ -18,6 +20,8 @@ export function startListeners(context: ListenerContext): Unsubscribe {
     ...startRunRefresh(context),
     ...startHabitRollover(context),
     ...startSiriSchedule(context),
+    ...startReminderSync(context),
+    ...startRequestExpiry(context),
     ...startWatchSync(context),
     ...startCloudSync(context),
   ];

@@ -13,6 +13,13 @@ export function selectSessionById(state: RootState, sessionId: string | null): S
   return selectProgram(state)?.plan.sessions.find((session) => session.id === sessionId);
 }
 
+/** The id of today's session, or else of the next one. */
+export function selectUpcomingSessionId(state: RootState): string | null {
+  const today = selectToday(state);
+  const sessions = selectProgram(state)?.plan.sessions;
+  return sessions?.find(({ date, status }) => date >= today && status !== 'skipped')?.id ?? null;
+}
+
 export const selectPlanWeeks = createSelector(
   [selectProgram, selectFiveKSeconds],
   (program, fiveKSeconds) => (program ? listPlanWeeks(program, fiveKSeconds) : []),
@@ -37,4 +44,16 @@ export const selectShouldOfferRebuild = createSelector(
       lastRunDate: lastRun ? getLocalDate(lastRun.start) : null,
       lastAnswerDate: rebuildAnswerDate,
     }),
+);
+
+/** The runs since the plan began that complete no session, newest first. */
+export const selectUnlinkedRuns = createSelector(
+  [selectLoadedRuns, selectProgram],
+  (runs, program) =>
+    runs.filter(
+      (run) =>
+        program !== null &&
+        run.sessionId === null &&
+        getLocalDate(run.start) >= program.plan.startDate,
+    ),
 );

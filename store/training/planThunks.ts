@@ -1,6 +1,7 @@
 import { type FiveKTime } from '@/core/pace/schema';
 import { generateProgram, type GoalAnswers } from '@/core/plan/generateProgram';
 import { rebuildPlan } from '@/core/plan/rebuildPlan';
+import { getLongestRecentRunM } from '@/core/plan/recentTraining';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
 import { commitDeviceState, writeDeviceState } from '@/store/device/deviceStorage';
@@ -40,10 +41,14 @@ export function acceptRebuildOffer(): AppThunk<Promise<boolean>> {
         const currentProgram = selectProgram(state);
         if (currentProgram === null) return;
         const today = selectToday(state);
+        const fiveKSeconds = selectFiveKSeconds(state);
         const program = rebuildPlan({
           program: currentProgram,
-          fiveKSeconds: selectFiveKSeconds(state),
-          longestRecentRunM: selectLongestRecentRunM(state) ?? 0,
+          fiveKSeconds,
+          longestRecentRunM: Math.max(
+            selectLongestRecentRunM(state) ?? 0,
+            getLongestRecentRunM(currentProgram, fiveKSeconds, today),
+          ),
           today,
           createId: system.createId,
         });

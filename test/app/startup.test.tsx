@@ -19,5 +19,5 @@ it('explains a database that fails to open', async () => {
 it('opens the app when Retry succeeds', async () => {
   await renderWithFailingDatabase();
   await pressButton('Retry');
-  expect(await screen.findByText('What are you running for?')).toBeVisible();
+  expect(await screen.findByText('Get started')).toBeVisible();
 });

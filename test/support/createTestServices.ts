@@ -16,7 +16,6 @@ function createFakeSpeech() {
     spokenTexts,
     async speakText(text) {
       spokenTexts.push(text);
-      return 'finished' as const;
     },
     async stopSpeaking() {},
   };

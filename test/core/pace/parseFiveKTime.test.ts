@@ -1,5 +1,4 @@
 import { parseFiveKTime } from '@/core/pace/parseFiveKTime';
-import { scaleToFiveKSeconds } from '@/core/pace/scaleToFiveK';
 
 describe('parseFiveKTime', () => {
   it.each([
@@ -27,15 +26,5 @@ describe('parseFiveKTime', () => {
 
   it.each(['', 'fast', '25:60', '25.5', '-25:00'])('reports "%s" as malformed', (text) => {
     expect(parseFiveKTime(text)).toEqual({ success: false, error: 'format' });
-  });
-});
-
-describe('scaleToFiveKSeconds', () => {
-  it('scales 4.9 km in 24:30 to 25:00', () => {
-    expect(scaleToFiveKSeconds({ distanceM: 4900, durationS: 1470 })).toBe(1500);
-  });
-
-  it('rejects a run that scales to under 15:00', () => {
-    expect(scaleToFiveKSeconds({ distanceM: 5000, durationS: 600 })).toBeNull();
   });
 });

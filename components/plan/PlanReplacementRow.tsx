@@ -1,0 +1,19 @@
+import { type ReactElement } from 'react';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/list/ListRow';
+import { type GoalType } from '@/core/plan/schema';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+
+/** Warns that a new plan replaces the current one, which is for `goalType`. */
+export function PlanReplacementRow({ goalType }: { goalType: GoalType }): ReactElement {
+  return (
+    <ListRow
+      leading={<IconTile icon="swap-horizontal" color={colors.warning} />}
+      title={translate('plan.replacement.title', {
+        goal: translate(`common.goalInSentence.${goalType}`),
+      })}
+      subtitle={translate('plan.replacement.message')}
+    />
+  );
+}
