@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { type RootScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/Button';
+import { FormHeader } from '@/components/screen/FormHeader';
+import { NavigationBar } from '@/components/screen/NavigationBar';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { applyTargets } from '@/core/workout/targets';
+import { TIME_TRIAL } from '@/core/workout/timeTrial';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { updateFiveKTime } from '@/store/training/settingsThunks';
+import { selectPaceProfile } from '@/store/training/trainingSlice';
+import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
+import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
+import { selectRequestStatus } from '@/store/watch/watchSlice';
+import { createFiveKInput, parseFiveKInput } from './fiveKInput';
+import { FiveKTimeForm } from './FiveKTimeForm';
+
+export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector(selectPaceProfile);
+  const noWatchReason = useAppSelector(selectNoWatchReason);
+  const trialStatus = useAppSelector((state) => selectRequestStatus(state, TIME_TRIAL.kind));
+  const [input, setInput] = useState(() => createFiveKInput(profile));
+  const fiveKTime = parseFiveKInput(input);
+
+  async function saveTime(): Promise<void> {
+    if (fiveKTime && (await dispatch(updateFiveKTime(fiveKTime)))) navigation.popTo('Tabs');
+  }
+
+  function sendTrial(): void {
+    const steps = applyTargets(TIME_TRIAL, profile?.fiveKSeconds ?? null);
+    dispatch(sendWorkoutToWatch({ ...TIME_TRIAL, steps }, null));
+  }
+
+  const trial = noWatchReason
+    ? { subtitle: translate(`watchLink.noWatch.${noWatchReason}.message`) }
+    : {
+        subtitle: translate(
+          trialStatus ? `watchLink.request.${trialStatus}.message` : 'fiveKTime.trial.onWatch',
+        ),
+        onPress: sendTrial,
+      };
+
+  return (
+    <Screen>
+      <NavigationBar onExit={navigation.goBack} />
+      <ScreenContent
+        footer={
+          <Button
+            title={translate('fiveKTime.save')}
+            isDisabled={fiveKTime === null}
+            onPress={saveTime}
+          />
+        }
+      >
+        <FormHeader
+          title={translate('fiveKTime.title')}
+          subtitle={translate('fiveKTime.saveNote')}
+        />
+        <FiveKTimeForm input={input} onChange={setInput} trial={trial} />
+      </ScreenContent>
+    </Screen>
+  );
+}

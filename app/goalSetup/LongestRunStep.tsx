@@ -1,0 +1,121 @@
+import clamp from 'lodash/clamp';
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ChoiceGroup } from '@/components/ChoiceGroup';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { FormHeader } from '@/components/screen/FormHeader';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { getLocalDate } from '@/core/calendar/timestamp';
+import { formatDate } from '@/core/format/date';
+import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
+import { METERS_PER_UNIT } from '@/core/format/units';
+import { findLongestRecentRun } from '@/core/runs/findLongestRecentRun';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useHealthRuns } from '@/hooks/useHealthRuns';
+import { translate } from '@/i18n';
+import { selectToday } from '@/store/calendar/calendarSlice';
+import { selectLoadedRuns } from '@/store/runs/runsSlice';
+import { selectUnits } from '@/store/training/trainingSlice';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
+import { resolveGoalDraft, type StepProps } from './goalDraft';
+
+const PRESET_DISTANCES = { km: [0, 3, 5, 10, 16], mi: [0, 2, 4, 6, 10] };
+const MAX_DISTANCES = { km: 42, mi: 26 };
+
+export function LongestRunStep({ draft, onChange, onContinue }: StepProps): ReactElement {
+  const today = useAppSelector(selectToday);
+  const units = useAppSelector(selectUnits);
+  const ownRuns = useAppSelector(selectLoadedRuns);
+  const healthRuns = useHealthRuns(0, Infinity).runs;
+  const foundRun = findLongestRecentRun([...healthRuns, ...ownRuns], today);
+  const distanceM =
+    draft.longestRecentRunM ??
+    foundRun?.distanceM ??
+    resolveGoalDraft(draft).answers.longestRecentRunM;
+  const { value, unit } = getDistanceQuantity(distanceM, units, 0);
+  const distance = Number(value);
+
+  function setDistance(nextDistance: number): void {
+    onChange({
+      longestRecentRunM: clamp(nextDistance, 0, MAX_DISTANCES[units]) * METERS_PER_UNIT[units],
+    });
+  }
+
+  function confirmDistance(): void {
+    onChange({ longestRecentRunM: distanceM });
+    onContinue();
+  }
+
+  return (
+    <ScreenContent
+      footer={<Button title={translate('goalSetup.preview.build')} onPress={confirmDistance} />}
+    >
+      <FormHeader
+        title={translate('goalSetup.longestRun.title')}
+        subtitle={translate('goalSetup.longestRun.subtitle')}
+      />
+      <Card style={styles.stepper}>
+        <IconButton
+          icon="remove"
+          label={translate('goalSetup.longestRun.decrease')}
+          isDisabled={distance <= 0}
+          onPress={() => setDistance(distance - 1)}
+        />
+        <AppText variant="numeral" aria-live="polite" isTabular>
+          {value}
+          <AppText
+            variant="unit"
+            color={colors.textSecondary}
+            style={styles.unit}
+          >{` ${unit}`}</AppText>
+        </AppText>
+        <IconButton
+          icon="add"
+          label={translate('goalSetup.longestRun.increase')}
+          isDisabled={distance >= MAX_DISTANCES[units]}
+          onPress={() => setDistance(distance + 1)}
+        />
+      </Card>
+      <ChoiceGroup
+        label={translate('goalSetup.longestRun.presets')}
+        choices={PRESET_DISTANCES[units].map((preset) => ({
+          value: preset,
+          title:
+            preset === 0
+              ? translate('goalSetup.longestRun.none')
+              : formatDistance(preset * METERS_PER_UNIT[units], units),
+        }))}
+        selectedValue={distance}
+        onSelect={setDistance}
+      />
+      {foundRun && (
+        <Notice
+          icon="heart"
+          color={colors.health}
+          title={translate(
+            `goalSetup.longestRun.foundTitle.${foundRun.healthId ? 'health' : 'runs'}`,
+          )}
+          message={translate('goalSetup.longestRun.found', {
+            distance: formatDistance(foundRun.distanceM, units),
+            date: formatDate(getLocalDate(foundRun.start), 'weekdayMonthDay'),
+          })}
+        />
+      )}
+    </ScreenContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.xxl,
+  },
+  unit: { fontSize: 20 },
+});

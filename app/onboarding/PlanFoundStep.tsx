@@ -1,0 +1,42 @@
+import { type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { GoalProgressCard } from '@/components/plan/GoalProgressCard';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { type Program } from '@/core/plan/schema';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectToday } from '@/store/calendar/calendarSlice';
+import { colors } from '@/theme/colors';
+import { StepIntroduction } from './StepIntroduction';
+
+const SOURCE_ICONS = { cloud: 'cloud-done', file: 'document-text' } as const;
+
+interface PlanFoundStepProps {
+  program: Program;
+  onKeep(): void;
+  onReplace(): void;
+}
+
+export function PlanFoundStep({ program, onKeep, onReplace }: PlanFoundStepProps): ReactElement {
+  const today = useAppSelector(selectToday);
+  const source = program.plan.sharedFrom === null ? 'cloud' : 'file';
+  return (
+    <ScreenContent
+      footer={
+        <>
+          <Button title={translate('onboarding.planFound.action')} onPress={onKeep} />
+          <Button title={translate('common.setNewGoal')} variant="plain" onPress={onReplace} />
+        </>
+      }
+    >
+      <StepIntroduction
+        icon={SOURCE_ICONS[source]}
+        color={colors.accent}
+        title={translate(`onboarding.planFound.${source}.title`)}
+        message={translate(`onboarding.planFound.${source}.message`)}
+      >
+        <GoalProgressCard program={program} today={today} />
+      </StepIntroduction>
+    </ScreenContent>
+  );
+}
