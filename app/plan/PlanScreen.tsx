@@ -1,0 +1,57 @@
+import { type ReactElement } from 'react';
+import { useRootNavigation } from '@/app/navigation/routes';
+import { WorkoutDetailPane } from '@/app/workoutDetail/WorkoutDetailPane';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { SplitLayout } from '@/components/screen/SplitLayout';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useDetailSelection } from '@/hooks/useDetailSelection';
+import { translate } from '@/i18n';
+import { selectProgram } from '@/store/training/trainingSlice';
+import { WeekList } from './WeekList';
+
+export function PlanScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const program = useAppSelector(selectProgram);
+  const { isWide, selectedId, selectItem } = useDetailSelection((sessionId) =>
+    navigation.navigate('WorkoutDetail', { sessionId }),
+  );
+
+  if (program === null) {
+    return (
+      <Screen hasTabBar>
+        <ScreenContent>
+          <ScreenHeader
+            overline={translate('plan.empty.overline')}
+            title={translate('common.tab.Plan')}
+          />
+          <EmptyState
+            icon="calendar"
+            title={translate('plan.empty.title')}
+            message={translate('plan.empty.message')}
+          >
+            <Button
+              title={translate('common.setGoal')}
+              onPress={() => navigation.navigate('GoalSetup')}
+            />
+          </EmptyState>
+        </ScreenContent>
+      </Screen>
+    );
+  }
+  return (
+    <Screen hasTabBar>
+      <SplitLayout isWide={isWide} detail={<WorkoutDetailPane sessionId={selectedId} />}>
+        <WeekList
+          key={program.plan.id}
+          program={program}
+          selectedSessionId={isWide ? selectedId : null}
+          onSelectSession={selectItem}
+        />
+      </SplitLayout>
+    </Screen>
+  );
+}

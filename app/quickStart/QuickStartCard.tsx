@@ -1,0 +1,71 @@
+import { type ReactElement } from 'react';
+import { REQUEST_COLORS } from '@/app/workoutDetail/requestColors';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Pill } from '@/components/Pill';
+import { WorkoutCard } from '@/components/workout/WorkoutCard';
+import { formatEstimatedDuration } from '@/core/format/duration';
+import { joinDetails } from '@/core/format/joinDetails';
+import { formatPaceRange } from '@/core/format/pace';
+import { estimateWorkout } from '@/core/workout/estimates';
+import { createQuickStartWorkout, type QuickStartKind } from '@/core/workout/quickStart';
+import { getWorkoutTarget } from '@/core/workout/targets';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
+import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
+import { selectRequestStatus } from '@/store/watch/watchSlice';
+import { colors } from '@/theme/colors';
+
+const REQUEST_ICONS = {
+  sending: 'sync',
+  sent: 'checkmark',
+  queued: 'time',
+  failed: 'alert-circle',
+} as const;
+
+export function QuickStartCard({
+  kind,
+  canSend,
+}: {
+  kind: QuickStartKind;
+  canSend: boolean;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const fiveKSeconds = useAppSelector(selectFiveKSeconds);
+  const units = useAppSelector(selectUnits);
+  const status = useAppSelector((state) => selectRequestStatus(state, kind));
+  const workout = createQuickStartWorkout(kind, fiveKSeconds);
+  const target = getWorkoutTarget(workout, fiveKSeconds);
+
+  return (
+    <WorkoutCard
+      workout={workout}
+      fiveKSeconds={fiveKSeconds}
+      title={translate(`workout.kind.${kind}`)}
+      subtitle={joinDetails(
+        formatEstimatedDuration(estimateWorkout(workout, fiveKSeconds).durationS),
+        target ? formatPaceRange(target.range, units) : translate('quickStart.byFeel'),
+      )}
+      trailing={
+        status ? (
+          <Pill
+            label={translate(`watchLink.request.${status}.pill`)}
+            color={REQUEST_COLORS[status]}
+            icon={REQUEST_ICONS[status]}
+          />
+        ) : (
+          canSend && <Icon name="watch-outline" color={colors.textMuted} />
+        )
+      }
+      isSelected={status === 'sent'}
+      onPress={canSend ? () => dispatch(sendWorkoutToWatch(workout, null)) : undefined}
+    >
+      {(status === 'queued' || status === 'failed') && (
+        <AppText variant="caption" color={colors.warning}>
+          {translate(`watchLink.request.${status}.message`)}
+        </AppText>
+      )}
+    </WorkoutCard>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactElement } from 'react';
+import { type Stat, StatRow } from '@/components/StatRow';
+import { IntensityChart } from '@/components/workout/IntensityChart';
+import { getDistanceQuantity } from '@/core/format/distance';
+import { getMinutesQuantity } from '@/core/format/duration';
+import { getPaceRangeQuantity } from '@/core/format/pace';
+import { type Units } from '@/core/format/units';
+import { estimateWorkout } from '@/core/workout/estimates';
+import { getIntensityProfile } from '@/core/workout/intensityProfile';
+import { type Workout } from '@/core/workout/schema';
+import { getWorkoutTarget } from '@/core/workout/targets';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n';
+import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
+
+function getPaceStat(workout: Workout, fiveKSeconds: number | null, units: Units): Stat {
+  const target = getWorkoutTarget(workout, fiveKSeconds);
+  if (target === null) {
+    return {
+      value: translate('workoutDetail.byFeel'),
+      label: translate('workoutDetail.byFeelLabel'),
+    };
+  }
+  const { value, unit } = getPaceRangeQuantity(target.range, units);
+  const targetType = target.isAverage ? 'average' : 'target';
+  const paceType = fiveKSeconds === null ? 'estimate' : targetType;
+  return { value, label: translate(`workoutDetail.pace.${paceType}`, { unit }) };
+}
+
+interface WorkoutOverviewProps {
+  workout: Workout;
+  chartHeight: number;
+}
+
+/** The intensity chart of a workout, above its distance, time and pace. */
+export function WorkoutOverview({ workout, chartHeight }: WorkoutOverviewProps): ReactElement {
+  const fiveKSeconds = useAppSelector(selectFiveKSeconds);
+  const units = useAppSelector(selectUnits);
+  const { distanceM, durationS } = estimateWorkout(workout, fiveKSeconds);
+  return (
+    <>
+      <IntensityChart
+        kind={workout.kind}
+        bars={getIntensityProfile(workout, fiveKSeconds)}
+        maxHeight={chartHeight}
+        label={translate('workoutDetail.chart', { count: workout.steps.length })}
+      />
+      <StatRow
+        stats={[
+          { label: translate('workoutDetail.distance'), ...getDistanceQuantity(distanceM, units) },
+          { label: translate('workoutDetail.time'), ...getMinutesQuantity(durationS) },
+          getPaceStat(workout, fiveKSeconds, units),
+        ]}
+      />
+    </>
+  );
+}
