@@ -1,13 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PlanScreen } from '@/app/plan/PlanScreen';
 import { RunsScreen } from '@/app/runs/RunsScreen';
+import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { Icon } from '@/components/Icon';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { fonts } from '@/theme/typography';
 import { type TabRoutes } from './routes';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -19,6 +22,7 @@ const TAB_ICONS = {
 } as const;
 
 export function TabNavigator(): ReactElement {
+  useReminderTaps();
   return (
     <Tab.Navigator
       screenOptions={({ route: { name } }) => ({
@@ -38,7 +42,9 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
       <Tab.Screen name="Runs" component={RunsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,75 @@
+import { type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/list/ListRow';
+import { Notice } from '@/components/Notice';
+import { Toggle } from '@/components/Toggle';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import { translate } from '@/i18n';
+import { selectNotificationPermission } from '@/store/permissions/permissionsSlice';
+import { requestPermission } from '@/store/permissions/permissionThunks';
+import { attemptAction } from '@/store/toast/attemptAction';
+import { updateSettings } from '@/store/training/settingsThunks';
+import { selectSettings } from '@/store/training/trainingSlice';
+import { SettingsSection } from './SettingsSection';
+
+export function RemindersSection(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { TimePicker } = useServices();
+  const { areRemindersEnabled, reminderTime } = useAppSelector(selectSettings);
+  const permission = useAppSelector(selectNotificationPermission);
+  const isOn = areRemindersEnabled && permission === 'granted';
+
+  function toggleReminders(isEnabled: boolean): void {
+    dispatch(updateSettings({ areRemindersEnabled: isEnabled }));
+    if (permission === 'undetermined') dispatch(requestPermission('notifier'));
+    if (permission === 'denied')
+      dispatch(attemptAction(({ system }) => system.openAppSettings(), 'settings.openFailed'));
+  }
+
+  return (
+    <>
+      <SettingsSection title={translate('settings.reminders.title')}>
+        <ListRow
+          leading={<IconTile icon="notifications" />}
+          title={translate('settings.reminders.toggle')}
+          trailing={
+            <Toggle
+              label={translate('settings.reminders.title')}
+              isOn={isOn}
+              onChange={toggleReminders}
+            />
+          }
+        />
+        {isOn && (
+          <ListRow
+            leading={<IconTile icon="time" />}
+            title={translate('settings.reminders.time')}
+            trailing={
+              <TimePicker
+                label={translate('settings.reminders.time')}
+                value={reminderTime}
+                onChange={(time) => dispatch(updateSettings({ reminderTime: time }))}
+              />
+            }
+          />
+        )}
+      </SettingsSection>
+      {permission === 'denied' && (
+        <Notice
+          isWarning
+          icon="notifications-off"
+          title={translate('settings.reminders.deniedTitle')}
+          message={translate('settings.reminders.deniedMessage')}
+        >
+          <Button
+            variant="secondary"
+            title={translate('settings.reminders.openSettings')}
+            onPress={() => toggleReminders(true)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useServices } from '@/hooks/useServices';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+import { ConnectionsSection } from './ConnectionsSection';
+import { CuesSection } from './CuesSection';
+import { DataSection } from './DataSection';
+import { RemindersSection } from './RemindersSection';
+import { TrainingSection } from './TrainingSection';
+
+export function SettingsScreen(): ReactElement {
+  const { system } = useServices();
+  return (
+    <Screen hasTabBar>
+      <ScreenContent>
+        <ScreenHeader
+          overline={translate('common.appName')}
+          title={translate('common.tab.Settings')}
+        />
+        <TrainingSection />
+        <RemindersSection />
+        <CuesSection />
+        <ConnectionsSection />
+        <DataSection />
+        <AppText variant="caption" color={colors.textMuted} isCentered>
+          {translate('settings.data.version', { version: system.appVersion })}
+        </AppText>
+      </ScreenContent>
+    </Screen>
+  );
+}
