@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/list/ListGroup';
 import { SpacedRow } from '@/components/SpacedRow';
@@ -9,7 +9,10 @@ import { formatQuantity, type Units } from '@/core/format/units';
 import { getPaceRange, PACE_ZONES, type PaceZone } from '@/core/pace/paceZones';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/spacing';
+import { sizes, spacing } from '@/theme/spacing';
+
+/** A narrower window, or larger text, puts the old range above the new one. */
+const MIN_INLINE_WIDTH = 375;
 
 interface ZoneComparisonProps {
   /** Null stands for the estimated paces. */
@@ -24,6 +27,9 @@ export function ZoneComparison({
   newSeconds,
   units,
 }: ZoneComparisonProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+
   function renderZone(zone: PaceZone): ReactElement {
     const oldRange = getPaceRangeQuantity(getPaceRange(zone, oldSeconds), units);
     const newRange = getPaceRangeQuantity(getPaceRange(zone, newSeconds), units);
@@ -35,7 +41,7 @@ export function ZoneComparison({
     return (
       <SpacedRow key={zone} accessible role="group" aria-label={label} style={styles.row}>
         <ZoneLabel zone={zone} />
-        <SpacedRow style={styles.ranges}>
+        <View style={isStacked ? styles.stackedRanges : styles.inlineRanges}>
           {oldSeconds !== newSeconds && (
             <AppText variant="caption" color={colors.textMuted} isTabular>
               {oldRange.value}
@@ -45,7 +51,7 @@ export function ZoneComparison({
             {newRange.value}
             <AppText variant="unit" color={colors.textSecondary}>{` ${newRange.unit}`}</AppText>
           </AppText>
-        </SpacedRow>
+        </View>
       </SpacedRow>
     );
   }
@@ -54,6 +60,12 @@ export function ZoneComparison({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  ranges: { flexShrink: 1, alignItems: 'baseline' },
+  row: {
+    minHeight: sizes.touchTarget,
+    alignContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  inlineRanges: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  stackedRanges: { alignItems: 'flex-end' },
 });

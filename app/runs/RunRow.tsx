@@ -21,6 +21,8 @@ import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { RouteThumbnail } from './RouteThumbnail';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface RunRowProps {
   run: StoredRun;
   isSelected: boolean;
@@ -40,6 +42,7 @@ function describeRun(run: StoredRun, units: Units): string {
 
 export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement {
   const units = useAppSelector(selectUnits);
+  const timeAndPace = joinDetails(formatDuration(run.durationS), formatPace(run.avgPaceS, units));
   return (
     <ListRow
       aria-label={describeRun(run, units)}
@@ -50,8 +53,7 @@ export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement
       )}
       subtitle={joinDetails(
         formatDate(getLocalDate(run.start), 'shortWeekdayMonthDay'),
-        formatDuration(run.durationS),
-        formatPace(run.avgPaceS, units),
+        timeAndPace.replaceAll(' ', NO_BREAK_SPACE),
       )}
       trailing={
         <View>

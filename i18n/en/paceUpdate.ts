@@ -6,7 +6,7 @@ export const paceUpdate = {
     unchanged: 'Right where you were',
     slower: 'Slower this time',
   },
-  slowerAdvice: 'If it was just heat, hills or tired legs, decline and keep your paces.',
+  slowerAdvice: 'Just an off day? Decline to keep your paces.',
   limited: 'Paces start from a %{time} 5K. Walk whenever you need to.',
   timeLabel: 'Your 5K time: %{time}',
   timeChangeLabel: 'Your 5K time: from %{oldTime} to %{newTime}',

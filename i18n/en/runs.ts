@@ -26,7 +26,7 @@ export const runs = {
       title: 'Allow Health access',
       openProfile: 'Open Health and tap your picture',
       choosePacenote: 'Under Privacy, tap Apps, then Pacenote',
-      turnOn: 'Tap Turn On All',
+      turnOn: 'Tap “Turn On All”',
       result: 'When you come back, the runs you’ve already done are saved to Health too.',
       open: 'Open Health',
       openFailed: 'Health couldn’t be opened. Look for it on your Home Screen.',

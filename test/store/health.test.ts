@@ -1,0 +1,124 @@
+import { selectPendingPaceUpdate } from '@/store/paceUpdate/paceUpdateSlice';
+import { selectRunById, selectRunCount } from '@/store/runs/runsSlice';
+import { deleteRun, loadRunRecord, saveRun } from '@/store/runs/runThunks';
+import { createTestServices } from '@/test/support/createTestServices';
+import { createDailyRuns, createTrialRun, launchSeededStore } from '@/test/support/history';
+import { launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { createRun } from '@/test/support/runs';
+
+const NEXT_WEEK = '2027-01-18T06:00:00-05:00';
+
+async function enterForeground(services) {
+  services.system.enterForeground();
+  await waitUntilIdle();
+}
+
+async function createServicesWithWorkouts(runs) {
+  const services = createTestServices();
+  for (const run of runs) await services.healthStore.saveWorkout(run);
+  return services;
+}
+
+async function launchWithWorkouts(runs) {
+  return launchSeededStore({}, await createServicesWithWorkouts(runs));
+}
+
+describe('saving to Health', () => {
+  it('saves a run that the watch could not save', async () => {
+    const run = createRun();
+    const { store } = await launchSeededStore();
+    await store.dispatch(saveRun(run));
+    await waitUntilIdle();
+    expect(selectRunById(store.getState(), run.id)?.healthId).toBe(`health-${run.id}`);
+  });
+
+  it('leaves a run alone that the watch has saved', async () => {
+    const { services } = await launchSeededStore({ runs: [createRun({ healthId: 'workout-1' })] });
+    expect(services.healthStore.workouts).toEqual([]);
+  });
+
+  it('saves each waiting run once when access is granted', async () => {
+    const services = createTestServices();
+    const saveWorkout = jest.spyOn(services.healthStore, 'saveWorkout');
+    services.healthStore.setPermission('denied');
+    await launchSeededStore({ runs: createDailyRuns(3) }, services);
+    services.healthStore.setPermission('granted');
+    await enterForeground(services);
+    await launchStore(services);
+    expect(saveWorkout).toHaveBeenCalledTimes(3);
+  });
+
+  it('saves the other runs when one fails', async () => {
+    const services = createTestServices();
+    jest.spyOn(services.healthStore, 'saveWorkout').mockRejectedValueOnce(new Error('failure'));
+    await launchSeededStore({ runs: createDailyRuns(3) }, services);
+    expect(services.healthStore.workouts).toHaveLength(2);
+  });
+});
+
+describe('restoring from Health', () => {
+  it('imports a workout that arrived while the app was in the background', async () => {
+    const { store, services } = await launchWithWorkouts(createDailyRuns(2));
+    await services.healthStore.saveWorkout(createRun());
+    await enterForeground(services);
+    expect(selectRunCount(store.getState())).toBe(3);
+  });
+
+  it('lists no workout again at the next launch', async () => {
+    const { services } = await launchWithWorkouts(createDailyRuns(2));
+    const listAddedRuns = jest.spyOn(services.healthStore, 'listAddedRuns');
+    await launchStore(services);
+    expect(await listAddedRuns.mock.results[0].value).toMatchObject({ runIds: [] });
+  });
+
+  it('retries a workout that could not be read', async () => {
+    const services = await createServicesWithWorkouts(createDailyRuns(3));
+    jest.spyOn(services.healthStore, 'readRun').mockRejectedValueOnce(new Error('failure'));
+    const { store } = await launchStore(services);
+    expect(selectRunCount(store.getState())).toBe(2);
+    await enterForeground(services);
+    expect(selectRunCount(store.getState())).toBe(3);
+  });
+
+  it('raises no Pace Update', async () => {
+    const { store } = await launchWithWorkouts([createTrialRun(1400)]);
+    expect(selectPendingPaceUpdate(store.getState())).toBeNull();
+  });
+
+  it('does not bring back a deleted run', async () => {
+    const run = createRun();
+    const { store, services } = await launchWithWorkouts([run]);
+    await store.dispatch(deleteRun(run.id));
+    services.clock.setNow(NEXT_WEEK);
+    await enterForeground(services);
+    expect(selectRunCount(store.getState())).toBe(0);
+  });
+
+  it('adds a route that reached Health after its workout', async () => {
+    const run = createRun();
+    const { store, services } = await launchWithWorkouts([{ ...run, route: [] }]);
+    services.healthStore.workouts[0].route = run.route;
+    services.clock.setNow(NEXT_WEEK);
+    await enterForeground(services);
+    expect(await store.dispatch(loadRunRecord(run.id))).toMatchObject({ route: run.route });
+  });
+});
+
+describe('a run that Health delivers before the watch does', () => {
+  const run = createTrialRun(1400);
+
+  it('is replaced by the fuller record', async () => {
+    const { store } = await launchWithWorkouts([run]);
+    await store.dispatch(saveRun(run));
+    expect(selectRunCount(store.getState())).toBe(1);
+    expect(await store.dispatch(loadRunRecord(run.id))).toMatchObject({
+      stepResults: run.stepResults,
+    });
+  });
+
+  it('still raises its Pace Update', async () => {
+    const { store } = await launchWithWorkouts([run]);
+    await store.dispatch(saveRun(run));
+    expect(selectPendingPaceUpdate(store.getState())).toMatchObject({ durationS: 1400 });
+  });
+});

@@ -1,0 +1,151 @@
+import { completeSession } from '@/core/plan/editSession';
+import { loadNextRunPage } from '@/store/runs/loadRuns';
+import { selectLoadedRuns, selectRunById, selectRunCount } from '@/store/runs/runsSlice';
+import { deleteRun, loadRunRecord, saveRun } from '@/store/runs/runThunks';
+import { selectRunMonths } from '@/store/runs/selectRunMonths';
+import { createPlanEdit } from '@/store/training/createPlanEdit';
+import { selectSessionById } from '@/store/training/planSelectors';
+import { commitTrainingEdit } from '@/store/training/trainingStorage';
+import {
+  createDailyRuns,
+  createRunOn,
+  executeSql,
+  launchSeededStore,
+} from '@/test/support/history';
+import { launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { createProgram } from '@/test/support/plans';
+import { createRun } from '@/test/support/runs';
+
+const program = createProgram();
+const [missedSession] = program.plan.sessions;
+const sessionRun = createRunOn(missedSession.date, 1000, { sessionId: missedSession.id });
+
+function getSession(store) {
+  return selectSessionById(store.getState(), missedSession.id);
+}
+
+function linkSession(runId) {
+  return commitTrainingEdit(
+    createPlanEdit(({ plan }) => completeSession(plan, missedSession.id, runId)),
+  );
+}
+
+function listShownRunIds(store) {
+  return selectRunMonths(store.getState()).flatMap((month) => month.data.map((run) => run.id));
+}
+
+describe('saveRun', () => {
+  it('stores every field of the run', async () => {
+    const run = createRun({ healthId: 'workout-1', cues: [{ elapsedS: 3, text: `Let's "go";` }] });
+    const { store } = await launchSeededStore({ runs: [run] });
+    expect(await store.dispatch(loadRunRecord(run.id))).toEqual(run);
+  });
+
+  it('stores a run that arrives twice only once', async () => {
+    const { store } = await launchSeededStore();
+    await Promise.all([store.dispatch(saveRun(sessionRun)), store.dispatch(saveRun(sessionRun))]);
+    expect(selectRunCount(store.getState())).toBe(1);
+  });
+
+  it('completes a session whose day has passed', async () => {
+    const { store } = await launchSeededStore({ program });
+    await store.dispatch(saveRun(sessionRun));
+    expect(getSession(store)).toMatchObject({ status: 'done', runId: sessionRun.id });
+  });
+
+  it('stores nothing when the session cannot be written', async () => {
+    const { store, services } = await launchSeededStore({ program });
+    await executeSql(services, 'DROP TABLE documents');
+    expect(await store.dispatch(saveRun(sessionRun))).toBe(false);
+    expect(await store.dispatch(loadRunRecord(sessionRun.id))).toBeNull();
+    expect(selectLoadedRuns(store.getState())).toEqual([]);
+  });
+});
+
+describe('the session of a run', () => {
+  it('is null after the plan is deleted', async () => {
+    const { store } = await launchSeededStore({ program, runs: [sessionRun] });
+    await store.dispatch(commitTrainingEdit((training) => ({ ...training, program: null })));
+    expect(selectRunById(store.getState(), sessionRun.id)).toMatchObject({ sessionId: null });
+    expect(await store.dispatch(loadRunRecord(sessionRun.id))).toMatchObject({ sessionId: null });
+  });
+
+  it('is the session that a Quick Start was marked for', async () => {
+    const run = createRunOn(missedSession.date);
+    const { store } = await launchSeededStore({ program, runs: [run] });
+    await store.dispatch(linkSession(run.id));
+    expect(selectRunById(store.getState(), run.id)?.sessionId).toBe(missedSession.id);
+  });
+});
+
+describe('deleteRun', () => {
+  it('reopens the session of the run', async () => {
+    const { store } = await launchSeededStore({ program, runs: [sessionRun] });
+    await store.dispatch(deleteRun(sessionRun.id));
+    expect(getSession(store)).toMatchObject({ status: 'planned', runId: null });
+  });
+
+  it('keeps the run deleted when the watch sends it again', async () => {
+    const { store } = await launchSeededStore({ runs: [sessionRun] });
+    await store.dispatch(deleteRun(sessionRun.id));
+    await store.dispatch(saveRun(sessionRun));
+    expect(await store.dispatch(loadRunRecord(sessionRun.id))).toBeNull();
+  });
+
+  it('is repeated here for a tombstone from another device', async () => {
+    const { store } = await launchSeededStore({ runs: [sessionRun] });
+    const deletedRunIds = [sessionRun.id];
+    await store.dispatch(commitTrainingEdit((training) => ({ ...training, deletedRunIds })));
+    await waitUntilIdle();
+    expect(selectLoadedRuns(store.getState())).toEqual([]);
+    expect(await store.dispatch(loadRunRecord(sessionRun.id))).toBeNull();
+  });
+});
+
+describe('loading', () => {
+  const runs = createDailyRuns(70);
+  const runIds = runs.map((run) => run.id);
+
+  it('lists one page at launch', async () => {
+    const { store } = await launchSeededStore({ runs });
+    expect(listShownRunIds(store)).toEqual(runIds.slice(0, 30));
+  });
+
+  it('lists every run once when one is deleted between pages', async () => {
+    const { store } = await launchSeededStore({ runs });
+    await store.dispatch(loadNextRunPage());
+    await store.dispatch(deleteRun(runIds[0]));
+    await store.dispatch(loadNextRunPage());
+    expect(listShownRunIds(store)).toEqual(runIds.slice(1));
+  });
+
+  it('totals a whole month of which only a part is listed', async () => {
+    const { store } = await launchSeededStore({ runs });
+    const december = selectRunMonths(store.getState())[1];
+    expect(december.data).toHaveLength(20);
+    expect(december.total).toEqual({ runCount: 31, distanceM: 31_000 });
+  });
+
+  it('loads every run of the last 30 days, also beyond the first page', async () => {
+    const { store } = await launchSeededStore({
+      runs: [...createDailyRuns(30), ...createDailyRuns(30)],
+    });
+    expect(selectLoadedRuns(store.getState())).toHaveLength(60);
+  });
+
+  it('loads an old run as soon as a session links to it', async () => {
+    const { store } = await launchSeededStore({ program, runs });
+    await store.dispatch(linkSession(runIds[69]));
+    await waitUntilIdle();
+    expect(selectRunById(store.getState(), runIds[69])).toMatchObject({ distanceM: 1000 });
+  });
+
+  it('reads no samples at launch or for a page', async () => {
+    const { services } = await launchSeededStore({ runs });
+    await executeSql(services, 'DROP TABLE run_details');
+    const { store } = await launchStore(services);
+    await store.dispatch(loadNextRunPage());
+    expect(listShownRunIds(store)).toHaveLength(60);
+    expect(services.system.loggedErrors).toEqual([]);
+  });
+});
