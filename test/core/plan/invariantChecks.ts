@@ -7,7 +7,7 @@ import { FIFTEEN_MINUTES_S } from './measureProgram';
 const TOLERANCE = 1e-6;
 const HARD_KINDS = ['tempo', 'intervals', 'fartlek', 'trial', 'race'];
 
-function exceeds(value, limit) {
+function exceedsLimit(value, limit) {
   return value > limit + TOLERANCE;
 }
 
@@ -53,7 +53,7 @@ export function findRunJumps({ goal, sessions }) {
         ...earlierRuns.map(({ distanceM }) => distanceM),
       );
       const limitM = Math.max(longestM * 1.1, longestM + 1000);
-      return exceeds(run.durationS, FIFTEEN_MINUTES_S) && exceeds(run.distanceM, limitM);
+      return exceedsLimit(run.durationS, FIFTEEN_MINUTES_S) && exceedsLimit(run.distanceM, limitM);
     }),
   );
 }
@@ -64,7 +64,7 @@ export function findWeekJumps({ weeks }) {
       const fullWeeks = weeks.filter(({ index, isFull }) => index < week.index && isFull);
       const highestM = Math.max(...fullWeeks.map(({ distanceM }) => distanceM));
       const limitM = Math.max(highestM * 1.15, highestM + 3000);
-      return fullWeeks.length > 0 && exceeds(week.distanceM, limitM);
+      return fullWeeks.length > 0 && exceedsLimit(week.distanceM, limitM);
     }),
   );
 }
@@ -80,7 +80,8 @@ export function findRunsOverCap({ goal, sessions }) {
   return describeSessions(
     sessions.filter(
       ({ isExempt, distanceM, durationS }) =>
-        !isExempt && (exceeds(distanceM, capKm * 1000) || exceeds(durationS, capMinutes * 60)),
+        !isExempt &&
+        (exceedsLimit(distanceM, capKm * 1000) || exceedsLimit(durationS, capMinutes * 60)),
     ),
   );
 }
@@ -90,7 +91,7 @@ export function findOversizedLongRuns({ goal, weeks }) {
   return describeWeeks(
     weeks.filter(
       ({ isFull, longRuns, distanceM }) =>
-        isFull && exceeds(longRuns[0].distanceM, distanceM * share),
+        isFull && exceedsLimit(longRuns[0].distanceM, distanceM * share),
     ),
   );
 }
@@ -135,9 +136,9 @@ export function findExcessWork({ weeks }) {
         const { share, totalS, repeatS } = limits[kind];
         const work = steps.filter(({ type }) => type === 'run');
         const isTooMuch =
-          exceeds(sumBy(work, 'durationS'), totalS) &&
-          exceeds(sumBy(work, 'distanceM'), week.distanceM * share);
-        return isTooMuch || work.some(({ durationS }) => exceeds(durationS, repeatS));
+          exceedsLimit(sumBy(work, 'durationS'), totalS) &&
+          exceedsLimit(sumBy(work, 'distanceM'), week.distanceM * share);
+        return isTooMuch || work.some(({ durationS }) => exceedsLimit(durationS, repeatS));
       }),
     ),
   );
@@ -150,7 +151,7 @@ export function findMissingCutbacks({ weeks }) {
       const isNearTaper = week.taperPercent !== null || weeks[position + 1]?.taperPercent;
       if (position === 0 || week.index % 4 !== 3 || isNearTaper) return false;
       const share = week.distanceM / weeks[position - 1].distanceM;
-      return exceeds(0.7, share) || (exceeds(share, 0.85) && !week.hasShortestSession);
+      return exceedsLimit(0.7, share) || (exceedsLimit(share, 0.85) && !week.hasShortestSession);
     }),
   );
 }
@@ -158,7 +159,7 @@ export function findMissingCutbacks({ weeks }) {
 export function findMalformedSessions({ sessions }) {
   return describeSessions(
     sessions.filter(
-      ({ durationS, steps }) => exceeds(FIFTEEN_MINUTES_S, durationS) || steps.length > 200,
+      ({ durationS, steps }) => exceedsLimit(FIFTEEN_MINUTES_S, durationS) || steps.length > 200,
     ),
   );
 }
@@ -180,7 +181,8 @@ export function findRunsLongerThanLongRun({ weeks }) {
   return describeSessions(
     weeks.flatMap(({ sessions, longRuns: [longRun] }) =>
       sessions.filter(
-        ({ isExempt, distanceM }) => longRun && !isExempt && exceeds(distanceM, longRun.distanceM),
+        ({ isExempt, distanceM }) =>
+          longRun && !isExempt && exceedsLimit(distanceM, longRun.distanceM),
       ),
     ),
   );

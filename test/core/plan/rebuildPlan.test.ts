@@ -3,13 +3,16 @@ import { addDays } from '@/core/calendar/calendarDate';
 import { completeSession } from '@/core/plan/editSession';
 import { moveSession } from '@/core/plan/moveSession';
 import { rebuildPlan, shouldOfferRebuild } from '@/core/plan/rebuildPlan';
+import { programSchema } from '@/core/plan/schema';
 import { createIdGenerator } from '@/test/support/ids';
 import { completeSessionsBefore, createProgram, PLAN_START_DATE } from '@/test/support/plans';
 import * as checks from './invariantChecks';
 import { measureProgram } from './measureProgram';
 import { createOptionsArbitrary, longestRunArbitrary } from './planArbitraries';
 
-const SIZE_CHECKS = [
+const RACE_TYPES = ['5k', '10k', 'half', 'marathon'] as const;
+
+const SAFETY_CHECKS = [
   checks.findRunJumps,
   checks.findWeekJumps,
   checks.findRunsOverCap,
@@ -17,8 +20,6 @@ const SIZE_CHECKS = [
   checks.findExcessWork,
   checks.findMissingCutbacks,
   checks.findMalformedSessions,
-];
-const CALENDAR_CHECKS = [
   checks.findMisplacedSessions,
   checks.findAdjacentHardDays,
   checks.findExcessHardDays,
@@ -104,6 +105,20 @@ describe('rebuildPlan', () => {
     expect(trials.map(({ date }) => date)).toEqual([PLAN_START_DATE, '2027-02-02']);
   });
 
+  it('plans valid sessions for a plan imported under four weeks before its race', () => {
+    fc.assert(
+      fc.property(createOptionsArbitrary(RACE_TYPES), fc.nat(27), (options, daysLeft) => {
+        const { fiveKSeconds } = options;
+        const { goal, plan } = createProgram({ ...options, daysToRace: 28 });
+        const startDate = addDays(plan.endDate, -daysLeft);
+        const imported = { goal, plan: { ...plan, startDate, sessions: plan.sessions.slice(-1) } };
+        const result = programSchema.parse(rebuildOn(imported, startDate, { fiveKSeconds }));
+        const measured = measureProgram(result, fiveKSeconds);
+        expect(SAFETY_CHECKS.flatMap((check) => check(measured))).toEqual([]);
+      }),
+    );
+  });
+
   it('adds nothing after the race', () => {
     expect(rebuildOn(program, '2027-04-01').plan.sessions).toHaveLength(40);
   });
@@ -121,8 +136,7 @@ describe('rebuildPlan', () => {
         const result = rebuildOn(original, options.startDate, { fiveKSeconds, longestRecentRunM });
         const measured = measureProgram(result, fiveKSeconds);
         const allChecks = [
-          ...SIZE_CHECKS,
-          ...CALENDAR_CHECKS,
+          ...SAFETY_CHECKS,
           checks.findWrongSessionCounts,
           checks.findMisplacedLongRuns,
           checks.findWrongTaperWeeks,
@@ -133,7 +147,7 @@ describe('rebuildPlan', () => {
   });
 
   it('keeps the safety limits with any number of days left', () => {
-    const raceOptions = createOptionsArbitrary(['5k', '10k', 'half', 'marathon']);
+    const raceOptions = createOptionsArbitrary(RACE_TYPES);
     fc.assert(
       fc.property(
         raceOptions,
@@ -147,9 +161,7 @@ describe('rebuildPlan', () => {
             longestRecentRunM,
           });
           const measured = sliceFromDay(measureProgram(result, fiveKSeconds), day);
-          expect([...SIZE_CHECKS, ...CALENDAR_CHECKS].flatMap((check) => check(measured))).toEqual(
-            [],
-          );
+          expect(SAFETY_CHECKS.flatMap((check) => check(measured))).toEqual([]);
         },
       ),
     );
