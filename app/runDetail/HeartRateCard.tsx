@@ -2,25 +2,16 @@ import { max } from 'd3-array';
 import { type ReactElement } from 'react';
 import { LineChart } from '@/components/charts/LineChart';
 import { type CursorReadout } from '@/components/charts/LineChartCursor';
-import { Notice } from '@/components/Notice';
 import { createHeartRateChart } from '@/core/runs/analysis/charts';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { type SeriesCardProps } from './cardProps';
 import { formatDistanceAndTime } from './formatDistanceAndTime';
+import { MissingDataNotice } from './MissingDataNotice';
 import { TitledCard } from './TitledCard';
 
 export function HeartRateCard({ run, series, units }: SeriesCardProps): ReactElement | null {
-  if (run.avgHr === null) {
-    return (
-      <Notice
-        icon="heart-outline"
-        color={colors.textSecondary}
-        title={translate('runDetail.heartRate.missingTitle')}
-        message={translate('runDetail.heartRate.missingMessage')}
-      />
-    );
-  }
+  if (run.avgHr === null) return <MissingDataNotice type="heartRate" />;
   const chart = createHeartRateChart(series, units);
   const maxBpm = max(run.samples, (sample) => sample.heartRateBpm);
   if (chart === null || maxBpm === undefined) return null;

@@ -33,7 +33,7 @@ export function PaceCard({ run, series, units }: SeriesCardProps): ReactElement 
   function getReadout(pointIndex: number): CursorReadout {
     const pace = series[pointIndex].paceSecondsPerKm;
     return {
-      value: pace === null ? translate('runDetail.cursor.stopped') : formatPace(pace, units),
+      value: pace === null ? translate('runDetail.cursor.noPace') : formatPace(pace, units),
       position: formatDistanceAndTime(series[pointIndex], units),
     };
   }

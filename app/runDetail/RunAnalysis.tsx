@@ -9,13 +9,14 @@ import { formatDate, formatTimeOfDay } from '@/core/format/date';
 import { formatMeasuredDistance } from '@/core/format/distance';
 import { formatEstimatedDuration } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
-import { createSeries, hasSeries } from '@/core/runs/analysis/series';
+import { createSeries } from '@/core/runs/analysis/series';
 import { type RunRecord } from '@/core/runs/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { CuesCard } from './CuesCard';
 import { EffortCard } from './EffortCard';
 import { HeartRateCard } from './HeartRateCard';
+import { MissingDataNotice } from './MissingDataNotice';
 import { PaceCard } from './PaceCard';
 import { RouteCard } from './RouteCard';
 import { SplitsCard } from './SplitsCard';
@@ -54,9 +55,15 @@ export function RunAnalysis({ run, actions }: RunAnalysisProps): ReactElement {
         <RouteCard run={run} series={series} units={units} />
         <TotalsCard run={run} units={units} />
         <EffortCard effort={run.effort} />
-        <PaceCard run={run} series={series} units={units} />
-        <HeartRateCard run={run} series={series} units={units} />
-        {hasDistance && hasSeries(run) && <SplitsCard run={run} units={units} />}
+        {series.length > 0 ? (
+          <>
+            <PaceCard run={run} series={series} units={units} />
+            <HeartRateCard run={run} series={series} units={units} />
+            {hasDistance && <SplitsCard run={run} units={units} />}
+          </>
+        ) : (
+          <MissingDataNotice type="series" />
+        )}
         {run.stepResults.length > 0 && <StepsCard run={run} units={units} />}
         {run.cues.length > 0 && <CuesCard cues={run.cues} />}
       </ScreenContent>

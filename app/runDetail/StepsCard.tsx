@@ -2,14 +2,12 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SpacedRow } from '@/components/SpacedRow';
-import { formatDurationWithUnits } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
 import { formatPace, getPaceRangeQuantity } from '@/core/format/pace';
 import { type Units } from '@/core/format/units';
 import { getAveragePace } from '@/core/pace/averagePace';
 import { getTargetDeviationS } from '@/core/runs/analysis/targets';
 import { type StepResult } from '@/core/runs/schema';
-import { getStepTitle } from '@/core/workout/stepTitle';
 import { getStepTarget } from '@/core/workout/targets';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
@@ -17,18 +15,12 @@ import { radius, spacing } from '@/theme/spacing';
 import { workoutKindStyles } from '@/theme/workoutKinds';
 import { type RunCardProps } from './cardProps';
 import { ExpandableList } from './ExpandableList';
-import { formatDistanceAndTime } from './formatDistanceAndTime';
+import { formatDeviation, formatStepName, formatStepTotals } from './stepText';
 import { TitledCard } from './TitledCard';
 
 interface StepResultProps {
   result: StepResult;
   units: Units;
-}
-
-function formatDeviation(deviationS: number): string {
-  if (deviationS === 0) return translate('runDetail.steps.onTarget');
-  const duration = formatDurationWithUnits(Math.abs(deviationS));
-  return translate(`runDetail.steps.${deviationS > 0 ? 'slow' : 'fast'}`, { duration });
 }
 
 /** Missing the advised pace of a warm-up or cool-down deserves no warning. */
@@ -55,7 +47,6 @@ function TargetComparison({ result, units }: StepResultProps): ReactElement | nu
 
 function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number }): ReactElement {
   const result = run.stepResults[stepIndex];
-  const steps = run.stepResults.map(({ step }) => step);
   const pace = getAveragePace(result);
   const stripeColor =
     result.step.type === 'run' ? workoutKindStyles[run.kind].color : colors.inactive;
@@ -64,7 +55,7 @@ function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number 
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       <View style={styles.text}>
         <SpacedRow>
-          <AppText variant="label">{getStepTitle({ kind: run.kind, steps }, stepIndex)}</AppText>
+          <AppText variant="label">{formatStepName(run, stepIndex)}</AppText>
           {pace !== null && (
             <AppText variant="label" isTabular>
               {formatPace(pace, units)}
@@ -74,10 +65,7 @@ function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number 
         <TargetComparison result={result} units={units} />
         <AppText variant="caption" color={colors.textMuted}>
           {joinDetails(
-            formatDistanceAndTime(
-              { distanceM: result.distanceM, elapsedS: result.durationS },
-              units,
-            ),
+            formatStepTotals(result, units),
             result.isComplete ? null : translate('runDetail.steps.endedEarly'),
           )}
         </AppText>

@@ -1,47 +1,79 @@
+import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { type Stat, StatRow } from '@/components/StatRow';
 import { formatDuration } from '@/core/format/duration';
 import { getPaceQuantity } from '@/core/format/pace';
+import { type Units } from '@/core/format/units';
+import { getDurationWithoutGpsS } from '@/core/runs/analysis/continuousSegments';
+import { hasRoute } from '@/core/runs/analysis/routeGeometry';
+import { type RunSummary } from '@/core/runs/schema';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { type RunCardProps } from './cardProps';
 
-export function TotalsCard({ run, units }: RunCardProps): ReactElement {
-  const stats: Stat[] = [
-    { label: translate('runDetail.stats.time'), value: formatDuration(run.durationS) },
-    { label: translate('runDetail.stats.averagePace'), ...getPaceQuantity(run.avgPaceS, units) },
-    {
+const MIN_REPORTED_GPS_LOSS_S = 60;
+
+function listStats({ durationS, avgPaceS, avgHr }: RunSummary, units: Units): Stat[] {
+  return compact([
+    { label: translate('runDetail.stats.time'), value: formatDuration(durationS) },
+    avgPaceS !== null && {
+      label: translate('runDetail.stats.averagePace'),
+      ...getPaceQuantity(avgPaceS, units),
+    },
+    avgHr !== null && {
       label: translate('runDetail.stats.averageHeartRate'),
-      value: String(run.avgHr ?? '–'),
+      value: String(avgHr),
       unit: translate('format.unit.bpm'),
     },
-  ];
+  ]);
+}
+
+function Footnote({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.footnote}>
+      <Icon name={icon} size={16} color={colors.textMuted} />
+      <AppText variant="caption" color={colors.textMuted} style={styles.footnoteText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export function TotalsCard({ run, units }: RunCardProps): ReactElement {
+  const gpsLossS = hasRoute(run) ? getDurationWithoutGpsS(run) : 0;
   return (
     <Card>
-      <StatRow stats={stats} />
+      <StatRow stats={listStats(run, units)} />
       {run.pauses.length > 0 && (
-        <View style={styles.pauses}>
-          <Icon name="pause-circle" size={16} color={colors.textMuted} />
-          <AppText variant="caption" color={colors.textMuted} style={styles.pausesText}>
-            {translate('runDetail.stats.pauses', {
-              count: run.pauses.length,
-              duration: formatDuration(sumBy(run.pauses, (pause) => pause.durationS)),
-            })}
-          </AppText>
-        </View>
+        <Footnote
+          icon="pause-circle"
+          text={translate('runDetail.stats.pauses', {
+            count: run.pauses.length,
+            duration: formatDuration(sumBy(run.pauses, (pause) => pause.durationS)),
+          })}
+        />
+      )}
+      {gpsLossS >= MIN_REPORTED_GPS_LOSS_S && (
+        <Footnote
+          icon="navigate-circle"
+          text={translate('runDetail.stats.gpsLoss', { duration: formatDuration(gpsLossS) })}
+        />
+      )}
+      {run.avgPaceS === null && (
+        <Footnote icon="information-circle" text={translate('runDetail.stats.noDistance')} />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  pauses: {
+  footnote: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -49,5 +81,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  pausesText: { flex: 1 },
+  footnoteText: { flex: 1 },
 });

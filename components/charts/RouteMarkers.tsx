@@ -7,9 +7,8 @@ import { routeStartColor } from '@/theme/runColors';
 import { fonts } from '@/theme/typography';
 import { ChartLabel } from './ChartLabel';
 
-/** The dark squares of a 3 × 3 checkered flag, centered on the origin. */
-const CHECKERED_FLAG_PATH =
-  'M-4.5 -4.5h3v3h-3z M1.5 -4.5h3v3h-3z M-1.5 -1.5h3v3h-3z M-4.5 1.5h3v3h-3z M1.5 1.5h3v3h-3z';
+const PLAY_SYMBOL_PATH = 'M-3 -4.5l8 4.5l-8 4.5z';
+const STOP_SYMBOL_PATH = 'M-3 -3h6v6h-6z';
 
 interface RouteMarkersProps {
   start: Point;
@@ -37,11 +36,11 @@ export function RouteMarkers({ start, finish, splitMarkers }: RouteMarkersProps)
       ))}
       <G transform={`translate(${start.x} ${start.y})`}>
         <Circle r={11} fill={routeStartColor} stroke={colors.sheet} />
-        <Path d="M-3 -4.5l8 4.5l-8 4.5z" fill={colors.onAccent} />
+        <Path d={PLAY_SYMBOL_PATH} fill={colors.onAccent} />
       </G>
       <G transform={`translate(${finish.x} ${finish.y})`}>
-        <Circle r={8.5} fill={colors.text} stroke={colors.sheet} />
-        <Path d={CHECKERED_FLAG_PATH} fill={colors.onAccent} />
+        <Circle r={7.5} fill={colors.text} stroke={colors.sheet} />
+        <Path d={STOP_SYMBOL_PATH} fill={colors.onAccent} />
       </G>
     </>
   );

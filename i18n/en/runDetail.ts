@@ -3,6 +3,8 @@ export const runDetail = {
     time: 'Time',
     averagePace: 'Avg pace',
     averageHeartRate: 'Avg heart rate',
+    gpsLoss: 'No GPS for %{duration}, so distance may be off',
+    noDistance: 'Your watch didn’t measure any distance',
     pauses: {
       one: 'Paused once for %{duration}, not counted',
       other: 'Paused %{count} times for %{duration}, not counted',
@@ -17,6 +19,10 @@ export const runDetail = {
     faster: 'Faster',
     missingTitle: 'Route not recorded',
     missingMessage: 'You ran indoors, or your watch couldn’t use your location.',
+  },
+  series: {
+    missingTitle: 'No charts or splits',
+    missingMessage: 'Only the totals of this run were saved.',
   },
   effort: {
     title: 'Effort',
@@ -37,7 +43,7 @@ export const runDetail = {
     missingTitle: 'Heart rate not recorded',
     missingMessage: 'Wear your watch snugly, and let Pacenote read your heart rate in Health.',
   },
-  cursor: { stopped: 'Stopped', noHeartRate: 'No reading' },
+  cursor: { noPace: 'No pace', noHeartRate: 'No reading' },
   splits: {
     title: 'Splits',
     paceColumn: 'pace',
@@ -52,6 +58,7 @@ export const runDetail = {
   },
   steps: {
     title: 'Steps',
+    repeat: '%{name} %{number}',
     target: 'Target %{range}',
     onTarget: 'On target',
     slow: '%{duration} slow',

@@ -13,8 +13,7 @@ import { getBestPace, getPaceQuantile, type SeriesPoint } from './series';
 import { type TargetBand } from './targets';
 
 /** The pace axis covers this share of the distance, so that a stop does not flatten the line. */
-const PACE_AXIS_QUANTILE = 0.95;
-const PACE_AXIS_MARGIN = 1.03;
+const PACE_AXIS_QUANTILE = 0.97;
 
 /** With less of its time in motion, most of a run would collapse on a distance axis. */
 const MIN_MOVING_FRACTION = 0.5;
@@ -54,7 +53,7 @@ export function createPaceChart(
   const { xField, xAxis } = getHorizontalDimension(series, units);
   const visiblePaces = [
     bestPace,
-    slowPace * PACE_AXIS_MARGIN,
+    slowPace,
     ...targetBands.flatMap(({ target }) => [target.paceMin, target.paceMax]),
   ].map(convertPace);
   return {

@@ -1,10 +1,15 @@
-import { groups, pairs, range } from 'd3-array';
+import { groups, pairs, range, sum } from 'd3-array';
 import { RUN_START } from '@/core/runs/computeSplits';
-import { type DistanceSample, type RoutePoint, type RunDetails } from '@/core/runs/schema';
-import { MAX_SAMPLE_INTERVAL_S, sliceByTime, timeBisector } from './timeline';
+import {
+  type DistanceSample,
+  type RoutePoint,
+  type RunDetails,
+  type RunRecord,
+} from '@/core/runs/schema';
+import { MAX_SAMPLE_INTERVAL_S, sliceByTime, timeBisector, type TimeRange } from './timeline';
 
 /** A part of a run with no pause and no GPS gap in it. */
-interface ContinuousSegment {
+interface ContinuousSegment extends TimeRange {
   route: RoutePoint[];
   /** Cumulative from the start of the run. */
   samples: DistanceSample[];
@@ -37,6 +42,10 @@ export function listContinuousSegments(run: RunDetails): ContinuousSegment[] {
       const pauseCount = timeBisector.left(run.pauses, route[0].t);
       const startS = snapToBoundary(route[0].t, boundaries[pauseCount].elapsedS);
       const endS = snapToBoundary(route[route.length - 1].t, boundaries[pauseCount + 1].elapsedS);
-      return { route, samples: sliceByTime(samples, { startS, endS }) };
+      return { startS, endS, route, samples: sliceByTime(samples, { startS, endS }) };
     });
+}
+
+export function getDurationWithoutGpsS(run: RunRecord): number {
+  return run.durationS - sum(listContinuousSegments(run), ({ startS, endS }) => endS - startS);
 }

@@ -2,13 +2,17 @@ import { bisector, min, quantile, range } from 'd3-array';
 import { RUN_START } from '@/core/runs/computeSplits';
 import { getAverageHeartRateBpm } from '@/core/runs/createRunRecord';
 import { type RunDetails, type RunSample } from '@/core/runs/schema';
-import { getDistanceAtTimeM, getPaceAtTime, PACE_WINDOW_S, sliceByTime } from './timeline';
+import { getSmoothedPace, PACE_WINDOW_S } from './smoothedPace';
+import { getDistanceAtTimeM, sliceByTime } from './timeline';
 
-/** About one point for each point of a chart's width on a phone. */
+/** Samples at only the start and the finish are totals, with nothing to plot between them. */
+const MIN_SAMPLE_COUNT = 3;
+
+/** About the width of a chart on a phone. */
 const MAX_POINT_COUNT = 300;
 
 /** The pace window of a long run spans this many points, so that its line is no rougher. */
-const SMOOTHING_POINT_COUNT = 4;
+const SMOOTHING_POINT_COUNT = 8;
 
 const distanceBisector = bisector((point: SeriesPoint) => point.distanceM);
 
@@ -17,15 +21,10 @@ export interface SeriesPoint extends RunSample {
   paceSecondsPerKm: number | null;
 }
 
-/** A run with samples only at its start and finish has totals, and nothing to plot between them. */
-export function hasSeries({ samples }: RunDetails): boolean {
-  return samples.length > 2;
-}
-
 /** Resamples `run` at equal intervals of time. Both charts and the cursor share these points. */
 export function createSeries(run: RunDetails): SeriesPoint[] {
-  if (!hasSeries(run)) return [];
   const { samples } = run;
+  if (samples.length < MIN_SAMPLE_COUNT) return [];
   const pointCount = Math.min(samples.length, MAX_POINT_COUNT);
   const durationS = samples[samples.length - 1].elapsedS;
   const intervalS = durationS / (pointCount - 1);
@@ -36,7 +35,7 @@ export function createSeries(run: RunDetails): SeriesPoint[] {
     return {
       elapsedS,
       distanceM: getDistanceAtTimeM(samples, elapsedS),
-      paceSecondsPerKm: getPaceAtTime(run, elapsedS, paceWindowS),
+      paceSecondsPerKm: getSmoothedPace(run, elapsedS, paceWindowS),
       heartRateBpm: getAverageHeartRateBpm(sliceByTime(samples, heartRateWindow)),
     };
   });

@@ -7,7 +7,8 @@ import { getAveragePace } from '@/core/pace/averagePace';
 import { type PaceRange } from '@/core/pace/paceZones';
 import { type DistanceSample, type RunDetails, type StepResult } from '@/core/runs/schema';
 import { getStepTarget } from '@/core/workout/targets';
-import { getDistanceAtTimeM, getPaceAtTime, getStepEndS } from './timeline';
+import { getSmoothedPace } from './smoothedPace';
+import { getDistanceAtTimeM, getStepEndS } from './timeline';
 
 const CHECK_INTERVAL_S = 3;
 
@@ -37,7 +38,7 @@ export function listTargetBands({ stepResults, samples }: RunDetails): TargetBan
 export function getOnTargetFraction(run: RunDetails): number | null {
   const checks = listTargetBands(run).flatMap(({ start, end, target }) =>
     range(start.elapsedS + CHECK_INTERVAL_S / 2, end.elapsedS, CHECK_INTERVAL_S).map((elapsedS) => {
-      const pace = getPaceAtTime(run, elapsedS);
+      const pace = getSmoothedPace(run, elapsedS);
       return pace !== null && getDriftDirection(pace, target) === null;
     }),
   );

@@ -1,0 +1,21 @@
+import { type ReactElement } from 'react';
+import { Notice } from '@/components/Notice';
+import { translate } from '@/i18n';
+import { colors } from '@/theme/colors';
+
+const ICONS = {
+  route: 'map-outline',
+  heartRate: 'heart-outline',
+  series: 'analytics-outline',
+} as const;
+
+export function MissingDataNotice({ type }: { type: keyof typeof ICONS }): ReactElement {
+  return (
+    <Notice
+      icon={ICONS[type]}
+      color={colors.textSecondary}
+      title={translate(`runDetail.${type}.missingTitle`)}
+      message={translate(`runDetail.${type}.missingMessage`)}
+    />
+  );
+}
