@@ -27,6 +27,7 @@ export interface FindingGpsScreen extends Preparation {
 
 export interface CountdownScreen extends Preparation {
   name: 'countdown';
+  startEpochMs: number;
   remainingS: number;
 }
 
@@ -52,6 +53,8 @@ export interface WatchState {
   trainingData: TrainingData;
   history: History;
   permissions: Permissions;
+  /** Until when an app that the phone launched stays awake for the phone's workout request. */
+  requestDeadlineEpochMs: number | null;
   /** The saved runs that the phone has not acknowledged. */
   outbox: { runIds: string[]; nextSendEpochMs: number };
   /** The last utterance, until it ends. Other audio is ducked while there is one. */

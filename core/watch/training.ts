@@ -1,7 +1,8 @@
-import { getEpochMs } from '@/core/calendar/timestamp';
 import { completeSession } from '@/core/plan/editSession';
 import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
+import { getEditEpochMs, getLastEditEpochMs } from '@/core/sync/editTimes';
 import { parseVersionedJson } from '@/core/sync/parseVersionedJson';
+import { orderByPrecedence } from '@/core/sync/precedence';
 import {
   SYNC_DOCUMENT_VERSION,
   type SyncDocument,
@@ -43,23 +44,15 @@ export function publishSnapshot(state: WatchState): Effect {
   return { type: 'publishSnapshot', snapshot };
 }
 
-function getLastEditEpochMs({ editTimes, paceProfile }: TrainingData): number {
-  const { program, settings, sessions } = editTimes;
-  const timestamps = [program, settings, paceProfile?.updatedAt, ...Object.values(sessions)];
-  return Math.max(...timestamps.map((timestamp) => (timestamp ? getEpochMs(timestamp) : 0)));
-}
-
-/** Adding a habit block changes no edit time, so the plan version breaks a tie. */
-function isOlder(received: TrainingData, current: TrainingData): boolean {
-  const timeDifferenceMs = getLastEditEpochMs(received) - getLastEditEpochMs(current);
-  if (timeDifferenceMs !== 0) return timeDifferenceMs < 0;
-  return (received.program?.plan.version ?? 0) < (current.program?.plan.version ?? 0);
-}
-
 /** Stores a document from the phone or from iCloud, unless the watch has a newer one. */
 export function receiveDocument(previous: WatchState, document: SyncDocument): Transition {
   const trainingData = unpackTrainingData(document);
-  if (isOlder(trainingData, previous.trainingData)) return keepState(previous);
+  const [newest] = orderByPrecedence(trainingData, previous.trainingData, [
+    ({ editTimes }) => getEditEpochMs(editTimes.program),
+    getLastEditEpochMs,
+    ({ program }) => program?.plan.version ?? 0,
+  ]);
+  if (newest !== trainingData) return keepState(previous);
   const state = { ...previous, trainingData };
   const text = JSON.stringify(document);
   return {

@@ -70,11 +70,11 @@ export function addPedometerDistance(
   if (hasGps(odometer, elapsedS)) {
     return { ...odometer, uncountedPedometerM };
   }
-  const distanceM = roundToCentimeters(odometer.measurement.distanceM + uncountedPedometerM);
-  const measurement = { elapsedS, distanceM };
+  const trackerOffsetM = odometer.trackerOffsetM + odometer.tracker.distanceM + uncountedPedometerM;
+  const measurement = { elapsedS, distanceM: roundToCentimeters(trackerOffsetM) };
   const pedometerWindow = [...getPedometerWindow(odometer, elapsedS), measurement];
   // The old tracker would bridge the gap at the next fix and count this distance again.
-  return { ...createOdometer(measurement, null), pedometerWindow };
+  return { ...createOdometer(measurement, null), trackerOffsetM, pedometerWindow };
 }
 
 function getPedometerWindow({ pedometerWindow }: Odometer, elapsedS: number): DistanceSample[] {

@@ -78,6 +78,7 @@ export const watchEventSchema = z.discriminatedUnion('type', [
   z.object({ ...envelope, type: z.literal('permissions'), permissions: permissionsSchema }),
   z.object({ ...envelope, type: z.literal('phoneMessage'), text: z.string() }),
   z.object({ ...envelope, type: z.literal('phoneReachable') }),
+  z.object({ ...envelope, type: z.literal('phoneLaunch') }),
   z.object({ ...envelope, type: z.literal('cloudDocument'), text: z.string() }),
   z.object({
     ...envelope,

@@ -1,4 +1,4 @@
-import { type WatchEvent } from '@/core/watch/protocol/events';
+import { type EventOfType, type WatchEvent } from '@/core/watch/protocol/events';
 import { type RunSetup } from '@/core/watch/run/activeRun';
 import { type HomeScreen, type Screen, type WatchState } from '@/core/watch/state';
 import { writeHistory } from '@/core/watch/storage/history';
@@ -8,6 +8,8 @@ import { QUICK_START_KINDS } from '@/core/workout/quickStart';
 import { workoutSchema } from '@/core/workout/schema';
 import { getHomeContent } from './homeContent';
 import { prepareRun } from './preparation';
+
+const REQUEST_TIMEOUT_MS = 60_000;
 
 export function isHomeScreen(screen: Screen): screen is HomeScreen {
   return screen.name === 'home' || screen.name === 'quickStart';
@@ -36,9 +38,27 @@ function dismissPhoneRequest(state: WatchState): Transition {
   return { state: { ...state, history }, effects: [writeHistory(history)] };
 }
 
-export function reduceHome(state: WatchState, screen: HomeScreen, event: WatchEvent): Transition {
-  if (event.type !== 'action') return keepState(state);
-  const { action, epochMs } = event;
+/** The system suspends an app that the phone launched unless it prepares a workout session. */
+function awaitPhoneRequest(state: WatchState, epochMs: number): Transition {
+  return {
+    state: { ...state, requestDeadlineEpochMs: epochMs + REQUEST_TIMEOUT_MS },
+    effects: [{ type: 'prepareHealthWorkout', isIndoor: false }],
+  };
+}
+
+function expireRequestDeadline(state: WatchState, epochMs: number): Transition {
+  if (epochMs < (state.requestDeadlineEpochMs ?? Infinity)) return keepState(state);
+  return {
+    state: { ...state, requestDeadlineEpochMs: null },
+    effects: [{ type: 'discardHealthWorkout' }],
+  };
+}
+
+function handleAction(
+  state: WatchState,
+  screen: HomeScreen,
+  { action, epochMs }: EventOfType<'action'>,
+): Transition {
   switch (action) {
     case 'start':
     case 'startIndoor': {
@@ -56,5 +76,16 @@ export function reduceHome(state: WatchState, screen: HomeScreen, event: WatchEv
       const kind = QUICK_START_KINDS.find((candidate) => candidate === action);
       return kind ? showScreen(state, { name: 'quickStart', kind }) : keepState(state);
     }
+  }
+}
+
+export function reduceHome(state: WatchState, screen: HomeScreen, event: WatchEvent): Transition {
+  switch (event.type) {
+    case 'action':
+      return handleAction(state, screen, event);
+    case 'phoneLaunch':
+      return awaitPhoneRequest(state, event.epochMs);
+    default:
+      return expireRequestDeadline(state, event.epochMs);
   }
 }

@@ -16,14 +16,26 @@ import { beginRun } from './running';
 
 export const COUNTDOWN_S = 3;
 
+/** Ticks are not aligned with the start of the countdown, so an early one is not counted. */
+const MIN_FIRST_COUNT_MS = 500;
 const STARTING_FIX_ACCURACY_M = 20;
 /** Keeps a forgotten search from draining the battery. */
 const GPS_SEARCH_TIMEOUT_MS = 10 * 60_000;
 
 const COUNTDOWN_HAPTIC: Effect = { type: 'playHaptic', haptic: 'click' };
 
-function startCountdown(state: WatchState, { setup, readings }: Preparation): Transition {
-  const screen = { name: 'countdown', setup, readings, remainingS: COUNTDOWN_S } as const;
+function startCountdown(
+  state: WatchState,
+  { setup, readings }: Preparation,
+  startEpochMs: number,
+): Transition {
+  const screen: CountdownScreen = {
+    name: 'countdown',
+    setup,
+    readings,
+    startEpochMs,
+    remainingS: COUNTDOWN_S,
+  };
   return showScreen(state, screen, [COUNTDOWN_HAPTIC]);
 }
 
@@ -35,7 +47,9 @@ function startSensors(state: WatchState, setup: RunSetup, epochMs: number): Tran
     { type: 'startSensors', usesLocation: !setup.isIndoor },
   ];
   if (setup.isIndoor || state.permissions.location !== 'granted') {
-    return chainTransitions({ state, effects }, (next) => startCountdown(next, preparation));
+    return chainTransitions({ state, effects }, (next) =>
+      startCountdown(next, preparation, epochMs),
+    );
   }
   const deadlineEpochMs = epochMs + GPS_SEARCH_TIMEOUT_MS;
   return showScreen(state, { name: 'findingGps', ...preparation, deadlineEpochMs }, effects);
@@ -88,7 +102,7 @@ export function reduceFindingGps(
     isFixAccurate(event, STARTING_FIX_ACCURACY_M) &&
     event.epochMs - event.fixEpochMs <= GPS_GAP_S * 1000;
   return action === 'skip' || isGpsReady
-    ? startCountdown(state, screen)
+    ? startCountdown(state, screen, event.epochMs)
     : showScreen(state, screen);
 }
 
@@ -98,7 +112,7 @@ export function reduceCountdown(
   event: WatchEvent,
 ): Transition {
   if (getAction(event) === 'back') return cancelPreparation(state);
-  if (event.type !== 'tick') {
+  if (event.type !== 'tick' || event.epochMs - screen.startEpochMs < MIN_FIRST_COUNT_MS) {
     return showScreen(state, { ...screen, readings: updateReadings(screen.readings, event) });
   }
   return screen.remainingS > 1

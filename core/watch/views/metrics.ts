@@ -33,6 +33,13 @@ const PACE_UNITS = {
 
 const NO_PACE = translate('format.noPace');
 
+/** Ticks arrive slightly before or after a whole second, which would repeat and skip seconds. */
+const TICK_TOLERANCE_S = 0.1;
+
+export function formatElapsedTime(elapsedS: number): string {
+  return formatDuration(Math.floor(elapsedS + TICK_TOLERANCE_S));
+}
+
 export function createPaceMetric(paceSecondsPerKm: number | null, units: Units): Metric {
   const { symbol, name } = PACE_UNITS[units];
   if (paceSecondsPerKm === null) {
@@ -53,7 +60,7 @@ export function createDistanceMetric(distanceM: number, units: Units): Metric {
 }
 
 export function createElapsedMetric(elapsedS: number): Metric {
-  const value = formatDuration(Math.floor(elapsedS));
+  const value = formatElapsedTime(elapsedS);
   return { value, unit: '', accessibilityLabel: `${LABELS.elapsed}, ${value}` };
 }
 
@@ -68,7 +75,7 @@ export function createHeartRateMetric(bpm: number | null): Metric {
 /** Formats as "4:10 to go", "320 m to go" or "6.48 km to go". */
 export function createRemainingMetric(step: WorkoutStep, amount: number, units: Units): Metric {
   if (step.measure === 'time') {
-    const value = formatDuration(Math.ceil(amount));
+    const value = formatDuration(Math.ceil(amount - TICK_TOLERANCE_S));
     return { value, unit: LABELS.remaining, accessibilityLabel: `${value} ${LABELS.remaining}` };
   }
   const isInMeters = isTrackDistance(step.amount);
@@ -83,6 +90,6 @@ export function createRemainingMetric(step: WorkoutStep, amount: number, units: 
 
 /** The time that the runner has continued after the last step. */
 export function createExtraTimeMetric(durationS: number): Metric {
-  const value = formatDuration(Math.floor(durationS));
+  const value = formatElapsedTime(durationS);
   return { value, unit: LABELS.extra, accessibilityLabel: `${value} ${LABELS.extra}` };
 }

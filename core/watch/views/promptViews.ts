@@ -1,10 +1,10 @@
 import { formatMeasuredDistance } from '@/core/format/distance';
-import { formatDuration } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type PromptView } from '@/core/watch/protocol/views';
 import { type ActiveRun, getRunTotals } from '@/core/watch/run/activeRun';
 import { translate } from '@/i18n';
 import { createButton, PRIMARY_STYLE } from './buttons';
+import { formatElapsedTime } from './metrics';
 
 export const LOADING_VIEW: PromptView = {
   type: 'prompt',
@@ -66,7 +66,7 @@ function formatTotals(run: ActiveRun): string {
   const { elapsedS, distanceM } = getRunTotals(run);
   return joinDetails(
     formatMeasuredDistance(distanceM, run.setup.settings.units),
-    formatDuration(Math.floor(elapsedS)),
+    formatElapsedTime(elapsedS),
   );
 }
 

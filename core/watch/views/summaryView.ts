@@ -1,4 +1,5 @@
 import { type Units } from '@/core/format/units';
+import { type EffortLevel, getEffortLevel } from '@/core/runs/effortLevel';
 import { MAX_EFFORT, type RunSummary } from '@/core/runs/schema';
 import { type Tint } from '@/core/watch/protocol/appearance';
 import { type SummaryView } from '@/core/watch/protocol/views';
@@ -11,12 +12,12 @@ import {
   createPaceMetric,
 } from './metrics';
 
-/** Health's bands: easy, moderate, hard and all out. */
-function getEffortTint(effort: number): Tint {
-  if (effort <= 3) return 'easy';
-  if (effort <= 6) return 'yellow';
-  return effort <= 8 ? 'tempo' : 'danger';
-}
+const EFFORT_TINTS: Record<EffortLevel, Tint> = {
+  easy: 'easy',
+  moderate: 'yellow',
+  hard: 'tempo',
+  allOut: 'danger',
+};
 
 export function createSummaryView(run: RunSummary, units: Units): SummaryView {
   const { effort } = run;
@@ -30,7 +31,7 @@ export function createSummaryView(run: RunSummary, units: Units): SummaryView {
     effort: {
       title: translate('watch.summary.effort'),
       value: String(effort),
-      tint: getEffortTint(effort),
+      tint: EFFORT_TINTS[getEffortLevel(effort)],
       accessibilityLabel: translate('watch.summary.effortLabel', { effort, maxEffort: MAX_EFFORT }),
       decreaseButton: createButton('decreaseEffort', 'watch.summary.decreaseEffort', {
         icon: 'minus',
