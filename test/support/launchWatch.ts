@@ -3,8 +3,10 @@ import { type Settings } from '@/core/settings/schema';
 import { createEmptyTrainingData, type TrainingData } from '@/core/sync/trainingData';
 import { type WatchView } from '@/core/watch/protocol/views';
 import { type Workout, type WorkoutStep } from '@/core/workout/schema';
+import { translatePosition } from '@/dev/simulation/offset';
 import {
   createSimulatedRunner,
+  type SimulatedRunner,
   type SimulatedRunnerOptions,
 } from '@/dev/simulation/simulatedRunner';
 import {
@@ -53,7 +55,22 @@ export function createWatchTrainingData({
 interface WatchOptions extends Partial<HeadlessWatchOptions> {
   /** Null leaves the watch as a fresh install that has never heard from the phone. */
   training?: TrainingOptions | null;
+  /** Selects a winding route, and noise if given. */
   runner?: Partial<SimulatedRunnerOptions>;
+}
+
+/** On a straight line the measured distance is exact, so tests can expect exact values. */
+function createRunner(options?: Partial<SimulatedRunnerOptions>): SimulatedRunner {
+  const runner = createSimulatedRunner({ seed: 1, noiseProfile: 'none', ...options });
+  if (options) return runner;
+  return {
+    advanceSecond(speedMps) {
+      const second = runner.advanceSecond(speedMps);
+      const offset = { eastM: 0.6 * second.trueDistanceM, northM: 0.8 * second.trueDistanceM };
+      const position = translatePosition({ lat: 0, lon: 0 }, offset);
+      return { ...second, location: second.location && { ...second.location, ...position } };
+    },
+  };
 }
 
 function listButtons(value) {
@@ -62,7 +79,7 @@ function listButtons(value) {
 }
 
 /** Launches a watch at 07:00 on `PLAN_START_DATE`, worn by a 25:00 runner with noiseless sensors. */
-export function launchWatch({ training = {}, runner = {}, ...options }: WatchOptions = {}) {
+export function launchWatch({ training = {}, runner, ...options }: WatchOptions = {}) {
   const watch = createHeadlessWatch({
     now: `${PLAN_START_DATE}T07:00:00.000-05:00`,
     createId: createIdGenerator(7),
@@ -71,10 +88,7 @@ export function launchWatch({ training = {}, runner = {}, ...options }: WatchOpt
   if (training) watch.receiveTrainingData(createWatchTrainingData(training));
   return {
     ...watch,
-    ...createWatchDriver(
-      watch,
-      createSimulatedRunner({ seed: 1, noiseProfile: 'none', ...runner }),
-    ),
+    ...createWatchDriver(watch, createRunner(runner)),
 
     /** Returns the current view, and throws unless it has the given type. */
     getViewOfType<Type extends WatchView['type']>(type: Type) {
@@ -93,4 +107,11 @@ export function launchWatch({ training = {}, runner = {}, ...options }: WatchOpt
         .map(({ text }) => text)
         .filter((text) => pattern.test(text)),
   };
+}
+
+/** Returns a watch at 0:00 of `workout`. */
+export function launchWorkout(workout = createTempoWorkout(), options: WatchOptions = {}) {
+  const watch = launchWatch(options);
+  watch.startWorkout(workout);
+  return watch;
 }

@@ -1,0 +1,38 @@
+import { launchWatch } from '@/test/support/launchWatch';
+
+const ON_TARGET_PACE = 324;
+const DRIFT_CUES = /Speed up|Ease off|Back on pace/;
+
+/** The watch has its paces from an earlier sync. No message reaches it from here on. */
+function startTempoStepInFlightMode() {
+  const watch = launchWatch();
+  watch.relaunchApp();
+  watch.pressButton('Tempo');
+  watch.pressButton('Start');
+  watch.waitUntilLive();
+  watch.runFor(600, 390);
+  watch.runFor(60, ON_TARGET_PACE);
+  return watch;
+}
+
+describe.each([
+  { reading: 'for 30 s', durationS: 30, pace: 345 },
+  { reading: 'by 30 s/km', durationS: 60, pace: 360 },
+])('acceptance check 4: a tempo run that is too slow $reading', ({ durationS, pace }) => {
+  it('speaks "speed up"', () => {
+    const watch = startTempoStepInFlightMode();
+
+    watch.runFor(durationS, pace);
+
+    expect(watch.listSpokenTexts(DRIFT_CUES)).toEqual([expect.stringMatching(/^Speed up\./)]);
+  });
+
+  it('speaks "back on pace" once when the pace returns', () => {
+    const watch = startTempoStepInFlightMode();
+    watch.runFor(durationS, pace);
+
+    watch.runFor(180, ON_TARGET_PACE);
+
+    expect(watch.listSpokenTexts(DRIFT_CUES).slice(1)).toEqual(['Back on pace.']);
+  });
+});

@@ -1,0 +1,151 @@
+import { INITIAL_DRIFT_STATE, trackDrift } from '@/core/cues/drift';
+import { type Workout } from '@/core/workout/schema';
+import {
+  createStep,
+  createTempoWorkout,
+  launchWorkout,
+  TEMPO_TARGET,
+} from '@/test/support/launchWatch';
+
+const ON_TARGET_PACE = 324;
+const SLOW_PACE = 360;
+const CORRECTIONS = /Speed up|Ease off/;
+
+function listCorrectionTimesS(watch) {
+  return watch
+    .finishRun()
+    .cues.flatMap(({ text, elapsedS }) => (CORRECTIONS.test(text) ? elapsedS : []));
+}
+
+describe('drift cues', () => {
+  it.each([
+    [336, 'Speed up. You’re at 5 minutes 36 seconds per kilometer.'],
+    [312, 'Ease off. You’re at 5 minutes 12 seconds per kilometer.'],
+  ])('corrects %d s/km, which is just outside the margin', (pace, expected) => {
+    const watch = launchWorkout();
+    watch.runFor(30, pace);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([expected]);
+  });
+
+  it.each([313, 335])('accepts %d s/km, which is inside the margin', (pace) => {
+    const watch = launchWorkout();
+    watch.runFor(120, pace);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('waits for 20 s of drift', () => {
+    const watch = launchWorkout();
+    watch.runFor(19, SLOW_PACE);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it.each([
+    ['tempo', 60],
+    ['easy', 300],
+    ['long', 300],
+  ] as const)('repeats on a %s run every %d s', (kind, intervalS) => {
+    const watch = launchWorkout({ ...createTempoWorkout(), kind });
+    watch.runFor(340, SLOW_PACE);
+    const [firstS, secondS] = listCorrectionTimesS(watch);
+    expect(secondS - firstS).toBe(intervalS);
+  });
+
+  it('is silent at 5:33 after "speed up", because that is outside the range itself', () => {
+    const watch = launchWorkout();
+    watch.runFor(30, SLOW_PACE);
+    watch.runFor(120, 333);
+    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Speed up/);
+  });
+
+  it('says "back on pace" once at 5:29', () => {
+    const watch = launchWorkout();
+    watch.runFor(30, SLOW_PACE);
+    watch.runFor(60, 333);
+    watch.runFor(120, 329);
+    expect(watch.listSpokenTexts(/Back on pace/)).toHaveLength(1);
+  });
+
+  it.each([
+    ['a stop', (watch) => watch.standFor(20)],
+    ['a GPS gap', (watch) => watch.runFor(20, SLOW_PACE, { location: null })],
+    ['a pause', (watch) => ['Pause', 'Resume'].forEach(watch.pressButton)],
+    ['a step change', (watch) => watch.pressButton('Next step')],
+  ])('restarts the timer after %s', (_name, interruptDrift) => {
+    const step = createStep('time', 600, TEMPO_TARGET);
+    const watch = launchWorkout({ kind: 'tempo', steps: [step, step] });
+    watch.runFor(12, SLOW_PACE);
+    interruptDrift(watch);
+    watch.runFor(18, SLOW_PACE);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('does not count the pace of a recovery against the next repeat', () => {
+    const recovery = createStep('time', 120, { type: 'recover' });
+    const repeat = createStep('distance', 800, { paceMin: 291, paceMax: 306 });
+    const watch = launchWorkout({ kind: 'intervals', steps: [recovery, repeat] });
+    watch.runFor(120, 480);
+    watch.runFor(240, 300);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('is silent in the last 15 s of a step', () => {
+    const cues = { stepChange: true, stepWarning: false, halfway: false, split: true, drift: true };
+    const watch = launchWorkout(createTempoWorkout(35), { training: { settings: { cues } } });
+    watch.runFor(35, SLOW_PACE);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('drops a cue that became stale while another one was spoken', () => {
+    const watch = launchWorkout();
+    watch.runFor(19, SLOW_PACE);
+    watch.pressButton('Speak stats');
+    watch.runFor(9, SLOW_PACE);
+    watch.pressButton('Speak stats');
+    watch.runFor(60, 318);
+    expect(watch.listSpokenTexts(/Speed up|Back on pace/)).toEqual([]);
+  });
+
+  it.each<[string, Workout]>([
+    [
+      'a warm-up',
+      { kind: 'tempo', steps: [createStep('time', 600, { ...TEMPO_TARGET, type: 'warmup' })] },
+    ],
+    ['a step without a target', { kind: 'trial', steps: [createStep('distance', 5000)] }],
+    [
+      'a run and walk',
+      {
+        kind: 'easy',
+        steps: [createStep('time', 600, TEMPO_TARGET), createStep('time', 60, { type: 'recover' })],
+      },
+    ],
+  ])('is silent in %s', (_name, workout) => {
+    const watch = launchWorkout(workout);
+    watch.runFor(120, SLOW_PACE);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('is silent while the 5K time is unknown', () => {
+    const watch = launchWorkout(createTempoWorkout(), { training: { fiveKSeconds: null } });
+    watch.runFor(120, SLOW_PACE);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+});
+
+describe('trackDrift', () => {
+  function getExcursionStartS(paces: number[]) {
+    const readings = paces.map((paceSecondsPerKm, elapsedS) => ({
+      elapsedS,
+      paceSecondsPerKm,
+      target: TEMPO_TARGET,
+    }));
+    return readings.reduce(trackDrift, INITIAL_DRIFT_STATE).excursion?.startS;
+  }
+
+  it('keeps timing through 2 s of noise', () => {
+    expect(getExcursionStartS([SLOW_PACE, ON_TARGET_PACE, 300, SLOW_PACE])).toBe(0);
+  });
+
+  it('restarts after 10 s on target', () => {
+    expect(getExcursionStartS([SLOW_PACE, ...Array(10).fill(ON_TARGET_PACE), SLOW_PACE])).toBe(11);
+  });
+});

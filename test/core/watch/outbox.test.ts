@@ -1,0 +1,66 @@
+import { MESSAGE_VERSION, serializeMessage } from '@/core/watch/messages';
+import { createTempoWorkout, launchWatch } from '@/test/support/launchWatch';
+
+function saveRuns(runCount) {
+  const watch = launchWatch();
+  const runs = Array.from({ length: runCount }, () => {
+    watch.startWorkout(createTempoWorkout());
+    watch.runFor(20, 324);
+    return watch.finishRun();
+  });
+  return { watch, runs, listResentRuns: () => watch.listSentRuns().slice(runCount) };
+}
+
+function acknowledgeRun(watch, runId) {
+  const text = serializeMessage({ version: MESSAGE_VERSION, type: 'runAcknowledged', runId });
+  watch.dispatchEvent({ type: 'phoneMessage', text });
+}
+
+describe('the outbox', () => {
+  it('shows how many runs wait for the phone', () => {
+    expect(saveRuns(2).watch.getViewOfType('home').notices[0].text).toMatch(
+      /^2 runs are saved here/,
+    );
+  });
+
+  it('sends each of three queued runs once, unchanged, after a restart', () => {
+    const { watch, runs, listResentRuns } = saveRuns(3);
+    watch.relaunchApp();
+    watch.standFor(10);
+    expect(listResentRuns()).toEqual(runs);
+  });
+
+  it('sends again when the phone comes into reach', () => {
+    const { watch, runs, listResentRuns } = saveRuns(1);
+    watch.dispatchEvent({ type: 'phoneReachable' });
+    expect(listResentRuns()).toEqual(runs);
+  });
+
+  it('sends again after 5 minutes without an acknowledgement', () => {
+    const { watch, runs, listResentRuns } = saveRuns(1);
+    watch.standFor(310);
+    expect(listResentRuns()).toEqual(runs);
+  });
+
+  it('sends nothing during a run', () => {
+    const { watch, listResentRuns } = saveRuns(1);
+    watch.startWorkout(createTempoWorkout());
+    watch.dispatchEvent({ type: 'phoneReachable' });
+    expect(listResentRuns()).toEqual([]);
+  });
+
+  it('deletes only the run that the phone acknowledges', () => {
+    const { watch, runs, listResentRuns } = saveRuns(2);
+    acknowledgeRun(watch, runs[0].id);
+    watch.relaunchApp();
+    expect(listResentRuns()).toEqual([runs[1]]);
+  });
+
+  it('keeps an unreadable log on disk and sends the others', () => {
+    const { watch, runs, listResentRuns } = saveRuns(2);
+    watch.files.set(`${runs[0].id}.run`, 'damaged');
+    watch.relaunchApp();
+    expect(listResentRuns()).toEqual([runs[1]]);
+    expect(watch.files.has(`${runs[0].id}.run`)).toBe(true);
+  });
+});

@@ -1,0 +1,13 @@
+import { estimateEffort } from '@/core/workout/estimateEffort';
+
+describe('estimateEffort', () => {
+  it.each([
+    ['easy', 5, 1],
+    ['easy', 30, 3],
+    ['long', 130, 6],
+    ['intervals', 42, 8],
+    ['race', 240, 10],
+  ] as const)('rates a %s workout of %d min as %d', (kind, minuteCount, expected) => {
+    expect(estimateEffort(kind, minuteCount * 60)).toBe(expected);
+  });
+});
