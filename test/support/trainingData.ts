@@ -1,3 +1,6 @@
+import { reopenSessionOfRun } from '@/core/plan/editSession';
+import { rebuildPlan } from '@/core/plan/rebuildPlan';
+import { updatePlanPaces } from '@/core/plan/updatePaces';
 import { recordEdits } from '@/core/sync/recordEdits';
 import { createEmptyTrainingData, type TrainingData } from '@/core/sync/trainingData';
 import { createPlanEdit } from '@/store/training/createPlanEdit';
@@ -27,13 +30,33 @@ export function editPlan(training, timeOfDay, edit: Parameters<typeof createPlan
   return editTraining(training, timeOfDay, createPlanEdit(edit)(training));
 }
 
+export function deleteRun(training, timeOfDay, runId) {
+  const { program } = createPlanEdit(({ plan }) => reopenSessionOfRun(plan, runId))(training);
+  const deletedRunIds = [...training.deletedRunIds, runId];
+  return editTraining(training, timeOfDay, { program, deletedRunIds });
+}
+
+function createPaceProfile(fiveKSeconds, timeOfDay) {
+  return { fiveKSeconds, source: 'typed', updatedAt: createEditTime(timeOfDay) } as const;
+}
+
+export function setFiveKTime(training, timeOfDay, fiveKSeconds) {
+  const edit = createPlanEdit(({ plan }) => updatePlanPaces(plan, fiveKSeconds, PLAN_START_DATE));
+  const paceProfile = createPaceProfile(fiveKSeconds, timeOfDay);
+  return editTraining(training, timeOfDay, { ...edit(training), paceProfile });
+}
+
+export function rebuildProgram(training, timeOfDay, today, createId) {
+  const { fiveKSeconds } = training.paceProfile;
+  const request = { program: training.program, fiveKSeconds, longestRecentRunM: 5000 };
+  return editTraining(training, timeOfDay, {
+    program: rebuildPlan({ ...request, today, createId }),
+  });
+}
+
 /** Returns the data of a 25:00 runner who has just started `program`. */
 export function createTrainingData(program = createProgram()) {
-  const paceProfile = {
-    fiveKSeconds: 1500,
-    source: 'typed',
-    updatedAt: createEditTime('06:00'),
-  } as const;
+  const paceProfile = createPaceProfile(1500, '06:00');
   return editTraining(createEmptyTrainingData('km'), '06:00', { program, paceProfile });
 }
 
