@@ -1,29 +1,12 @@
-import { App } from '@/app/App';
 import { registerRootComponent } from 'expo';
-import { type ReactElement, Suspense, use } from 'react';
-import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PreviewPage } from './page/PreviewPage';
+import { APP_FRAME_NAME, EmbeddedApp } from './phone/views/EmbeddedApp';
 import { startPreview } from './startPreview';
 
-const PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-
-const previewPromise = startPreview();
-
-function PhoneScreen(): ReactElement {
-  return (
-    <SafeAreaProvider>
-      <SafeAreaInsetsContext value={PHONE_INSETS}>
-        <App services={use(previewPromise).services} />
-      </SafeAreaInsetsContext>
-    </SafeAreaProvider>
-  );
+// The page loads this entry a second time in the iframe that holds the phone.
+if (window.name === APP_FRAME_NAME) {
+  registerRootComponent(EmbeddedApp);
+} else {
+  const startup = startPreview();
+  registerRootComponent(() => <PreviewPage startup={startup} />);
 }
-
-function PreviewRoot(): ReactElement {
-  return (
-    <Suspense>
-      <PhoneScreen />
-    </Suspense>
-  );
-}
-
-registerRootComponent(PreviewRoot);

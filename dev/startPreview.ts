@@ -1,5 +1,6 @@
 import { calendarDateSchema } from '@/core/calendar/calendarDate';
 import { deleteDatabaseAsync } from 'expo-sqlite';
+import { getErrorMessage } from 'react-error-boundary';
 import * as z from 'zod/mini';
 import { HEALTH_DATABASE_NAME } from './phone/loadHealthStore';
 import {
@@ -9,19 +10,30 @@ import {
 } from './phone/loadPhoneServices';
 import { installSample } from './samples/installSample';
 import { SAMPLES } from './samples/samples';
+import { acquireTabLock } from './state/acquireTabLock';
 import { createPreviewClock, type PreviewClock } from './state/createPreviewClock';
 import { createObservable, type Observable } from './state/observable';
 import { parseParameter } from './state/parseParameter';
 import { createScenario, type Scenario } from './state/scenario';
 import { clearStoredValues } from './state/storage';
+import { type SimulatedWatch, startSimulatedWatch } from './watch/simulator/startSimulatedWatch';
+
+/** What the phone's screen shows. Only a narrow window shows the simulator there. */
+type Foreground = 'app' | 'settings' | 'simulator';
 
 /** The simulated devices and the conditions around them. They live as long as the page. */
 export interface Preview {
   scenario: Scenario;
   clock: PreviewClock;
   services: PhoneServices;
-  isSettingsAppOpen: Observable<boolean>;
+  watch: SimulatedWatch;
+  foreground: Observable<Foreground>;
 }
+
+export type PreviewStartup =
+  | { status: 'loading' | 'blocked' }
+  | { status: 'failed'; message: string }
+  | { status: 'ready'; preview: Preview };
 
 async function eraseDevices(): Promise<void> {
   clearStoredValues();
@@ -30,7 +42,7 @@ async function eraseDevices(): Promise<void> {
 }
 
 /** Restores the last visit and applies the URL parameters to it. */
-export async function startPreview(): Promise<Preview> {
+async function loadPreview(): Promise<Preview> {
   const urlQuery = new URLSearchParams(location.search);
   // Without its parameters, a reload continues this visit instead of starting over.
   history.replaceState(null, '', location.pathname);
@@ -43,8 +55,23 @@ export async function startPreview(): Promise<Preview> {
   const scenario = createScenario(query);
   const clock = createPreviewClock();
   if (date) clock.setDate(date);
-  const isSettingsAppOpen = createObservable(false);
-  const services = await loadPhoneServices(scenario, clock, () => isSettingsAppOpen.setValue(true));
+  const foreground = createObservable<Foreground>('app');
+  const services = await loadPhoneServices(scenario, clock, () => foreground.setValue('settings'));
   if (sample) await installSample(sample, services);
-  return { scenario, clock, services, isSettingsAppOpen };
+  const watch = startSimulatedWatch(scenario, clock, services);
+  return { scenario, clock, services, watch, foreground };
+}
+
+export function startPreview(): Observable<PreviewStartup> {
+  const startup = createObservable<PreviewStartup>({ status: 'loading' });
+  acquireTabLock(() => startup.setValue({ status: 'blocked' }))
+    .then(loadPreview)
+    .then((preview) => {
+      window.previewServices = preview.services;
+      startup.setValue({ status: 'ready', preview });
+    })
+    .catch((error) =>
+      startup.setValue({ status: 'failed', message: getErrorMessage(error) ?? '' }),
+    );
+  return startup;
 }

@@ -1,8 +1,6 @@
 import { type TimePickerProps } from '@/services/timePicker/TimePicker';
-import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/spacing';
-import { fonts } from '@/theme/typography';
-import { type CSSProperties, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { inputStyle } from '@/dev/controls/inputs/inputStyle';
 
 export function BrowserTimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
   return (
@@ -16,13 +14,3 @@ export function BrowserTimePicker({ label, value, onChange }: TimePickerProps): 
     />
   );
 }
-
-const inputStyle: CSSProperties = {
-  padding: spacing.sm,
-  border: 0,
-  borderRadius: spacing.sm,
-  background: colors.raised,
-  color: colors.text,
-  colorScheme: 'dark',
-  font: `15px ${fonts.regular}`,
-};

@@ -2,7 +2,7 @@ import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { type ScheduleSnapshot } from '@/core/watch/protocol/snapshot';
 import { type Siri } from '@/services/siri/Siri';
 
-interface FakeSiri extends Siri {
+export interface FakeSiri extends Siri {
   /** Returns what Siri says on `date`, or null if no schedule has been published. */
   getAnswer(date: CalendarDate): string | null;
 }

@@ -3,9 +3,10 @@ import { type Clock } from '@/services/clock/Clock';
 import { createDatabase } from '@/services/database/createDatabase';
 import { openNativeConnection } from '@/services/database/nativeConnection';
 import { type Services } from '@/services/Services';
-import { nativeSpeech } from '@/services/speech/nativeSpeech';
+import { type FakeHealthStore } from '@/test/fakes/createFakeHealthStore';
 import noop from 'lodash/noop';
 import * as z from 'zod/mini';
+import { browserSpeech } from '@/dev/fakes/browserSpeech';
 import { BrowserTimePicker } from '@/dev/fakes/BrowserTimePicker';
 import { type FakeFiles } from '@/dev/fakes/createFakeFiles';
 import {
@@ -13,22 +14,25 @@ import {
   createFakePlanSync,
   type FakePlanSync,
 } from '@/dev/fakes/createFakePlanSync';
-import { createFakeSiri } from '@/dev/fakes/createFakeSiri';
+import { createFakeSiri, type FakeSiri } from '@/dev/fakes/createFakeSiri';
 import { createFakeSystem, type FakeSystem } from '@/dev/fakes/createFakeSystem';
-import { createFakeWatchLink, type FakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
+import { type FakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
 import { type Scenario } from '@/dev/state/scenario';
 import { createStorageWriter, readStoredValue } from '@/dev/state/storage';
 import { connectPermission } from './connectPermission';
 import { createPreviewFiles } from './createPreviewFiles';
 import { createPreviewNotifier, type PreviewNotifier } from './createPreviewNotifier';
+import { createPreviewWatchLink } from './createPreviewWatchLink';
 import { loadHealthStore } from './loadHealthStore';
 
 export const APP_DATABASE_NAME = 'app.db';
 
 export interface PhoneServices extends Services {
   files: FakeFiles;
+  healthStore: FakeHealthStore;
   notifier: PreviewNotifier;
   planSync: FakePlanSync;
+  siri: FakeSiri;
   watchLink: FakeWatchLink;
 }
 
@@ -54,14 +58,6 @@ function createSystem({ health, notifications }: Scenario, openSettings: () => v
   };
 }
 
-function createWatchLink({ watch, flightMode }: Scenario): FakeWatchLink {
-  const watchLink = createFakeWatchLink(watch.getValue());
-  watchLink.setReachable(!flightMode.getValue());
-  watch.addListener(watchLink.setPairing);
-  flightMode.addListener((isOn) => watchLink.setReachable(!isOn));
-  return watchLink;
-}
-
 /** Returns the app's services: real SQLite and speech, and fakes that follow `scenario`. */
 export async function loadPhoneServices(
   scenario: Scenario,
@@ -78,9 +74,9 @@ export async function loadPhoneServices(
     notifier: connectPermission(createPreviewNotifier(), scenario.notifications),
     planSync: createPlanSync(scenario),
     siri: createFakeSiri(),
-    speech: nativeSpeech,
+    speech: browserSpeech,
     system: createSystem(scenario, openSettings),
     TimePicker: BrowserTimePicker,
-    watchLink: createWatchLink(scenario),
+    watchLink: createPreviewWatchLink(scenario),
   };
 }

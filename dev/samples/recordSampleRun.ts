@@ -7,7 +7,7 @@ import { v4 as createUuid } from 'uuid';
 import { createSimulatedRunner } from '@/dev/simulation/simulatedRunner';
 import { createHeadlessWatch } from '@/dev/watch/host/createHeadlessWatch';
 import { createWatchDriver } from '@/dev/watch/host/createWatchDriver';
-import { readTargetPace } from '@/dev/watch/simulator/readTargetPace';
+import { readTargetPace } from '@/dev/watch/simulator/inspectRun';
 import { createLocalTimestamp } from './createLocalTimestamp';
 
 /** A linear congruential generator gives similar first outputs for consecutive seeds. */
