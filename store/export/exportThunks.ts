@@ -3,28 +3,19 @@ import { hasRoute } from '@/core/runs/analysis/routeGeometry';
 import { getTrackName, serializeGpx } from '@/core/runs/gpx';
 import { type RunRecord } from '@/core/runs/schema';
 import { translate } from '@/i18n';
-import { type SqlConnection } from '@/services/database/Database';
 import { type Services } from '@/services/Services';
 import { type AppDispatch, type AppThunk } from '@/store/createStore';
+import { readRunIdsWithRoute } from '@/store/runs/runQueries';
 import { listRunIds, loadRunRecord } from '@/store/runs/runThunks';
 import { attemptAction } from '@/store/toast/attemptAction';
 import { toastShown } from '@/store/toast/toastSlice';
 
 // Every GPX point needs a position, so a run without a route cannot be exported.
 
-function readRunsWithRoute(connection: SqlConnection): Promise<{ id: string }[]> {
-  return connection.queryRows(
-    'SELECT id FROM runs WHERE thumbnail_path IS NOT NULL ORDER BY start_epoch_ms',
-  );
-}
-
 /** Reads each record only when it is needed, and skips a run that was deleted in the meantime. */
-async function* loadRecords(
-  dispatch: AppDispatch,
-  runs: { id: string }[],
-): AsyncGenerator<RunRecord> {
-  for (const { id } of runs) {
-    const record = await dispatch(loadRunRecord(id));
+async function* loadRecords(dispatch: AppDispatch, runIds: string[]): AsyncGenerator<RunRecord> {
+  for (const runId of runIds) {
+    const record = await dispatch(loadRunRecord(runId));
     if (record) yield record;
   }
 }
@@ -39,9 +30,9 @@ async function shareRun(dispatch: AppDispatch, { files }: Services, runId: strin
 }
 
 async function shareAllRuns(dispatch: AppDispatch, services: Services): Promise<void> {
-  const runs = await services.database.runTransaction(readRunsWithRoute);
-  const skippedCount = (await dispatch(listRunIds())).length - runs.length;
-  if (runs.length === 0) {
+  const runIds = await services.database.runTransaction(readRunIdsWithRoute);
+  const skippedCount = (await dispatch(listRunIds())).length - runIds.length;
+  if (runIds.length === 0) {
     dispatch(toastShown(translate(`runDetail.export.${skippedCount > 0 ? 'noRoutes' : 'noRuns'}`)));
     return;
   }
@@ -49,7 +40,7 @@ async function shareAllRuns(dispatch: AppDispatch, services: Services): Promise<
   await services.files.shareFile({
     name: translate('runDetail.export.allRunsFileName', { date }),
     type: 'gpx',
-    chunks: serializeGpx(loadRecords(dispatch, runs)),
+    chunks: serializeGpx(loadRecords(dispatch, runIds)),
   });
   if (skippedCount > 0) {
     dispatch(toastShown(translate('runDetail.export.skippedRuns', { count: skippedCount })));
