@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@reduxjs',
+  'cheap-ruler',
   'd3-',
   'immer',
   'internmap',

@@ -1,5 +1,5 @@
 import { randomInt, randomNormal, randomUniform } from 'd3-random';
-import { type Offset } from './offset';
+import { type Offset } from '@/core/tracking/geodesy';
 
 export type NoiseProfile = 'none' | 'openSky' | 'city';
 
@@ -76,14 +76,14 @@ function createFaultSchedule(
 /** Returns a generator of the offset that a signal reflected by a building adds to the position. */
 function createReflectionNoise(reflectionsPerHour: number, random: () => number): () => Offset {
   const isReflected = createFaultSchedule(reflectionsPerHour, MAX_REFLECTION_DURATION_S, random);
-  const getLengthM = randomUniform.source(random)(...REFLECTION_RANGE_M);
+  const getSeparationM = randomUniform.source(random)(...REFLECTION_RANGE_M);
   let lengthM = 0;
   let radians = 0;
   return () => {
     if (!isReflected()) {
       lengthM = 0;
     } else if (lengthM === 0) {
-      lengthM = getLengthM();
+      lengthM = getSeparationM();
       radians = 2 * Math.PI * random();
     }
     return { eastM: lengthM * Math.sin(radians), northM: lengthM * Math.cos(radians) };

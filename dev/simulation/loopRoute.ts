@@ -1,7 +1,7 @@
 import { cumsum, pairs, range } from 'd3-array';
 import { randomUniform } from 'd3-random';
 import { scaleLinear } from 'd3-scale';
-import { type Offset } from './offset';
+import { type Offset } from '@/core/tracking/geodesy';
 
 const CORNER_COUNT = 14;
 const POINTS_PER_CORNER = 12;
@@ -9,7 +9,7 @@ const STREET_CORNER_PROBABILITY = 0.4;
 /** The distance before and after a street corner over which the runner turns. */
 const STREET_CORNER_M = 7;
 
-function getLengthM(from: Offset, to: Offset): number {
+function getSeparationM(from: Offset, to: Offset): number {
   return Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
 }
 
@@ -41,7 +41,7 @@ function roundCorners(corners: Offset[], random: () => number): Offset[] {
     const isStreetCorner = random() < STREET_CORNER_PROBABILITY;
     const [entry, exit] = [-1, 1].map((direction) => {
       const neighbor = corners[(index + direction + corners.length) % corners.length];
-      const fraction = isStreetCorner ? STREET_CORNER_M / getLengthM(corner, neighbor) : 0.45;
+      const fraction = isStreetCorner ? STREET_CORNER_M / getSeparationM(corner, neighbor) : 0.45;
       return interpolateOffset(corner, neighbor, fraction);
     });
     return range(POINTS_PER_CORNER).map((pointIndex) => {
@@ -59,7 +59,7 @@ function roundCorners(corners: Offset[], random: () => number): Offset[] {
 export function createLoopRoute(random: () => number): (distanceM: number) => Offset {
   const [start, ...otherPoints] = roundCorners(createCorners(random), random);
   const points = [start, ...otherPoints, start];
-  const distancesM = [0, ...cumsum(pairs(points, getLengthM))];
+  const distancesM = [0, ...cumsum(pairs(points, getSeparationM))];
   const lapM = distancesM[distancesM.length - 1];
   const getEastM = scaleLinear(
     distancesM,

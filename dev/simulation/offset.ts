@@ -1,20 +1,9 @@
-import { EARTH_RADIUS_M, type Position } from '@/core/tracking/geodesy';
-import { geoRotation } from 'd3-geo';
+import CheapRuler from 'cheap-ruler';
+import { type Offset, type Position } from '@/core/tracking/geodesy';
 
-const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
-
-/** A displacement on the ground plane. */
-export interface Offset {
-  eastM: number;
-  northM: number;
-}
-
-/** Returns the position at `offset` from `origin`. */
+/** Returns the position at `offset` from `origin`, with a longitude from -180 to 180. */
 export function translatePosition(origin: Position, offset: Offset): Position {
-  // Degrees are square at latitude 0, so the offset is applied there and rotated to `origin`.
-  const [lon, lat] = geoRotation([-origin.lon, -origin.lat]).invert([
-    offset.eastM / METERS_PER_DEGREE,
-    offset.northM / METERS_PER_DEGREE,
-  ]);
-  return { lat, lon };
+  const ruler = new CheapRuler(origin.lat, 'meters');
+  const [lon, lat] = ruler.offset([origin.lon, origin.lat], offset.eastM, offset.northM);
+  return { lat, lon: lon - 360 * Math.round(lon / 360) };
 }
