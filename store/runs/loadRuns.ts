@@ -1,3 +1,4 @@
+import unionBy from 'lodash/unionBy';
 import { addDays, getMonthStart } from '@/core/calendar/calendarDate';
 import { getEpochMs, getLocalDate } from '@/core/calendar/timestamp';
 import { type Transaction } from '@/services/database/Database';
@@ -33,10 +34,7 @@ async function readListedRuns(
 }
 
 /** Loads the statistics and the runs that screens need: listed, recent and linked to the plan. */
-export function loadRuns(
-  transaction: Transaction,
-  removedRunIds: string[] = [],
-): AppThunk<Promise<void>> {
+export function loadRuns(transaction: Transaction): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
     const today = selectToday(state);
@@ -45,13 +43,10 @@ export function loadRuns(
       offset: 0,
       limit: selectRunListLimit(state),
     });
+    const recentRuns = await readRunsSince(transaction, recentEpochMs);
+    const linkedRuns = await readRunsById(transaction, [...selectSessionIdsByRunId(state).keys()]);
     const action = runsLoaded({
-      runs: [
-        ...listed.runs,
-        ...(await readRunsSince(transaction, recentEpochMs)),
-        ...(await readRunsById(transaction, [...selectSessionIdsByRunId(state).keys()])),
-      ],
-      removedRunIds,
+      runs: unionBy(listed.runs, recentRuns, linkedRuns, (run) => run.id),
       monthTotals: listed.monthTotals,
       statistics: await readRunStatistics(transaction, today),
     });

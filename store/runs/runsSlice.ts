@@ -5,6 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { descending } from 'd3-array';
+import difference from 'lodash/difference';
 import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { getEpochMs } from '@/core/calendar/timestamp';
 import { type RunSummary } from '@/core/runs/schema';
@@ -20,11 +21,6 @@ export const RUN_PAGE_SIZE = 30;
 export interface RunBatch {
   runs: StoredRun[];
   monthTotals: Record<CalendarDate, RunTotal>;
-}
-
-interface RunReload extends RunBatch {
-  removedRunIds: string[];
-  statistics: RunStatistics;
 }
 
 interface HistoryState extends Pick<RunBatch, 'monthTotals'> {
@@ -54,8 +50,10 @@ export const runsSlice = createSlice({
   name: 'runs',
   initialState,
   reducers: {
-    runsLoaded(state, { payload }: PayloadAction<RunReload>) {
-      runsAdapter.removeMany(state, payload.removedRunIds);
+    runsLoaded(state, { payload }: PayloadAction<RunBatch & { statistics: RunStatistics }>) {
+      // Unlike `setAll`, this keeps the identity of unchanged runs, so their rows do not render.
+      const loadedIds = payload.runs.map((run) => run.id);
+      runsAdapter.removeMany(state, difference(state.ids, loadedIds));
       runsAdapter.upsertMany(state, payload.runs);
       state.monthTotals = payload.monthTotals;
       state.statistics = payload.statistics;

@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '@/test/support/createTestServices';
+import { createTempoWorkout } from '@/test/support/launchWatch';
+import { pairWatch } from '@/test/support/pairWatch';
+import { openTab, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+
+it('lists a run that is saved while Health access is denied, below the banner', async () => {
+  const services = createTestServices();
+  services.healthStore.setPermission('denied');
+  const watch = pairWatch(services, { permissions: { health: 'denied' } });
+  await renderSeededApp({}, services);
+
+  await runAndSettle(() => {
+    watch.startWorkout(createTempoWorkout());
+    watch.runFor(120, 324);
+    watch.finishRun();
+  });
+  await openTab('Runs');
+
+  expect(screen.getByRole('button', { name: /^Tempo, Monday, January 11/ })).toBeOnTheScreen();
+  expect(screen.getByText('Not saving to Health')).toBeOnTheScreen();
+  expect(services.healthStore.workouts).toEqual([]);
+});
