@@ -26,7 +26,7 @@ export interface DistanceState {
   pendingOffset: Offset;
 }
 
-export interface Movement {
+interface Movement {
   offset: Offset;
   isMoving: boolean;
   accuracyM: number;

@@ -28,8 +28,9 @@ export function getDistanceM(from: Position, to: Position): number {
 }
 
 export function getOffset(from: Position, to: Position): Offset {
-  const distanceM = getDistanceM(from, to);
-  const bearingDegrees = createRuler(from, to).bearing([from.lon, from.lat], [to.lon, to.lat]);
+  const ruler = createRuler(from, to);
+  const distanceM = ruler.distance([from.lon, from.lat], [to.lon, to.lat]);
+  const bearingDegrees = ruler.bearing([from.lon, from.lat], [to.lon, to.lat]);
   return {
     eastM: distanceM * Math.sin(bearingDegrees * RADIANS_PER_DEGREE),
     northM: distanceM * Math.cos(bearingDegrees * RADIANS_PER_DEGREE),

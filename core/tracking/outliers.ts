@@ -33,6 +33,9 @@ export function endsAtOutlier(window: SampleDelta[], trustedS: number): boolean 
   if (isJump(window, newestIndex)) return true;
   const { startS, durationS } = window[newestIndex];
   const sinceS = Math.max(trustedS, startS + durationS - OUTLIER_TIMEOUT_S);
-  const jumps = window.filter((delta, index) => delta.startS >= sinceS && isJump(window, index));
-  return jumps.length === 1;
+  let jumpCount = 0;
+  for (let index = newestIndex - 1; index >= 0 && window[index].startS >= sinceS; index -= 1) {
+    if (isJump(window, index)) jumpCount += 1;
+  }
+  return jumpCount === 1;
 }

@@ -12,14 +12,15 @@ const REPORTED_SPEED_THRESHOLDS: ChangeThresholds = { minScore: 2, fullScore: 3.
 /** Chords overlap and so share their errors, which inflates the score of a change. */
 const CHORD_SPEED_THRESHOLDS: ChangeThresholds = { minScore: 2.3, fullScore: 5.3 };
 
+/** Even under an open sky, a measured speed wanders by about this much. */
 const BASE_NOISE_MPS = 0.18;
 /** The reception that degrades the position degrades the speed too. */
 const NOISE_MPS_PER_ACCURACY_M = 0.02;
 
 /** Positions replace the speed channel after this many consecutive samples without a speed. */
 const MISSING_SPEED_SAMPLE_COUNT = 3;
-/** A reported speed of 0 is a receiver fault when the position moves faster than this. */
-const MAX_ZERO_SPEED_ERROR_MPS = 1;
+/** A reported speed of 0 is a receiver fault when the position moves faster than a walk. */
+const MAX_ZERO_SPEED_ERROR_MPS = 1.8;
 /** Three samples at 1 Hz: long enough to average position noise, short enough to follow a bend. */
 const MIN_CHORD_DURATION_S = 2.5;
 /** Position noise resembles walking over one chord, but it cancels out over this duration. */

@@ -1,4 +1,4 @@
-import { type SampleDelta, MIN_MOVING_SPEED_MPS } from './displacement';
+import { MIN_MOVING_SPEED_MPS, type SampleDelta } from './displacement';
 import { accumulateDistance, bridgeGap, type DistanceState, startChord } from './distance';
 import { getOffset, type Position } from './geodesy';
 import { endsAtOutlier, isJump } from './outliers';
@@ -32,7 +32,7 @@ export interface TrackerState extends DistanceState {
   position: TimedPosition | null;
   /** The latest sample that was not ignored. */
   lastSample: TimedPosition | null;
-  /** The last `PACE_WINDOW_S` seconds, oldest first. The pace depends on nothing else. */
+  /** The last `PACE_WINDOW_S` seconds, oldest first. Older samples do not affect the pace. */
   window: SampleDelta[];
 }
 
@@ -71,8 +71,8 @@ function trackGap(state: TrackerState, sample: LocationSample, delta: SampleDelt
 
 function trackDelta(state: TrackerState, sample: LocationSample, delta: SampleDelta): TrackerState {
   const accuracyM = sample.horizontalAccuracyM ?? TYPICAL_ACCURACY_M;
-  const window = state.window.filter(({ startS }) => startS >= sample.elapsedS - PACE_WINDOW_S);
-  window.push(delta);
+  const window = state.window.concat(delta);
+  while (window[0].startS < sample.elapsedS - PACE_WINDOW_S) window.shift();
   const speedMps = estimateSpeedMps(window, accuracyM);
   const isMoving = speedMps !== null;
   // A jump hides the runner's own movement, so the estimated speed supplies that distance.
@@ -91,6 +91,7 @@ function trackDelta(state: TrackerState, sample: LocationSample, delta: SampleDe
   };
 }
 
+/** Returns the state after `sample`. The caller leaves out invalid and paused samples. */
 export function updateTracker(state: TrackerState, sample: LocationSample): TrackerState {
   const { lastSample } = state;
   if (!lastSample) return { ...state, lastSample: getTimedPosition(sample) };

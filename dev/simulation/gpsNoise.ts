@@ -1,5 +1,5 @@
-import { randomInt, randomNormal, randomUniform } from 'd3-random';
 import { type Offset } from '@/core/tracking/geodesy';
+import { randomInt, randomNormal, randomUniform } from 'd3-random';
 
 export type NoiseProfile = 'none' | 'openSky' | 'city';
 
@@ -37,7 +37,7 @@ const REFLECTION_RANGE_M = [10, 35] as const;
 const MAX_REFLECTION_DURATION_S = 4;
 const MAX_DROPOUT_DURATION_S = 12;
 
-export interface GpsError extends Offset {
+interface GpsError extends Offset {
   speedMps: number;
   /** The accuracy that the receiver reports, which does not reveal a reflection. */
   accuracyM: number;

@@ -1,11 +1,11 @@
 import { cumsum } from 'd3-array';
 import { type Offset } from '@/core/tracking/geodesy';
 import { createTrackerState, type LocationSample, updateTracker } from '@/core/tracking/tracker';
+import { translatePosition } from '@/dev/simulation/offset';
 import {
   createSimulatedRunner,
   type SimulatedRunnerOptions,
 } from '@/dev/simulation/simulatedRunner';
-import { translatePosition } from '@/dev/simulation/offset';
 
 export const START_POSITION = { lat: 48, lon: 11 };
 
