@@ -32,5 +32,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
-  stat: { flexGrow: 1 },
+  stat: { flexGrow: 1, justifyContent: 'space-between' },
 });

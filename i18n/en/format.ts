@@ -1,7 +1,7 @@
 export const format = {
   unit: { km: 'km', mi: 'mi', m: 'm', ft: 'ft', h: 'h', min: 'min', s: 's', bpm: 'bpm' },
   paceUnit: { km: '/km', mi: '/mi' },
-  noPace: '–:––',
+  noPace: '-:--',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '@/app/App';
 import { createTestServices } from './createTestServices';
@@ -24,6 +24,7 @@ export async function resizeWindow(size) {
 
 /** Launches the whole app. Launching again with the same `services` is a restart. */
 export async function renderApp(services = createTestServices(), windowSize = PHONE_PORTRAIT) {
+  cleanup();
   await resizeWindow(windowSize);
   render(<App services={services} />);
   await runAndSettle();

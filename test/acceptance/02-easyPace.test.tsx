@@ -1,0 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
+import { openSession, renderAppOn } from '@/test/support/planScreens';
+
+it('shows 6:15-6:45 /km for an easy session of a 25:00 runner', async () => {
+  const program = createProgram({ fiveKSeconds: 1500 });
+  await renderAppOn(PLAN_START_DATE, { program });
+  await openSession(findSessionOfKind(program, 'easy'));
+  expect(screen.getByText('6:15–6:45 /km')).toBeVisible();
+});

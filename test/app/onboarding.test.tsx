@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
+import { createTestServices } from '@/test/support/createTestServices';
+import { skipOnboarding } from '@/test/support/goalSetup';
+import { launchStore, seedDatabase } from '@/test/support/launchStore';
+import { createProgram } from '@/test/support/plans';
+import { pressButton, renderApp } from '@/test/support/renderApp';
+
+function createFirstLaunchServices() {
+  const services = createTestServices();
+  services.healthStore.setPermission('undetermined');
+  services.notifier.setPermission('undetermined');
+  return services;
+}
+
+function listPermissions({ healthStore, notifier }) {
+  return Promise.all([healthStore.getPermission(), notifier.getPermission()]);
+}
+
+it('explains that a watch is needed', async () => {
+  await renderApp();
+  expect(screen.getByText('You’ll need an Apple Watch')).toBeVisible();
+});
+
+it('requests both permissions when the runner agrees', async () => {
+  const services = await renderApp(createFirstLaunchServices());
+  await pressButton('Get started');
+  await pressButton('Allow Health access');
+  await pressButton('Turn on reminders');
+  expect(await listPermissions(services)).toEqual(['granted', 'granted']);
+});
+
+it('requests no permission that the runner skips', async () => {
+  const services = await renderApp(createFirstLaunchServices());
+  await skipOnboarding();
+  expect(await listPermissions(services)).toEqual(['undetermined', 'undetermined']);
+});
+
+it('is not shown again after a restart', async () => {
+  const services = await renderApp();
+  await skipOnboarding();
+  await renderApp(services);
+  expect(screen.getByText('What are you running for?')).toBeVisible();
+});
+
+it('offers the plan that another device put in iCloud', async () => {
+  const oldPhone = createTestServices();
+  await seedDatabase(oldPhone, { program: createProgram() });
+  await launchStore(oldPhone);
+  await renderApp({ ...createTestServices(), planSync: createFakePlanSync(oldPhone.planSync.cloud) });
+  await skipOnboarding();
+  expect(screen.getByText(/We found your plan in iCloud/)).toBeVisible();
+});

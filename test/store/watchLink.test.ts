@@ -1,0 +1,69 @@
+import { selectLoadedRuns } from '@/store/runs/runsSlice';
+import { updateSettings } from '@/store/training/settingsThunks';
+import { selectWatchStatus } from '@/store/watch/selectWatchStatus';
+import { createTestServices } from '@/test/support/createTestServices';
+import { launchStore, seedDatabase, waitUntilIdle } from '@/test/support/launchStore';
+import { createProgram } from '@/test/support/plans';
+import { createRun } from '@/test/support/runs';
+
+let services;
+let store;
+let deliveries;
+
+beforeEach(async () => {
+  services = createTestServices();
+  deliveries = [];
+  services.watchLink.subscribeToDeliveries((text) => deliveries.push(JSON.parse(text)));
+  await seedDatabase(services, { program: createProgram() });
+  ({ store } = await launchStore(services));
+});
+
+async function receiveFromWatch(message) {
+  services.watchLink.receiveMessage(JSON.stringify({ version: 1, ...message }));
+  await waitUntilIdle();
+}
+
+describe('the watch status', () => {
+  it('is pending until the watch acknowledges the plan', () => {
+    expect(selectWatchStatus(store.getState())).toBe('pending');
+  });
+
+  it('is synced after the watch acknowledges the plan', async () => {
+    await receiveFromWatch({ type: 'contextAcknowledged', revision: deliveries.at(-1).revision });
+    expect(selectWatchStatus(store.getState())).toBe('synced');
+  });
+
+  it('stays pending when the watch acknowledges an earlier revision', async () => {
+    const { revision } = deliveries.at(-1);
+    await store.dispatch(updateSettings({ units: 'mi' }));
+    await receiveFromWatch({ type: 'contextAcknowledged', revision });
+    expect(selectWatchStatus(store.getState())).toBe('pending');
+  });
+});
+
+describe('a run from the watch', () => {
+  const run = createRun();
+  const acknowledgement = { version: 1, type: 'runAcknowledged', runId: run.id };
+
+  it('is acknowledged', async () => {
+    await receiveFromWatch({ type: 'run', run });
+    expect(deliveries).toContainEqual(acknowledgement);
+  });
+
+  it('is stored once when it arrives twice', async () => {
+    await receiveFromWatch({ type: 'run', run });
+    await receiveFromWatch({ type: 'run', run });
+    expect(selectLoadedRuns(store.getState())).toHaveLength(1);
+  });
+
+  it('is not acknowledged when it cannot be stored', async () => {
+    jest.spyOn(services.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
+    await receiveFromWatch({ type: 'run', run });
+    expect(deliveries).not.toContainEqual(acknowledgement);
+  });
+
+  it('stays in the inbox when it comes from a newer release', async () => {
+    await receiveFromWatch({ version: 2, type: 'run', run });
+    expect(await services.watchLink.listInboxMessages()).toHaveLength(1);
+  });
+});
