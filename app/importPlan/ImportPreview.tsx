@@ -16,6 +16,7 @@ import { selectToday } from '@/store/calendar/calendarSlice';
 import { importPlan } from '@/store/planFile/planFileThunks';
 import { selectLongestRecentRunM } from '@/store/training/planSelectors';
 import { selectTraining } from '@/store/training/trainingSlice';
+import { DateNotice } from './DateNotice';
 import { FirstWeekWarning } from './FirstWeekWarning';
 import { ImportEffects } from './ImportEffects';
 import { PlanOverview } from './PlanOverview';
@@ -83,29 +84,31 @@ export function ImportPreview({
         </>
       }
     >
-      <PlanOverview program={program} fiveKSeconds={fiveKSeconds} />
-      {canKeepRaceDate(sharedPlan, today) && sharedPlan.sessions[0].date !== today && (
-        <ChoiceGroup<PlanTiming>
-          label={translate('importPlan.timing.label')}
-          choices={TIMINGS.map((value) => ({
-            value,
-            title: translate(`importPlan.timing.${value}`),
-          }))}
-          selectedValue={timing}
-          onSelect={setTiming}
-        />
-      )}
-      <FirstWeekWarning program={program} fiveKSeconds={fiveKSeconds} />
-      <ImportEffects sharedPlan={sharedPlan} program={program} training={training} />
-      {training.paceProfile === null && (
-        <>
-          <SectionHeader
-            title={translate('importPlan.fiveKTime.title')}
-            detail={translate('importPlan.fiveKTime.message')}
+      <PlanOverview program={program} fiveKSeconds={fiveKSeconds}>
+        {training.paceProfile === null && (
+          <>
+            <SectionHeader
+              title={translate('importPlan.fiveKTime.title')}
+              detail={translate('importPlan.fiveKTime.message')}
+            />
+            <FiveKTimeField text={fiveKText} onChangeText={setFiveKText} />
+          </>
+        )}
+        {canKeepRaceDate(sharedPlan, today) && sharedPlan.sessions[0].date !== today && (
+          <ChoiceGroup<PlanTiming>
+            label={translate('importPlan.timing.label')}
+            choices={TIMINGS.map((value) => ({
+              value,
+              title: translate(`importPlan.timing.${value}`),
+            }))}
+            selectedValue={timing}
+            onSelect={setTiming}
           />
-          <FiveKTimeField text={fiveKText} onChangeText={setFiveKText} />
-        </>
-      )}
+        )}
+        <DateNotice sharedPlan={sharedPlan} program={program} />
+        <FirstWeekWarning program={program} fiveKSeconds={fiveKSeconds} />
+      </PlanOverview>
+      <ImportEffects training={training} />
     </ScreenContent>
   );
 }

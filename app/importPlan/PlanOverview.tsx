@@ -1,7 +1,6 @@
-import { type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
+import { type ReactElement, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
-import { VolumeChart } from '@/components/plan/VolumeChart';
+import { VolumeCard } from '@/components/plan/VolumeCard';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { StatRow } from '@/components/StatRow';
 import { formatDate } from '@/core/format/date';
@@ -11,20 +10,21 @@ import { isRaceGoal } from '@/core/plan/weekCalendar';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
-import { colors } from '@/theme/colors';
 
 interface PlanOverviewProps {
   program: Program;
   fiveKSeconds: number | null;
+  /** Questions and warnings. They precede the chart, so that a small screen shows them first. */
+  children: ReactNode;
 }
 
-export function PlanOverview({ program, fiveKSeconds }: PlanOverviewProps): ReactElement {
+export function PlanOverview({ program, fiveKSeconds, children }: PlanOverviewProps): ReactElement {
   const units = useAppSelector(selectUnits);
   const { goal, plan } = program;
   const weeks = listPlanWeeks(program, fiveKSeconds);
   const title = translate(isRaceGoal(goal) ? 'importPlan.raceTitle' : 'importPlan.habitTitle', {
     goal: translate(`common.goal.${goal.type}`),
-    weeks: translate('common.weekCount', { count: weeks.length }),
+    count: weeks.length,
   });
   const stats = [
     { label: translate('importPlan.stat.runs'), value: String(plan.sessions.length) },
@@ -37,12 +37,8 @@ export function PlanOverview({ program, fiveKSeconds }: PlanOverviewProps): Reac
   return (
     <>
       <ScreenHeader overline={translate('importPlan.overline')} title={title} />
-      <Card>
-        <AppText variant="overline" color={colors.textMuted}>
-          {translate(`plan.chart.title.${units}`)}
-        </AppText>
-        <VolumeChart weeks={weeks} units={units} />
-      </Card>
+      {children}
+      <VolumeCard weeks={weeks} units={units} />
       <Card>
         <StatRow stats={stats} />
       </Card>

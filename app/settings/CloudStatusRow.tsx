@@ -83,7 +83,8 @@ export function CloudStatusRow(): ReactElement {
   return (
     <>
       <ListRow
-        leading={<IconTile icon="cloud" color={colors.accent} />}
+        accessible
+        leading={<IconTile icon="cloud" />}
         title={translate('sync.title')}
         subtitle={hasProblem || !lastSyncText ? translate(`sync.${status}.summary`) : lastSyncText}
         trailing={

@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '@/core/format/countUtf8Bytes';
 import { type Files, type OpenedFile, type SharedFile } from '@/services/files/Files';
 
 export interface FakeFiles extends Files {
@@ -28,7 +29,7 @@ export function createFakeFiles(): FakeFiles {
     openFile(name, text) {
       const file = {
         name,
-        sizeBytes: new TextEncoder().encode(text).length,
+        sizeBytes: countUtf8Bytes(text),
         readText: async () => text,
         deleteCopy: async () => {},
       } satisfies OpenedFile;

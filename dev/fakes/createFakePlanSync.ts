@@ -1,5 +1,8 @@
+import { countUtf8Bytes } from '@/core/format/countUtf8Bytes';
 import { type PlanSync, type PlanSyncEvent } from '@/services/planSync/PlanSync';
 import { createEmitter, type Emitter } from './createEmitter';
+
+const QUOTA_BYTES = 1024 * 1024;
 
 /** One cloud account. The fakes that share it are the devices of one runner. */
 export interface FakeCloud {
@@ -47,7 +50,8 @@ export function createFakePlanSync(cloud: FakeCloud = createFakeCloud()): FakePl
     },
     async pushPlan(text) {
       await connectToCloud();
-      if (condition === 'quotaExceeded') return 'quotaExceeded';
+      const isOverQuota = condition === 'quotaExceeded' || countUtf8Bytes(text) > QUOTA_BYTES;
+      if (isOverQuota) return 'quotaExceeded';
       cloud.text = text;
       cloud.writes.notifyListeners(planSync);
       return 'accepted';

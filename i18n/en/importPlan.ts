@@ -2,8 +2,8 @@ export const importPlan = {
   fileName: '%{goal} plan',
   shareFailed: 'Your plan couldn’t be shared. Check your free storage and try again.',
   overline: 'Shared plan',
-  raceTitle: '%{goal} in %{weeks}',
-  habitTitle: '%{goal} for %{weeks}',
+  raceTitle: { one: '%{goal} in 1\u00A0week', other: '%{goal} in %{count}\u00A0weeks' },
+  habitTitle: '%{goal} for %{count}\u00A0weeks',
   stat: { runs: 'Runs', days: 'Days a week', raceDay: 'Race day', firstRun: 'First run' },
   timing: {
     label: 'Plan dates',
@@ -24,21 +24,21 @@ export const importPlan = {
   paces: { title: 'Set to your paces', message: 'From your %{time} 5K · easy %{pace}' },
   fiveKTime: {
     title: 'What’s your 5K time?',
-    message: 'It sets your paces. Leave it empty to start with an estimate.',
+    message: 'It sets your paces. Not sure? Leave it empty.',
   },
   firstWeekWarning: {
     title: 'A big step up',
     message:
-      'The first week goes well past your longest recent run, %{distance}. Cut those runs short if you need to.',
+      'The first week goes past your longest recent run, %{distance}. Cut those runs short if you need to.',
     messageWithoutRuns:
-      'The first week has runs well over %{distance}. If you haven’t gone that far lately, cut them short.',
+      'The first week has runs over %{distance}. If you haven’t gone that far lately, cut them short.',
   },
   replace: 'Replace my plan',
   start: 'Start this plan',
   backToToday: 'Back to Today',
   error: {
     title: 'This plan file can’t be read',
-    incomplete: 'It looks incomplete. Ask for it to be sent again.',
+    incomplete: 'It looks incomplete or damaged. Ask for it to be sent again.',
     notAPlan: 'It isn’t a training plan. Plans shared from Pacenote end in “.pacenote”.',
     newerVersion: 'It needs a newer Pacenote. Update the app, then open the file again.',
     tooLarge: 'It’s too large. A plan can have up to 1,000 runs of 200 steps each, in 2 MB.',

@@ -1,8 +1,8 @@
 export const sync = {
   title: 'iCloud',
-  lastSyncToday: 'Last synced at %{time}',
-  lastSyncEarlier: 'Last synced %{date} at %{time}',
-  accountChangedToast: 'Your iCloud account changed, so syncing is paused. Resume it in Settings.',
+  lastSyncToday: 'Last synced %{time}',
+  lastSyncEarlier: 'Last synced %{date}, %{time}',
+  accountChangedToast: 'Your iCloud account changed. Resume syncing in Settings.',
   synced: { label: 'Synced', summary: 'Your plan is up to date' },
   syncing: { label: 'Syncing', summary: 'Checking for changes' },
   retrying: {
