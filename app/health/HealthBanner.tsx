@@ -2,8 +2,7 @@ import { type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n';
-import { selectHasHealthSaveFailed } from '@/store/health/healthSlice';
-import { saveRunsToHealth } from '@/store/health/saveRunsToHealth';
+import { healthSaveRetried, selectHasHealthSaveFailed } from '@/store/health/healthSlice';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { selectRunCount } from '@/store/runs/runsSlice';
 import { useHealthAccess } from './useHealthAccess';
@@ -39,7 +38,7 @@ export function HealthBanner(): ReactElement | null {
   return (
     <NotSavingNotice
       message={translate('runs.health.retry')}
-      onPress={() => dispatch(saveRunsToHealth())}
+      onPress={() => dispatch(healthSaveRetried())}
     />
   );
 }

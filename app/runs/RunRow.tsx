@@ -42,7 +42,8 @@ function describeRun(run: StoredRun, units: Units): string {
 
 export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement {
   const units = useAppSelector(selectUnits);
-  const timeAndPace = joinDetails(formatDuration(run.durationS), formatPace(run.avgPaceS, units));
+  const pace = run.avgPaceS === null ? null : formatPace(run.avgPaceS, units);
+  const timeAndPace = joinDetails(formatDuration(run.durationS), pace);
   return (
     <ListRow
       aria-label={describeRun(run, units)}

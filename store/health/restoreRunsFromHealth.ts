@@ -1,14 +1,15 @@
+import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
 import * as z from 'zod/mini';
 import { calendarDateSchema, getCalendarWeekStart } from '@/core/calendar/calendarDate';
+import { type RunRecord } from '@/core/runs/schema';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
 import { readRunsById } from '@/store/runs/runQueries';
-import { writeRun } from '@/store/runs/runThunks';
+import { writeRuns } from '@/store/runs/runThunks';
 import { readDocument, writeDocument } from '@/store/storage/documents';
 import { selectTraining } from '@/store/training/trainingSlice';
 import { withTimeout } from '@/store/withTimeout';
-import { attemptEachRun } from './attemptEachRun';
 import { restoreProgressChanged } from './healthSlice';
 
 // An anchor limits a query to new workouts. It is used for one calendar week, because it misses
@@ -18,11 +19,33 @@ const ANCHOR_DOCUMENT = {
   schema: z.object({ anchor: z.nullable(z.string()), weekStart: calendarDateSchema }),
 };
 
-function restoreRunFromHealth(runId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, healthStore }) => {
-    const run = await withTimeout(healthStore.readRun(runId));
-    if (run === null) return;
-    await database.runTransaction((transaction) => dispatch(writeRun(transaction, run, 'health')));
+/** Runs per transaction. Each transaction also reloads the list and the statistics. */
+const BATCH_SIZE = 10;
+
+/** Returns whether every run could be read. Calls `onProgress` before each read. */
+function importRuns(
+  runIds: string[],
+  onProgress?: (finishedCount: number) => void,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { database, healthStore, system }) => {
+    let hasSucceeded = true;
+    for (const [batchIndex, batchIds] of chunk(runIds, BATCH_SIZE).entries()) {
+      const runs: RunRecord[] = [];
+      for (const [index, runId] of batchIds.entries()) {
+        onProgress?.(batchIndex * BATCH_SIZE + index);
+        try {
+          const run = await withTimeout(healthStore.readRun(runId));
+          if (run) runs.push(run);
+        } catch (error) {
+          system.logError(error);
+          hasSucceeded = false;
+        }
+      }
+      await database.runTransaction((transaction) =>
+        dispatch(writeRuns(transaction, runs, 'health')),
+      );
+    }
+    return hasSucceeded;
   };
 }
 
@@ -39,13 +62,11 @@ function restoreRuns(runIds: string[]): AppThunk<Promise<boolean>> {
       .map((run) => run.id);
 
     const hasSucceeded = await dispatch(
-      attemptEachRun(missingIds, (runId, finishedCount) => {
-        dispatch(restoreProgressChanged({ finishedCount, totalCount: missingIds.length }));
-        return dispatch(restoreRunFromHealth(runId));
-      }),
-    );
-    dispatch(restoreProgressChanged(null));
-    await dispatch(attemptEachRun(routelessIds, (runId) => dispatch(restoreRunFromHealth(runId))));
+      importRuns(missingIds, (finishedCount) =>
+        dispatch(restoreProgressChanged({ finishedCount, totalCount: missingIds.length })),
+      ),
+    ).finally(() => dispatch(restoreProgressChanged(null)));
+    await dispatch(importRuns(routelessIds));
     return hasSucceeded;
   };
 }

@@ -4,7 +4,6 @@ import { runUpdated } from '@/store/runs/runsSlice';
 import { updateHealthId } from '@/store/runs/runStatements';
 import { loadRunRecord } from '@/store/runs/runThunks';
 import { withTimeout } from '@/store/withTimeout';
-import { attemptEachRun } from './attemptEachRun';
 import { healthSaveFinished } from './healthSlice';
 
 /** `saveWorkout` is idempotent, so a crash before `healthId` is stored duplicates nothing. */
@@ -18,14 +17,19 @@ function saveRunToHealth(runId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Saves the runs that the watch could not save. */
+/** Saves the runs that the watch could not save. One failure does not stop the rest. */
 export function saveRunsToHealth(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, healthStore }) => {
+  return async (dispatch, _getState, { database, healthStore, system }) => {
     if ((await withTimeout(healthStore.getPermission())) !== 'granted') return;
-    const runIds = await database.runTransaction(readRunIdsWithoutHealthId);
-    const hasSucceeded = await dispatch(
-      attemptEachRun(runIds, (runId) => dispatch(saveRunToHealth(runId))),
-    );
-    dispatch(healthSaveFinished({ hasFailed: !hasSucceeded }));
+    let hasFailed = false;
+    for (const runId of await database.runTransaction(readRunIdsWithoutHealthId)) {
+      try {
+        await dispatch(saveRunToHealth(runId));
+      } catch (error) {
+        system.logError(error);
+        hasFailed = true;
+      }
+    }
+    dispatch(healthSaveFinished({ hasFailed }));
   };
 }

@@ -4,6 +4,7 @@ import { type ListenerContext } from '@/store/listeners/ListenerContext';
 import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { selectRunCount } from '@/store/runs/runsSlice';
+import { selectHealthRetryCount } from './healthSlice';
 import { restoreRunsFromHealth } from './restoreRunsFromHealth';
 import { saveRunsToHealth } from './saveRunsToHealth';
 
@@ -20,5 +21,6 @@ export function startHealthSync({ store, services }: ListenerContext): Unsubscri
     subscribeToSelector(store, selectHealthPermission, requestSync),
     subscribeToForeground(requestSync),
     subscribeToSelector(store, selectRunCount, requestSave),
+    subscribeToSelector(store, selectHealthRetryCount, requestSave),
   ];
 }

@@ -1,5 +1,6 @@
 import union from 'lodash/union';
 import { completeSession, reopenSessionOfRun } from '@/core/plan/editSession';
+import { type Plan } from '@/core/plan/schema';
 import { measureFiveK } from '@/core/runs/measureFiveK';
 import { type RunRecord, runSummarySchema } from '@/core/runs/schema';
 import { type Transaction } from '@/services/database/Database';
@@ -14,11 +15,9 @@ import { readRunDetails, readRunIds, readRunsById, type RunOrigin } from './runQ
 import { selectSessionIdsByRunId } from './runsSlice';
 import { deleteRunRows, insertRunRows } from './runStatements';
 
-function createCompletionEdit({ id, sessionId }: RunRecord): TrainingEdit {
-  return createPlanEdit(({ plan }) => {
-    const isLinked = plan.sessions.some((session) => session.runId === id);
-    return isLinked || sessionId === null ? plan : completeSession(plan, sessionId, id);
-  });
+function completeSessionOfRun(plan: Plan, { id, sessionId }: RunRecord): Plan {
+  const isLinked = plan.sessions.some((session) => session.runId === id);
+  return isLinked || sessionId === null ? plan : completeSession(plan, sessionId, id);
 }
 
 function createDeletionEdit(runId: string): TrainingEdit {
@@ -27,25 +26,36 @@ function createDeletionEdit(runId: string): TrainingEdit {
     reopenSession({ ...training, deletedRunIds: union(training.deletedRunIds, [runId]) });
 }
 
-/**
- * Stores `run` and completes its session. Returns false for a run that is deleted, or that the watch
- * has delivered already. A copy from Health is replaced, because it is less complete.
- */
-export function writeRun(
+/** Returns false if the watch has delivered the run before. A copy from Health is replaced. */
+async function upsertRun(
   transaction: Transaction,
   run: RunRecord,
   origin: RunOrigin,
-): AppThunk<Promise<boolean>> {
+): Promise<boolean> {
+  const [storedRun] = await readRunsById(transaction, [run.id]);
+  if (storedRun?.origin === 'watch') return false;
+  if (storedRun) await deleteRunRows(transaction, storedRun);
+  const healthId = run.healthId ?? storedRun?.healthId ?? null;
+  await insertRunRows(transaction, { ...run, healthId }, origin);
+  return true;
+}
+
+/** Stores `runs` and completes their sessions. Returns those that were not deleted or repeated. */
+export function writeRuns(
+  transaction: Transaction,
+  runs: RunRecord[],
+  origin: RunOrigin,
+): AppThunk<Promise<RunRecord[]>> {
   return async (dispatch, getState) => {
-    if (selectTraining(getState()).deletedRunIds.includes(run.id)) return false;
-    const [storedRun] = await readRunsById(transaction, [run.id]);
-    if (storedRun?.origin === 'watch') return false;
-    if (storedRun) await deleteRunRows(transaction, storedRun);
-    const healthId = run.healthId ?? storedRun?.healthId ?? null;
-    await insertRunRows(transaction, { ...run, healthId }, origin);
+    const { deletedRunIds } = selectTraining(getState());
+    const writtenRuns: RunRecord[] = [];
+    for (const run of runs.filter(({ id }) => !deletedRunIds.includes(id))) {
+      if (await upsertRun(transaction, run, origin)) writtenRuns.push(run);
+    }
     await dispatch(loadRuns(transaction));
-    await dispatch(writeTrainingEdit(transaction, createCompletionEdit(run)));
-    return true;
+    const edit = createPlanEdit(({ plan }) => writtenRuns.reduce(completeSessionOfRun, plan));
+    await dispatch(writeTrainingEdit(transaction, edit));
+    return writtenRuns;
   };
 }
 
@@ -54,8 +64,8 @@ export function saveRun(run: RunRecord): AppThunk<Promise<boolean>> {
   return (dispatch) =>
     dispatch(
       commitTransaction(async (transaction) => {
-        const isNew = await dispatch(writeRun(transaction, run, 'watch'));
-        const fiveK = isNew ? measureFiveK(run) : null;
+        const writtenRuns = await dispatch(writeRuns(transaction, [run], 'watch'));
+        const fiveK = writtenRuns.length > 0 ? measureFiveK(run) : null;
         if (fiveK) await dispatch(proposePaceUpdate(transaction, { ...fiveK, runId: run.id }));
       }),
     );
@@ -67,7 +77,7 @@ export function removeRuns(transaction: Transaction, runIds: string[]): AppThunk
     for (const run of await readRunsById(transaction, runIds)) {
       await deleteRunRows(transaction, run);
     }
-    await dispatch(loadRuns(transaction, runIds));
+    await dispatch(loadRuns(transaction));
   };
 }
 

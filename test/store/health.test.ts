@@ -1,9 +1,16 @@
 import { selectPendingPaceUpdate } from '@/store/paceUpdate/paceUpdateSlice';
 import { selectRunById, selectRunCount } from '@/store/runs/runsSlice';
 import { deleteRun, loadRunRecord, saveRun } from '@/store/runs/runThunks';
+import { selectProgram } from '@/store/training/trainingSlice';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createDailyRuns, createTrialRun, launchSeededStore } from '@/test/support/history';
+import {
+  createDailyRuns,
+  createRunOn,
+  createTrialRun,
+  launchSeededStore,
+} from '@/test/support/history';
 import { launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { createProgram } from '@/test/support/plans';
 import { createRun } from '@/test/support/runs';
 
 const NEXT_WEEK = '2027-01-18T06:00:00-05:00';
@@ -62,6 +69,16 @@ describe('restoring from Health', () => {
     await services.healthStore.saveWorkout(createRun());
     await enterForeground(services);
     expect(selectRunCount(store.getState())).toBe(3);
+  });
+
+  it('completes the session of each run, across several batches', async () => {
+    const program = createProgram({ startDate: '2026-12-07' });
+    const runs = program.plan.sessions
+      .slice(0, 15)
+      .map(({ id, date }) => createRunOn(date, 1000, { sessionId: id }));
+    const { store } = await launchSeededStore({ program }, await createServicesWithWorkouts(runs));
+    const { sessions } = selectProgram(store.getState()).plan;
+    expect(sessions.flatMap((session) => session.runId ?? [])).toEqual(runs.map((run) => run.id));
   });
 
   it('lists no workout again at the next launch', async () => {
