@@ -1,4 +1,4 @@
-import { unpackTrainingData } from '@/core/sync/syncDocument';
+import { parseSyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { createEmptyTrainingData } from '@/core/sync/trainingData';
 import { createOutbox, dequeueRun } from './outbox';
 import { type Effect } from './protocol/effects';
@@ -14,7 +14,7 @@ import {
   isRunLogFileName,
 } from './storage/fileNames';
 import { parseHistory } from './storage/history';
-import { parseDocument, publishSnapshot } from './training';
+import { publishSnapshot } from './training';
 import { addEffects, type Transition } from './transition';
 
 type LaunchEvent = EventOfType<'launched'>;
@@ -26,12 +26,12 @@ const CLEANUP_EFFECTS: Effect[] = [
 ];
 
 function loadState(event: LaunchEvent): WatchState {
-  const document = parseDocument(event.fileTexts[DOCUMENT_FILE_NAME]);
+  const document = parseSyncDocument(event.fileTexts[DOCUMENT_FILE_NAME] ?? '');
   return {
     screen: { name: 'home' },
     today: getEventDate(event),
-    trainingData: document
-      ? unpackTrainingData(document)
+    trainingData: document.success
+      ? unpackTrainingData(document.data)
       : createEmptyTrainingData(event.usesMetricSystem ? 'km' : 'mi'),
     history: parseHistory(event.fileTexts[HISTORY_FILE_NAME]),
     permissions: { health: 'undetermined', location: 'undetermined', motion: 'undetermined' },

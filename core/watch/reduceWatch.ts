@@ -1,3 +1,4 @@
+import { parseSyncDocument } from '@/core/sync/syncDocument';
 import { createOutbox, isOutboxFile, readDueRuns, resendRun } from './outbox';
 import { receivePhoneMessage } from './phoneMessages';
 import { getEventDate, type WatchEvent } from './protocol/events';
@@ -7,7 +8,7 @@ import { reducePaused, reduceRunning } from './screens/running';
 import { reduceEnded, reduceSaving, reduceSummary } from './screens/summary';
 import { endUtterance, expireUtterance } from './speech';
 import { type HomeScreen, type WatchState } from './state';
-import { parseDocument, publishSnapshot, receiveDocument } from './training';
+import { publishSnapshot, receiveDocument } from './training';
 import { chainTransitions, keepState, type Transition } from './transition';
 
 /** Handles what an event means on every screen. */
@@ -24,8 +25,8 @@ function reduceSharedState(state: WatchState, event: WatchEvent): Transition {
     case 'phoneReachable':
       return { state: { ...state, outbox: createOutbox(state.outbox.runIds) }, effects: [] };
     case 'cloudDocument': {
-      const document = parseDocument(event.text);
-      return document ? receiveDocument(state, document) : keepState(state);
+      const document = parseSyncDocument(event.text);
+      return document.success ? receiveDocument(state, document.data) : keepState(state);
     }
     case 'fileRead':
       return isOutboxFile(state, event.fileName) ? resendRun(state, event) : keepState(state);

@@ -1,14 +1,8 @@
 import { completeSession } from '@/core/plan/editSession';
 import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
 import { getEditEpochMs, getLastEditEpochMs } from '@/core/sync/editTimes';
-import { parseVersionedJson } from '@/core/sync/parseVersionedJson';
 import { orderByPrecedence } from '@/core/sync/precedence';
-import {
-  SYNC_DOCUMENT_VERSION,
-  type SyncDocument,
-  syncDocumentSchema,
-  unpackTrainingData,
-} from '@/core/sync/syncDocument';
+import { type SyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { type TrainingData } from '@/core/sync/trainingData';
 import { createScheduleSnapshot } from './createScheduleSnapshot';
 import { type Effect } from './protocol/effects';
@@ -18,11 +12,6 @@ import { writeHistory } from './storage/history';
 import { keepState, type Transition } from './transition';
 
 const MAX_SAVED_RUN_COUNT = 20;
-
-export function parseDocument(text = ''): SyncDocument | null {
-  const result = parseVersionedJson(text, syncDocumentSchema, SYNC_DOCUMENT_VERSION);
-  return result.success ? result.data : null;
-}
 
 export function getFiveKSeconds({ trainingData }: WatchState): number | null {
   return trainingData.paceProfile?.fiveKSeconds ?? null;
