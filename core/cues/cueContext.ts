@@ -1,3 +1,4 @@
+import { type DistanceSample } from '@/core/runs/schema';
 import { type CueSettings } from '@/core/settings/schema';
 import { type Workout } from '@/core/workout/schema';
 import { type WorkoutPoint } from './halfway';
@@ -8,8 +9,12 @@ export interface CueContext extends WorkoutPoint {
   settings: CueSettings;
   fiveKSeconds: number | null;
   elapsedS: number;
-  /** The time since distance and pace were last measured. */
-  measurementAgeS: number;
+  /** The run's distance, and when it and the pace were last measured. */
+  measurement: DistanceSample;
   /** From GPS only: the pedometer's pace is too imprecise for drift cues. */
   paceSecondsPerKm: number | null;
+}
+
+export function getMeasurementAgeS({ elapsedS, measurement }: CueContext): number {
+  return elapsedS - measurement.elapsedS;
 }

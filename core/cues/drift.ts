@@ -1,5 +1,7 @@
+import { getAveragePace } from '@/core/pace/averagePace';
 import { type PaceRange } from '@/core/pace/paceZones';
-import { type Workout, type WorkoutKind, type WorkoutStep } from '@/core/workout/schema';
+import { type DistanceSample } from '@/core/runs/schema';
+import { type Workout, type WorkoutStep } from '@/core/workout/schema';
 import { isRunWalk } from '@/core/workout/steps';
 import { getStepTarget } from '@/core/workout/targets';
 import { type DriftCue } from './cue';
@@ -14,23 +16,30 @@ const QUIET_STEP_END_S = 15;
 
 type DriftDirection = 'slow' | 'fast';
 
+/** A period outside the target range and its margin. */
+interface Excursion {
+  direction: DriftDirection;
+  start: DistanceSample;
+  lastSeenS: number;
+}
+
 export interface DriftState {
-  /** The current period outside the target range and its margin. */
-  excursion: { direction: DriftDirection; startS: number; lastSeenS: number } | null;
-  lastCorrectionS: number | null;
+  excursion: Excursion | null;
+  /** The earliest time for another "speed up" or "ease off". */
+  nextCorrectionS: number;
   /** True from "speed up" or "ease off" until "back on pace". */
   isCorrecting: boolean;
 }
 
 interface PaceReading {
-  elapsedS: number;
+  measurement: DistanceSample;
   paceSecondsPerKm: number;
   target: PaceRange;
 }
 
 export const INITIAL_DRIFT_STATE: DriftState = {
   excursion: null,
-  lastCorrectionS: null,
+  nextCorrectionS: 0,
   isCorrecting: false,
 };
 
@@ -46,13 +55,13 @@ export function getDriftTarget(
 
 /** Returns the pace to compare with the step's target, or null when drift is not coached now. */
 export function getPaceReading(context: CueContext): PaceReading | null {
-  const { workout, elapsedS, paceSecondsPerKm, remainingAmount } = context;
+  const { workout, measurement, paceSecondsPerKm, remainingAmount } = context;
   const step = workout.steps.at(context.stepIndex);
   const target = step && getDriftTarget(workout, step, context.fiveKSeconds);
   if (!target || paceSecondsPerKm === null) return null;
   const remainingS =
     step.measure === 'time' ? remainingAmount : (remainingAmount * paceSecondsPerKm) / 1000;
-  return remainingS > QUIET_STEP_END_S ? { elapsedS, paceSecondsPerKm, target } : null;
+  return remainingS > QUIET_STEP_END_S ? { measurement, paceSecondsPerKm, target } : null;
 }
 
 /** Compares the rounded pace, so that the result agrees with the number on the screen. */
@@ -69,38 +78,60 @@ export function getDriftDirection(
 /** Times the excursion. A null `reading` (a stop, a GPS gap or no target) ends it. */
 export function trackDrift(state: DriftState, reading: PaceReading | null): DriftState {
   if (!reading) return { ...state, excursion: null };
-  const { elapsedS } = reading;
+  const { measurement } = reading;
+  const { elapsedS } = measurement;
   const { excursion } = state;
   const direction = getDriftDirection(reading.paceSecondsPerKm, reading.target);
   if (excursion?.direction === direction) {
     return { ...state, excursion: { ...excursion, lastSeenS: elapsedS } };
   }
   if (excursion && elapsedS - excursion.lastSeenS < NOISE_TOLERANCE_S) return state;
-  return { ...state, excursion: direction && { direction, startS: elapsedS, lastSeenS: elapsedS } };
+  return {
+    ...state,
+    excursion: direction && { direction, start: measurement, lastSeenS: elapsedS },
+  };
+}
+
+/** Returns when the current excursion will have lasted long enough for a cue, or Infinity. */
+export function getCorrectionTimeS({ excursion, nextCorrectionS }: DriftState): number {
+  return Math.max((excursion?.start.elapsedS ?? Infinity) + DRIFT_DURATION_S, nextCorrectionS);
+}
+
+/** The pace comes from the receiver's speed, so the distance covered is independent evidence. */
+function isConfirmedByDistance(
+  { direction, start }: Excursion,
+  { measurement, target }: PaceReading,
+): boolean {
+  const averagePace = getAveragePace({
+    distanceM: measurement.distanceM - start.distanceM,
+    durationS: measurement.elapsedS - start.elapsedS,
+  });
+  return averagePace !== null && getDriftDirection(averagePace, target) === direction;
 }
 
 /** Returns the drift cue that is true now. It is never queued, so it cannot become stale. */
-export function findDriftCue(
-  { excursion, lastCorrectionS, isCorrecting }: DriftState,
-  { elapsedS, paceSecondsPerKm, target }: PaceReading,
-  kind: WorkoutKind,
-): DriftCue | null {
+export function findDriftCue(state: DriftState, reading: PaceReading): DriftCue | null {
+  const { excursion, isCorrecting } = state;
+  const { measurement, paceSecondsPerKm, target } = reading;
   if (!excursion) {
     const isBackOnPace = isCorrecting && getDriftDirection(paceSecondsPerKm, target, 0) === null;
     return isBackOnPace ? { type: 'backOnPace' } : null;
   }
-  const repeatIntervalS =
-    kind === 'easy' || kind === 'long' ? RELAXED_REPEAT_INTERVAL_S : REPEAT_INTERVAL_S;
   const isDue =
+    measurement.elapsedS >= getCorrectionTimeS(state) &&
     getDriftDirection(paceSecondsPerKm, target) === excursion.direction &&
-    elapsedS - excursion.startS >= DRIFT_DURATION_S &&
-    (lastCorrectionS === null || elapsedS - lastCorrectionS >= repeatIntervalS);
+    isConfirmedByDistance(excursion, reading);
   if (!isDue) return null;
   return { type: excursion.direction === 'slow' ? 'speedUp' : 'easeOff', paceSecondsPerKm };
 }
 
-export function recordDriftCue(state: DriftState, cue: DriftCue, elapsedS: number): DriftState {
-  return cue.type === 'backOnPace'
-    ? { ...state, isCorrecting: false }
-    : { ...state, isCorrecting: true, lastCorrectionS: elapsedS };
+export function recordDriftCue(
+  state: DriftState,
+  cue: DriftCue,
+  { workout, elapsedS }: CueContext,
+): DriftState {
+  if (cue.type === 'backOnPace') return { ...state, isCorrecting: false };
+  const isRelaxed = workout.kind === 'easy' || workout.kind === 'long';
+  const intervalS = isRelaxed ? RELAXED_REPEAT_INTERVAL_S : REPEAT_INTERVAL_S;
+  return { ...state, isCorrecting: true, nextCorrectionS: elapsedS + intervalS };
 }

@@ -1,9 +1,10 @@
 import { type Workout } from '@/core/workout/schema';
 import { type Cue, isCueEnabled } from './cue';
-import { type CueContext } from './cueContext';
+import { type CueContext, getMeasurementAgeS } from './cueContext';
 import {
   type DriftState,
   findDriftCue,
+  getCorrectionTimeS,
   getPaceReading,
   INITIAL_DRIFT_STATE,
   recordDriftCue,
@@ -59,7 +60,10 @@ function announceStepCue(schedule: CueSchedule, context: CueContext, cue: Cue): 
   }
   const drift = { ...schedule.drift, excursion: null, isCorrecting: false };
   const announcedStepIndex = context.stepIndex;
-  return announceCues({ ...schedule, announcedStepIndex, drift }, context, [cue]);
+  // After a GPS gap a step can be announced so late that its heads-up would follow at once.
+  const isLate = getMinTimeToStepCueS(schedule, context) < CUE_SPACING_S;
+  const warnedStepIndex = isLate ? announcedStepIndex : schedule.warnedStepIndex;
+  return announceCues({ ...schedule, announcedStepIndex, warnedStepIndex, drift }, context, [cue]);
 }
 
 function isHalfwayDue({ halfwayPoint }: CueSchedule, context: CueContext): boolean {
@@ -74,7 +78,13 @@ function canSpeak(schedule: CueSchedule, context: CueContext): boolean {
   );
 }
 
-/** Decides what to announce now: step cues first, then queued cues, then drift. */
+/** Queued cues wait to join a drift cue that they would otherwise delay. */
+function isCorrectionImminent({ drift }: CueSchedule, { measurement }: CueContext): boolean {
+  const remainingS = getCorrectionTimeS(drift) - measurement.elapsedS;
+  return remainingS > 0 && remainingS < CUE_SPACING_S;
+}
+
+/** Decides what to announce now: step cues first, then drift, then queued cues. */
 export function scheduleCues(previous: CueSchedule, context: CueContext): CueUpdate {
   const reading = getPaceReading(context);
   let schedule = { ...previous, drift: trackDrift(previous.drift, reading) };
@@ -85,15 +95,16 @@ export function scheduleCues(previous: CueSchedule, context: CueContext): CueUpd
   const stepCue = findStepCue(schedule, context);
   if (stepCue) return announceStepCue(schedule, context, stepCue);
   if (!canSpeak(schedule, context)) return { schedule, cues: [] };
-  if (schedule.queuedCues.length > 0) return announceCues(schedule, context, []);
 
-  const driftCue =
-    reading &&
-    context.measurementAgeS <= MAX_PACE_AGE_S &&
-    findDriftCue(schedule.drift, reading, context.workout.kind);
-  if (!driftCue) return { schedule, cues: [] };
-  const drift = recordDriftCue(schedule.drift, driftCue, context.elapsedS);
-  return announceCues({ ...schedule, drift }, context, [driftCue]);
+  const isPaceFresh = reading !== null && getMeasurementAgeS(context) <= MAX_PACE_AGE_S;
+  const driftCue = isPaceFresh ? findDriftCue(schedule.drift, reading) : null;
+  if (driftCue) {
+    const drift = recordDriftCue(schedule.drift, driftCue, context);
+    return announceCues({ ...schedule, drift }, context, [driftCue]);
+  }
+  return schedule.queuedCues.length === 0 || isCorrectionImminent(schedule, context)
+    ? { schedule, cues: [] }
+    : announceCues(schedule, context, []);
 }
 
 /** Announces the reply to a tap at once. A pause restarts the drift timer. */

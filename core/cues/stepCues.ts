@@ -1,6 +1,6 @@
 import { type WorkoutStep } from '@/core/workout/schema';
 import { type Cue, STEP_WARNING_AMOUNTS } from './cue';
-import { type CueContext } from './cueContext';
+import { type CueContext, getMeasurementAgeS } from './cueContext';
 
 /** Shorter steps, in seconds or meters, get no heads-up. */
 const MIN_WARNED_AMOUNTS = { time: 30, distance: 200 };
@@ -48,5 +48,5 @@ export function getMinTimeToStepCueS(state: StepCueState, context: CueContext): 
   const amount = isWarningNext
     ? Math.floor(context.remainingAmount) - STEP_WARNING_AMOUNTS[step.measure]
     : context.remainingAmount;
-  return step.measure === 'time' ? amount : amount / SPRINT_SPEED_MPS - context.measurementAgeS;
+  return step.measure === 'time' ? amount : amount / SPRINT_SPEED_MPS - getMeasurementAgeS(context);
 }

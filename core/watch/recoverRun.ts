@@ -1,7 +1,8 @@
 import { getEpochMs } from '@/core/calendar/timestamp';
+import { restartGpsTimeout } from '@/core/workout/odometer';
 import { type Effect } from './protocol/effects';
 import { type EventOfType, sensorEventSchema } from './protocol/events';
-import { type ActiveRun } from './run/activeRun';
+import { type ActiveRun, getElapsedS } from './run/activeRun';
 import { advanceRun } from './run/advanceRun';
 import { pauseRun } from './run/controlRun';
 import { NO_READINGS } from './run/sensorReadings';
@@ -25,9 +26,12 @@ function replayJournal(run: ActiveRun, journalText = ''): ActiveRun {
 function getRecoveredScreen(checkpoint: RunScreen, event: EventOfType<'launched'>): RunScreen {
   if (checkpoint.name !== 'running') return { ...checkpoint, name: 'recovery' };
   const run = replayJournal(checkpoint.run, event.fileTexts[JOURNAL_FILE_NAME]);
-  return event.epochMs - run.clock.epochMs <= MAX_AUTORESUME_GAP_MS
-    ? { name: 'running', run }
-    : { name: 'recovery', run: pauseRun(run) };
+  if (event.epochMs - run.clock.epochMs > MAX_AUTORESUME_GAP_MS) {
+    return { name: 'recovery', run: pauseRun(run) };
+  }
+  const resumedRun = advanceRun(run, event);
+  const odometer = restartGpsTimeout(resumedRun.odometer, getElapsedS(resumedRun));
+  return { name: 'running', run: { ...resumedRun, odometer } };
 }
 
 /** Restores an interrupted run without reading its log, so the cost is the same at any length. */

@@ -41,7 +41,9 @@ export function receiveDocument(previous: WatchState, document: SyncDocument): T
     getLastEditEpochMs,
     ({ program }) => program?.plan.version ?? 0,
   ]);
-  if (newest !== trainingData) return keepState(previous);
+  // Both sources repeat their document, and the system limits how often the widget reloads.
+  const isUnchanged = JSON.stringify(newest) === JSON.stringify(previous.trainingData);
+  if (isUnchanged) return keepState(previous);
   const state = { ...previous, trainingData };
   const text = JSON.stringify(document);
   return {

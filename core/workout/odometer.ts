@@ -60,6 +60,11 @@ export function addFix(odometer: Odometer, fix: LocationSample): Odometer {
   return { ...odometer, measurement, tracker, lastFix: fix, uncountedPedometerM: 0 };
 }
 
+/** Gives a restarted receiver time to bridge the gap before the pedometer takes over. */
+export function restartGpsTimeout(odometer: Odometer, elapsedS: number): Odometer {
+  return { ...odometer, lastFix: odometer.lastFix && { ...odometer.lastFix, elapsedS } };
+}
+
 /** `addedM` is the pedometer's distance since its previous reading. */
 export function addPedometerDistance(
   odometer: Odometer,

@@ -31,8 +31,7 @@ export function createQuickJsEngine(quickJs: QuickJSWASMModule, script: string) 
   }
 
   return {
-    runtime,
     dispatchJson,
-    dispatchEvent: (event) => JSON.parse(dispatchJson(JSON.stringify(event))),
+    getHeapBytes: () => runtime.computeMemoryUsage().consume(context.dump).memory_used_size,
   };
 }

@@ -40,7 +40,7 @@ function getCueContext(run: ActiveRun): CueContext {
     stepIndex: progress.stepIndex,
     remainingAmount: step ? getRemainingAmount(step, progress, totals) : 0,
     elapsedS: totals.elapsedS,
-    measurementAgeS: totals.elapsedS - odometer.measurement.elapsedS,
+    measurement: odometer.measurement,
     paceSecondsPerKm: getGpsPace(odometer, totals.elapsedS),
   };
 }

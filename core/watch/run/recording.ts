@@ -1,8 +1,12 @@
+import round from 'lodash/round';
 import { type LoggedSample, type RunBatch } from '@/core/watch/storage/runLog';
 import { hasGps } from '@/core/workout/odometer';
 import { type StepUpdate } from '@/core/workout/stepProgress';
 import { type ActiveRun, getHeartRateBpm } from './activeRun';
 import { MAX_FIX_ACCURACY_M } from './sensorReadings';
+
+/** About 0.1 m. */
+const COORDINATE_DECIMAL_COUNT = 6;
 
 type Series = Exclude<keyof RunBatch, 'index'>;
 
@@ -31,7 +35,8 @@ export function recordMeasurement(run: ActiveRun): ActiveRun {
   const { measurement, tracker, lastFix } = run.odometer;
   const sampledRun = recordSample(run, measurement);
   if (!tracker.position || !hasGps(run.odometer, measurement.elapsedS)) return sampledRun;
-  const { lat, lon } = tracker.position;
+  const lat = round(tracker.position.lat, COORDINATE_DECIMAL_COUNT);
+  const lon = round(tracker.position.lon, COORDINATE_DECIMAL_COUNT);
   const horizontalAccuracyM = lastFix?.horizontalAccuracyM ?? MAX_FIX_ACCURACY_M;
   const point = { lat, lon, t: measurement.elapsedS, horizontalAccuracyM };
   return recordItems(sampledRun, 'route', [point]);

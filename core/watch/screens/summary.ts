@@ -10,7 +10,13 @@ import { type RunScreen, type SummaryScreen, type WatchState } from '@/core/watc
 import { assembleRun } from '@/core/watch/storage/assembleRun';
 import { DELETE_CHECKPOINT } from '@/core/watch/storage/checkpoint';
 import { getRunId } from '@/core/watch/storage/fileNames';
-import { appendBatch, appendHeader, deleteRunLog, parseRunLog } from '@/core/watch/storage/runLog';
+import {
+  appendBatch,
+  appendHeader,
+  deleteRunLog,
+  parseRunLog,
+  readRunLog,
+} from '@/core/watch/storage/runLog';
 import { recordSavedRun } from '@/core/watch/training';
 import {
   addEffects,
@@ -23,9 +29,10 @@ import {
 const AUTOSAVE_DELAY_MS = 5 * 60_000;
 const HEALTH_SAVE_TIMEOUT_MS = 20_000;
 
-/** Opens the Summary once the log of the ended run has been read. */
+/** Opens the Summary once the log of the ended run has been read. Each tick retries the read. */
 export function reduceEnded(state: WatchState, { run }: RunScreen, event: WatchEvent): Transition {
   const { header } = run;
+  if (event.type === 'tick') return { state, effects: [readRunLog(header.id)] };
   if (event.type !== 'fileRead' || getRunId(event.fileName) !== header.id) return keepState(state);
   // The header and the totals are written again, so that they survive any damage to the log.
   const totalsBatch = recordSample(run, getRunTotals(run)).batch;

@@ -1,8 +1,10 @@
 import { INITIAL_DRIFT_STATE, trackDrift } from '@/core/cues/drift';
 import { type Workout } from '@/core/workout/schema';
+import { createSimulatedRunner } from '@/dev/simulation/simulatedRunner';
 import {
   createStep,
   createTempoWorkout,
+  launchWatch,
   launchWorkout,
   TEMPO_TARGET,
 } from '@/test/support/launchWatch';
@@ -124,6 +126,26 @@ describe('drift cues', () => {
     expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
   });
 
+  it('is silent when the distance contradicts a speed channel that reads 5% low', () => {
+    const watch = launchWatch();
+    const runner = createSimulatedRunner({ seed: 1, noiseProfile: 'none' });
+    const speedMps = 1000 / ON_TARGET_PACE;
+    const rows = Array.from({ length: 90 }, () => {
+      const second = runner.advanceSecond(speedMps);
+      const location = { ...second.location!, speedMps: 0.95 * speedMps };
+      return { ...second, location, deviceDistanceM: null, event: null };
+    });
+    watch.replayRecording(createTempoWorkout(), rows);
+    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('is not delayed by a split, which joins it instead', () => {
+    const watch = launchWorkout();
+    watch.runFor(305, ON_TARGET_PACE);
+    watch.runFor(30, SLOW_PACE);
+    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Speed up\..+ 1 kilometer\./);
+  });
+
   it('is silent while the 5K time is unknown', () => {
     const watch = launchWorkout(createTempoWorkout(), { training: { fiveKSeconds: null } });
     watch.runFor(120, SLOW_PACE);
@@ -134,11 +156,11 @@ describe('drift cues', () => {
 describe('trackDrift', () => {
   function getExcursionStartS(paces: number[]) {
     const readings = paces.map((paceSecondsPerKm, elapsedS) => ({
-      elapsedS,
+      measurement: { elapsedS, distanceM: 0 },
       paceSecondsPerKm,
       target: TEMPO_TARGET,
     }));
-    return readings.reduce(trackDrift, INITIAL_DRIFT_STATE).excursion?.startS;
+    return readings.reduce(trackDrift, INITIAL_DRIFT_STATE).excursion?.start.elapsedS;
   }
 
   it('keeps timing through 2 s of noise', () => {

@@ -46,6 +46,15 @@ describe('heads-up', () => {
     expect(cue.elapsedS).toBe(92);
   });
 
+  it('is omitted when a GPS gap delays the step’s own cue until just before it', () => {
+    const steps = [createStep('distance', 100), createStep('distance', 200)];
+    const watch = launchWorkout({ kind: 'intervals', steps });
+    watch.runFor(25, 300);
+    watch.runFor(32, 300, { location: null, pedometerDistanceM: null });
+    watch.runFor(20, 300, { pedometerDistanceM: null });
+    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Run 2 of 2/);
+  });
+
   it('is omitted for steps under 30 s or 200 m', () => {
     const steps = [createStep('time', 29), createStep('distance', 199)];
     expect(listCues(steps, 100, /10 seconds|100 meters/)).toEqual([]);

@@ -30,6 +30,13 @@ describe('training data', () => {
     ]);
   });
 
+  it('does not reload the widget when it is unchanged', () => {
+    const watch = launchWatch({ training: { program } });
+    const publishCount = watch.listEffects('publishSnapshot').length;
+    receiveCloudDocument(watch, createWatchTrainingData({ program }));
+    expect(watch.listEffects('publishSnapshot')).toHaveLength(publishCount);
+  });
+
   it('is taken from iCloud when that copy is newer', () => {
     const watch = launchWatch();
     receiveCloudDocument(watch, createWatchTrainingData({ program, editedAt: LATER }));

@@ -1,6 +1,6 @@
 import { createTempoWorkout, launchWorkout } from '@/test/support/launchWatch';
 
-function runFor(durationS, options = {}) {
+function launchAndRun(durationS, options = {}) {
   const watch = launchWorkout(createTempoWorkout(3600), options);
   watch.runFor(durationS, 324);
   return watch;
@@ -17,27 +17,37 @@ function findLogFileName(watch) {
 
 describe('an app that is killed mid-run', () => {
   it('recovers at least 39:55 of 40:00 from its checkpoint alone', () => {
-    const watch = runFor(2400);
+    const watch = launchAndRun(2400);
     watch.files.delete('journal.jsonl');
     relaunchAfter(watch, 600);
     expect(watch.finishRun().durationS).toBeGreaterThanOrEqual(2395);
   });
 
   it('recovers the seconds since the checkpoint from the journal', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     relaunchAfter(watch, 600);
     expect(watch.getView()).toMatchObject({ state: 'recovery', message: '0.19 km · 1:04' });
   });
 
   it('continues by itself after a short interruption', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     relaunchAfter(watch, 6);
     watch.runFor(30, 324);
     expect(watch.finishRun()).toMatchObject({ durationS: 100, pauses: [] });
   });
 
+  it('counts the distance of a short interruption at the next fix', () => {
+    const watch = launchWorkout();
+    watch.runFor(30, 250);
+    watch.runFor(30, 250, { location: null, pedometerDistanceM: null });
+    relaunchAfter(watch, 0);
+    watch.dispatchEvent({ type: 'pedometer', distanceM: 2 });
+    watch.runFor(40, 250, { pedometerDistanceM: null });
+    expect(watch.finishRun().distanceM).toBeCloseTo(400, 0);
+  });
+
   it('stores a long interruption as a pause when the runner resumes', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     relaunchAfter(watch, 600);
     watch.pressButton('Resume');
     watch.runFor(36, 324);
@@ -48,7 +58,7 @@ describe('an app that is killed mid-run', () => {
   });
 
   it('keeps the run when the recovery prompt is dismissed', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     relaunchAfter(watch, 600);
     watch.pressButton('Not now');
     relaunchAfter(watch, 600);
@@ -56,7 +66,7 @@ describe('an app that is killed mid-run', () => {
   });
 
   it('repeats no cue', () => {
-    const watch = runFor(326);
+    const watch = launchAndRun(326);
     relaunchAfter(watch, 0);
     watch.runFor(30, 324);
     expect(watch.listSpokenTexts()).toEqual([
@@ -75,7 +85,7 @@ describe('an app that is killed mid-run', () => {
 
   it('writes a checkpoint whose size does not grow with the run', () => {
     const [earlyLength, lateLength] = [60, 1500].map(
-      (durationS) => runFor(durationS).files.get('checkpoint.json')!.length,
+      (durationS) => launchAndRun(durationS).files.get('checkpoint.json')!.length,
     );
     expect(lateLength).toBeLessThan(earlyLength * 1.1);
   });
@@ -83,7 +93,7 @@ describe('an app that is killed mid-run', () => {
 
 describe('an app that is killed after the run', () => {
   it('returns to the Summary', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     ['End', 'End run'].forEach(watch.pressButton);
     const summary = watch.getViewOfType('summary');
     relaunchAfter(watch, 600);
@@ -91,7 +101,7 @@ describe('an app that is killed after the run', () => {
   });
 
   it('sends a run whose Health save was still pending, with its chosen effort', () => {
-    const watch = runFor(64, { unansweredEffects: ['saveHealthWorkout'] });
+    const watch = launchAndRun(64, { unansweredEffects: ['saveHealthWorkout'] });
     ['End', 'End run', 'Raise effort', 'Save'].forEach(watch.pressButton);
     relaunchAfter(watch, 1);
     expect(watch.listSentRuns()).toMatchObject([{ durationS: 64, effort: 6, healthId: null }]);
@@ -102,7 +112,7 @@ describe('damage', () => {
   it.each(['', '{"version":1,"scr', '{"version":2}', '{"version":1,"screen":{"run":{}}}'])(
     'to the checkpoint (%j) saves the run from its log',
     (text) => {
-      const watch = runFor(64);
+      const watch = launchAndRun(64);
       watch.files.set('checkpoint.json', text);
       relaunchAfter(watch, 1);
       expect(watch.listSentRuns()[0].durationS).toBeGreaterThanOrEqual(56);
@@ -110,17 +120,17 @@ describe('damage', () => {
   );
 
   it('to one line of the log loses no other line', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     const fileName = findLogFileName(watch);
     watch.files.set(fileName, watch.files.get(fileName)!.slice(0, -20));
     watch.runFor(36, 324);
     expect(watch.finishRun().samples.length).toBeGreaterThanOrEqual(
-      runFor(100).finishRun().samples.length - 2,
+      launchAndRun(100).finishRun().samples.length - 2,
     );
   });
 
   it('to the whole log keeps the run’s totals', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     ['End', 'End run'].forEach(watch.pressButton);
     watch.files.set(findLogFileName(watch), 'damaged');
     relaunchAfter(watch, 1);
@@ -132,7 +142,7 @@ describe('damage', () => {
   it.each(['document.json', 'history.json', 'journal.jsonl'])(
     'to %s does not stop the run',
     (fileName) => {
-      const watch = runFor(64);
+      const watch = launchAndRun(64);
       watch.files.set(fileName, '{"dam');
       relaunchAfter(watch, 1);
       expect(watch.finishRun().durationS).toBe(65);
@@ -140,7 +150,7 @@ describe('damage', () => {
   );
 
   it('in one event is logged, and the run goes on', () => {
-    const watch = runFor(64);
+    const watch = launchAndRun(64);
     watch.dispatchEvent(JSON.parse('{"type":"fileRead"}'));
     watch.runFor(36, 324);
     expect(watch.listEffects('logError')).toMatchObject([

@@ -4,11 +4,11 @@ const NO_GPS = { location: null };
 const NO_DISTANCE = { location: null, pedometerDistanceM: null };
 
 describe('splits and steps', () => {
-  it('speaks and stores 5:00 for a split that falls between fixes at 298 s and 302 s', () => {
+  it('speaks and stores 5:00 for a split between (298 s, 994 m) and (302 s, 1,006 m)', () => {
     const watch = launchWorkout();
-    watch.runFor(298, 300);
-    watch.runFor(3, 300, NO_GPS);
-    watch.runFor(1, 300);
+    watch.runFor(298, 298 / 0.994);
+    watch.runFor(3, 4 / 0.012, NO_GPS);
+    watch.runFor(1, 4 / 0.012);
 
     expect(watch.finishRun().splits).toEqual([{ km: 1, seconds: 300 }]);
     expect(watch.listSpokenTexts(/Split pace 5 minutes per kilometer/)).toHaveLength(1);
