@@ -22,9 +22,16 @@ export function isTrackDistance(distanceM: number): boolean {
   return distanceM < 2000;
 }
 
+function formatStepDuration(durationS: number): string {
+  // Runners say "90 seconds", not "1 minute 30 seconds".
+  return durationS > 60 && durationS < 120
+    ? formatQuantity({ value: String(durationS), unit: translate('format.unit.s') })
+    : formatDurationWithUnits(durationS);
+}
+
 /** Formats as "10 min", "800 m" or "6.5 km". */
 export function formatStepAmount({ measure, amount }: StepDefinition, units: Units): string {
-  if (measure === 'time') return formatDurationWithUnits(Math.ceil(amount));
+  if (measure === 'time') return formatStepDuration(Math.ceil(amount));
   return isTrackDistance(amount)
     ? formatQuantity({ value: String(Math.ceil(amount)), unit: translate('format.unit.m') })
     : formatDistance(amount, units);

@@ -16,14 +16,14 @@ export const plan = {
   actions: {
     title: 'Your plan',
     share: 'Share plan',
-    shareDetail: 'Sends the workouts, never your runs or paces',
+    shareDetail: 'The workouts, not your runs or paces',
     changeGoal: 'Change goal',
     changeGoalDetail: 'A new race, date or weekly rhythm',
     delete: 'Delete plan',
   },
   deleteDialog: {
     title: 'Delete this plan?',
-    message: 'It goes from your watch and your other devices too. Your finished runs stay in Runs.',
+    message: 'It’s removed from all your devices. Your finished runs stay in Runs.',
   },
   replacement: {
     title: 'Replaces your %{goal} plan',

@@ -3,7 +3,13 @@ import range from 'lodash/range';
 import { addDays } from '@/core/calendar/calendarDate';
 import { formatDate } from '@/core/format/date';
 import { selectPlanWeeks } from '@/store/training/planSelectors';
-import { chooseGoal, chooseRaceDate, finishGoalSetup, skipOnboarding, typeFiveKTime } from '@/test/support/goalSetup';
+import {
+  chooseGoal,
+  chooseRaceDate,
+  finishGoalSetup,
+  skipOnboarding,
+  typeFiveKTime,
+} from '@/test/support/goalSetup';
 import { launchStore } from '@/test/support/launchStore';
 import { createServicesOn } from '@/test/support/planScreens';
 import { openTab, pressButton, pressControl, renderApp } from '@/test/support/renderApp';

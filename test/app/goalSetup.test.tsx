@@ -1,10 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/support/createTestServices';
-import { chooseGoal, chooseRaceDate, finishGoalSetup, typeFiveKTime } from '@/test/support/goalSetup';
+import {
+  chooseGoal,
+  chooseRaceDate,
+  finishGoalSetup,
+  typeFiveKTime,
+} from '@/test/support/goalSetup';
 import { createProgram } from '@/test/support/plans';
 import { openTab, pressButton, pressControl, renderSeededApp } from '@/test/support/renderApp';
 
-const HEALTH_RUN = { healthId: 'a', start: '2027-01-03T09:00:00-05:00', distanceM: 4900, durationS: 1470 };
+const HEALTH_RUN = {
+  healthId: 'a',
+  start: '2027-01-03T09:00:00-05:00',
+  distanceM: 4900,
+  durationS: 1470,
+};
 
 let services;
 
@@ -94,7 +104,11 @@ it('prefills the longest recent run from Health', async () => {
 });
 
 describe('the preview', () => {
-  const closeMarathon = { goalName: 'Marathon', raceDate: '2027-02-14', direction: 'Previous month' };
+  const closeMarathon = {
+    goalName: 'Marathon',
+    raceDate: '2027-02-14',
+    direction: 'Previous month',
+  };
 
   it('predicts the race time', async () => {
     await openPreview();

@@ -47,7 +47,10 @@ it('offers the plan that another device put in iCloud', async () => {
   const oldPhone = createTestServices();
   await seedDatabase(oldPhone, { program: createProgram() });
   await launchStore(oldPhone);
-  await renderApp({ ...createTestServices(), planSync: createFakePlanSync(oldPhone.planSync.cloud) });
+  await renderApp({
+    ...createTestServices(),
+    planSync: createFakePlanSync(oldPhone.planSync.cloud),
+  });
   await skipOnboarding();
   expect(screen.getByText(/We found your plan in iCloud/)).toBeVisible();
 });

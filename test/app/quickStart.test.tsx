@@ -23,7 +23,9 @@ it('sends the tapped workout to the watch', async () => {
   const messages = [];
   services.watchLink.subscribeToDeliveries((text) => messages.push(JSON.parse(text)));
   await pressButton(/Tempo/);
-  expect(messages).toMatchObject([{ type: 'workoutRequest', sessionId: null, workout: { kind: 'tempo' } }]);
+  expect(messages).toMatchObject([
+    { type: 'workoutRequest', sessionId: null, workout: { kind: 'tempo' } },
+  ]);
 });
 
 it('shows a workout as queued while the watch is out of reach', async () => {

@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { typeFiveKTime } from '@/test/support/goalSetup';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
 import { createServicesOn } from '@/test/support/planScreens';
-import { openTab, pressButton, pressControl, renderApp, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderSeededApp,
+  runAndSettle,
+} from '@/test/support/renderApp';
 
 let services;
 

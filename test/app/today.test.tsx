@@ -28,12 +28,18 @@ describe('the day', () => {
 
   it('labels paces as an estimate without a 5K time', async () => {
     const trialProgram = createProgram({ fiveKSeconds: null });
-    await renderAppOn(findSessionOfKind(trialProgram, 'easy').date, { program: trialProgram, fiveKSeconds: null });
+    await renderAppOn(findSessionOfKind(trialProgram, 'easy').date, {
+      program: trialProgram,
+      fiveKSeconds: null,
+    });
     expect(screen.getByText('Estimate /km')).toBeVisible();
   });
 
   it('shows the run of a session that is done', async () => {
-    await renderAppOn(PLAN_START_DATE, { program, runs: [createRun({ sessionId: firstSession.id })] });
+    await renderAppOn(PLAN_START_DATE, {
+      program,
+      runs: [createRun({ sessionId: firstSession.id })],
+    });
     expect(screen.getByText('5.00 km')).toBeVisible();
   });
 
@@ -43,7 +49,11 @@ describe('the day', () => {
   });
 
   it('shows the result after race day', async () => {
-    const run = createRun({ sessionId: race.id, kind: 'race', segments: [{ distanceM: 10_000, durationS: 3150 }] });
+    const run = createRun({
+      sessionId: race.id,
+      kind: 'race',
+      segments: [{ distanceM: 10_000, durationS: 3150 }],
+    });
     await renderAppOn(addDays(race.date, 1), { program, runs: [run] });
     expect(screen.getByText('52:30')).toBeVisible();
   });

@@ -8,7 +8,9 @@ import { createRun } from '@/test/support/runs';
 
 const program = createProgram();
 const intervals = findSessionOfKind(program, 'intervals');
-const nextLongRun = program.plan.sessions.find(({ kind, date }) => kind === 'long' && date > intervals.date);
+const nextLongRun = program.plan.sessions.find(
+  ({ kind, date }) => kind === 'long' && date > intervals.date,
+);
 
 async function openIntervals(data = {}) {
   const services = await renderAppOn(intervals.date, { program, ...data });

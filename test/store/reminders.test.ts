@@ -50,7 +50,9 @@ it('refills on a return to the foreground', async () => {
 
 it('follows a moved session', async () => {
   const date = addDays(longRun.date, -1);
-  const reminders = await listRemindersAfter(() => store.dispatch(rescheduleSession(longRun.id, date)));
+  const reminders = await listRemindersAfter(() =>
+    store.dispatch(rescheduleSession(longRun.id, date)),
+  );
   expect(findLongRunReminder(reminders).date).toBe(date);
 });
 
@@ -58,7 +60,9 @@ it.each([
   ['skipped', markSessionSkipped(longRun.id)],
   ['finished', saveRun(createRun({ sessionId: longRun.id }))],
 ])('cancels the reminder of a %s session', async (_description, thunk) => {
-  expect(findLongRunReminder(await listRemindersAfter(() => store.dispatch(thunk)))).toBeUndefined();
+  expect(
+    findLongRunReminder(await listRemindersAfter(() => store.dispatch(thunk))),
+  ).toBeUndefined();
 });
 
 it.each([

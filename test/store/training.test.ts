@@ -35,7 +35,9 @@ it('keeps both of two concurrent edits', async () => {
 it('leaves the state unchanged when a write fails', async () => {
   const { store, services } = await launchOn(PLAN_START_DATE);
   const training = selectTraining(store.getState());
-  await services.database.runTransaction((transaction) => transaction.executeScript('PRAGMA query_only = ON'));
+  await services.database.runTransaction((transaction) =>
+    transaction.executeScript('PRAGMA query_only = ON'),
+  );
   await store.dispatch(updateSettings({ units: 'mi' }));
   expect(selectTraining(store.getState())).toBe(training);
 });
@@ -50,7 +52,10 @@ it('gives a restored session the paces set while it was skipped', async () => {
 
 it('regenerates the plan for the first real 5K time', async () => {
   const estimatedProgram = createProgram({ fiveKSeconds: null });
-  const { store } = await launchOn(PLAN_START_DATE, { program: estimatedProgram, fiveKSeconds: null });
+  const { store } = await launchOn(PLAN_START_DATE, {
+    program: estimatedProgram,
+    fiveKSeconds: null,
+  });
   await store.dispatch(updateFiveKTime({ fiveKSeconds: 1500, source: 'typed' }));
   expect(selectProgram(store.getState()).plan.sessions[0].kind).toBe('easy');
 });
@@ -63,7 +68,9 @@ it('reduces the coming week when the plan is rebuilt after a break', async () =>
 });
 
 it('adds the next habit block when the last week of a block begins', async () => {
-  const { store, services } = await launchOn(PLAN_START_DATE, { program: createProgram({ goal: { type: 'habit' } }) });
+  const { store, services } = await launchOn(PLAN_START_DATE, {
+    program: createProgram({ goal: { type: 'habit' } }),
+  });
   services.clock.setNow(`${addDays(PLAN_START_DATE, 21)}T00:00:00-05:00`);
   services.clock.emitMinute();
   await waitUntilIdle();

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '@/app/App';
 import { createTestServices } from './createTestServices';
@@ -24,7 +24,9 @@ export async function resizeWindow(size) {
 
 /** Launches the whole app. Launching again with the same `services` is a restart. */
 export async function renderApp(services = createTestServices(), windowSize = PHONE_PORTRAIT) {
-  cleanup();
+  await cleanupAsync();
+  // The tab bar and the lists update on timers, which must not fire outside `act`.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await resizeWindow(windowSize);
   render(<App services={services} />);
   await runAndSettle();

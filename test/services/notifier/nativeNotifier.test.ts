@@ -15,11 +15,18 @@ jest.mock('expo-notifications', () => ({
 const library = jest.mocked(Notifications);
 
 function setAuthorization(statusName) {
-  library.getPermissionsAsync.mockResolvedValue({ ios: { status: library.IosAuthorizationStatus[statusName] } });
+  library.getPermissionsAsync.mockResolvedValue({
+    ios: { status: library.IosAuthorizationStatus[statusName] },
+  });
 }
 
 function scheduleReminder() {
-  return createNativeNotifier().scheduleReminder('session-1', '2027-03-14', '07:05', 'Today: Easy run');
+  return createNativeNotifier().scheduleReminder(
+    'session-1',
+    '2027-03-14',
+    '07:05',
+    'Today: Easy run',
+  );
 }
 
 it.each([
@@ -48,7 +55,9 @@ it('returns denied when notifications are denied', async () => {
 });
 
 it('reports the tap that launched the app', () => {
-  library.getLastNotificationResponse.mockReturnValue({ notification: { request: { identifier: 'session-1' } } });
+  library.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { identifier: 'session-1' } },
+  });
   const listener = jest.fn();
   createNativeNotifier().subscribeToTaps(listener);
   expect(listener).toHaveBeenCalledWith('session-1');
