@@ -8,7 +8,7 @@ import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
 /** A phase that is narrower than this has no room for its name. */
-const MIN_LABELLED_WIDTH = 24;
+const MIN_LABELLED_WIDTH = 30;
 
 interface PhaseSpan {
   phase: Phase;

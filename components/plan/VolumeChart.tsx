@@ -11,7 +11,7 @@ import { PhaseAxis } from './PhaseAxis';
 
 const MAX_BAR_HEIGHT = 62;
 /** A chart that can be tapped scrolls instead of making its columns narrower than this. */
-const MIN_PRESSABLE_COLUMN_WIDTH = 25;
+const MIN_PRESSABLE_COLUMN_WIDTH = 30;
 const MIN_LABELLED_COLUMN_WIDTH = 17;
 
 interface VolumeChartProps {

@@ -16,8 +16,8 @@ export function createPaceProfileEdit(
 
   function updateProgram(program: Program, isFirstTime: boolean): Program {
     const { goal, plan } = program;
-    if (!isFirstTime) return { goal, plan: updatePlanPaces(plan, fiveKSeconds, today) };
-    // The sessions were sized for an estimated pace, so new targets alone would not fit them.
+    const isSizedForEstimate = isFirstTime && plan.sharedFrom === null;
+    if (!isSizedForEstimate) return { goal, plan: updatePlanPaces(plan, fiveKSeconds, today) };
     const { longestRecentRunM } = goal;
     return rebuildPlan({
       program,
