@@ -71,6 +71,10 @@ function applyPaceProfile(plan: Plan, profile: PaceProfile | null): Plan {
   return updatePlanPaces(plan, profile.fiveKSeconds, getLocalDate(profile.updatedAt));
 }
 
+function getHighestVersion(plan: Plan, { program }: TrainingData): number {
+  return program?.plan.id === plan.id ? Math.max(plan.version, program.plan.version) : plan.version;
+}
+
 /** Merges the sessions of `secondary` into `merged`, whose other parts are merged already. */
 function mergePlan(merged: TrainingData, secondary: TrainingData): TrainingData {
   const { program, paceProfile, deletedRunIds } = merged;
@@ -81,7 +85,8 @@ function mergePlan(merged: TrainingData, secondary: TrainingData): TrainingData 
   );
   const sessions = versions.map(({ session }) => ({ ...session, planId: program.plan.id }));
   const plan = applyPaceProfile({ ...program.plan, sessions }, paceProfile);
-  const version = isEqual(plan, program.plan) ? plan.version : plan.version + 1;
+  const isChanged = !isEqual(plan, program.plan);
+  const version = getHighestVersion(plan, secondary) + (isChanged ? 1 : 0);
   const sessionEditTimes = Object.fromEntries(
     versions.flatMap(({ session, editTime }) => (editTime ? [[session.id, editTime]] : [])),
   );

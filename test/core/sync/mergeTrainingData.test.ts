@@ -156,6 +156,12 @@ describe('habit blocks', () => {
     expect(merged.program.plan.sessions).toHaveLength(32);
   });
 
+  it('raises the version of a plan that gains the other device’s block', () => {
+    const edited = setFiveKTime(setFiveKTime(habit, '08:00', 1400), '09:00', 1300);
+    const merged = mergeTrainingData(edited, extendHabit('2027-01-26'));
+    expect(merged.program.plan.version).toBe(edited.program.plan.version + 1);
+  });
+
   it('does not restore a block that has expired', () => {
     const extended = extendHabit('2028-06-01');
     expect(mergeTrainingData(extended, habit)).toEqual(extended);
