@@ -34,7 +34,7 @@ const PLAN_FILE_INFO = {
 };
 
 // The plan is in key-value storage. The container stays empty and hidden from iCloud Drive: it
-// exists because `ubiquityIdentityToken`, which tells whether the runner is signed in, needs one.
+// exists for `ubiquityIdentityToken`, the iCloud Drive call that tells who is signed in.
 const ICLOUD_ENTITLEMENTS = {
   'com.apple.developer.ubiquity-kvstore-identifier': `$(TeamIdentifierPrefix)${BUNDLE_ID}`,
   'com.apple.developer.icloud-services': ['CloudDocuments'],
