@@ -19,7 +19,8 @@ type DriftDirection = 'slow' | 'fast';
 /** A period outside the target range and its margin. */
 interface Excursion {
   direction: DriftDirection;
-  start: DistanceSample;
+  startS: number;
+  startMeasurement: DistanceSample;
   lastSeenS: number;
 }
 
@@ -32,6 +33,7 @@ export interface DriftState {
 }
 
 interface PaceReading {
+  elapsedS: number;
   measurement: DistanceSample;
   paceSecondsPerKm: number;
   target: PaceRange;
@@ -55,13 +57,13 @@ export function getDriftTarget(
 
 /** Returns the pace to compare with the step's target, or null when drift is not coached now. */
 export function getPaceReading(context: CueContext): PaceReading | null {
-  const { workout, measurement, paceSecondsPerKm, remainingAmount } = context;
+  const { workout, elapsedS, measurement, paceSecondsPerKm, remainingAmount } = context;
   const step = workout.steps.at(context.stepIndex);
   const target = step && getDriftTarget(workout, step, context.fiveKSeconds);
   if (!target || paceSecondsPerKm === null) return null;
   const remainingS =
     step.measure === 'time' ? remainingAmount : (remainingAmount * paceSecondsPerKm) / 1000;
-  return remainingS > QUIET_STEP_END_S ? { measurement, paceSecondsPerKm, target } : null;
+  return remainingS > QUIET_STEP_END_S ? { elapsedS, measurement, paceSecondsPerKm, target } : null;
 }
 
 /** Compares the rounded pace, so that the result agrees with the number on the screen. */
@@ -78,8 +80,7 @@ export function getDriftDirection(
 /** Times the excursion. A null `reading` (a stop, a GPS gap or no target) ends it. */
 export function trackDrift(state: DriftState, reading: PaceReading | null): DriftState {
   if (!reading) return { ...state, excursion: null };
-  const { measurement } = reading;
-  const { elapsedS } = measurement;
+  const { elapsedS, measurement } = reading;
   const { excursion } = state;
   const direction = getDriftDirection(reading.paceSecondsPerKm, reading.target);
   if (excursion?.direction === direction) {
@@ -88,23 +89,28 @@ export function trackDrift(state: DriftState, reading: PaceReading | null): Drif
   if (excursion && elapsedS - excursion.lastSeenS < NOISE_TOLERANCE_S) return state;
   return {
     ...state,
-    excursion: direction && { direction, start: measurement, lastSeenS: elapsedS },
+    excursion: direction && {
+      direction,
+      startS: elapsedS,
+      startMeasurement: measurement,
+      lastSeenS: elapsedS,
+    },
   };
 }
 
 /** Returns when the current excursion will have lasted long enough for a cue, or Infinity. */
 export function getCorrectionTimeS({ excursion, nextCorrectionS }: DriftState): number {
-  return Math.max((excursion?.start.elapsedS ?? Infinity) + DRIFT_DURATION_S, nextCorrectionS);
+  return Math.max((excursion?.startS ?? Infinity) + DRIFT_DURATION_S, nextCorrectionS);
 }
 
 /** The pace comes from the receiver's speed, so the distance covered is independent evidence. */
 function isConfirmedByDistance(
-  { direction, start }: Excursion,
+  { direction, startMeasurement }: Excursion,
   { measurement, target }: PaceReading,
 ): boolean {
   const averagePace = getAveragePace({
-    distanceM: measurement.distanceM - start.distanceM,
-    durationS: measurement.elapsedS - start.elapsedS,
+    distanceM: measurement.distanceM - startMeasurement.distanceM,
+    durationS: measurement.elapsedS - startMeasurement.elapsedS,
   });
   return averagePace !== null && getDriftDirection(averagePace, target) === direction;
 }
@@ -112,13 +118,13 @@ function isConfirmedByDistance(
 /** Returns the drift cue that is true now. It is never queued, so it cannot become stale. */
 export function findDriftCue(state: DriftState, reading: PaceReading): DriftCue | null {
   const { excursion, isCorrecting } = state;
-  const { measurement, paceSecondsPerKm, target } = reading;
+  const { elapsedS, paceSecondsPerKm, target } = reading;
   if (!excursion) {
     const isBackOnPace = isCorrecting && getDriftDirection(paceSecondsPerKm, target, 0) === null;
     return isBackOnPace ? { type: 'backOnPace' } : null;
   }
   const isDue =
-    measurement.elapsedS >= getCorrectionTimeS(state) &&
+    elapsedS >= getCorrectionTimeS(state) &&
     getDriftDirection(paceSecondsPerKm, target) === excursion.direction &&
     isConfirmedByDistance(excursion, reading);
   if (!isDue) return null;

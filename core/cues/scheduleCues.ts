@@ -79,8 +79,8 @@ function canSpeak(schedule: CueSchedule, context: CueContext): boolean {
 }
 
 /** Queued cues wait to join a drift cue that they would otherwise delay. */
-function isCorrectionImminent({ drift }: CueSchedule, { measurement }: CueContext): boolean {
-  const remainingS = getCorrectionTimeS(drift) - measurement.elapsedS;
+function isCorrectionImminent({ drift }: CueSchedule, { elapsedS }: CueContext): boolean {
+  const remainingS = getCorrectionTimeS(drift) - elapsedS;
   return remainingS > 0 && remainingS < CUE_SPACING_S;
 }
 

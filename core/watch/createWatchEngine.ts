@@ -8,7 +8,7 @@ import { type Transition } from './transition';
 import { createView } from './views/createView';
 import { LOADING_VIEW } from './views/promptViews';
 
-export interface EngineOutput {
+interface EngineOutput {
   view: WatchView;
   effects: Effect[];
 }

@@ -58,7 +58,7 @@ export const watch = {
     distance: 'Distance',
     elapsed: 'Time',
     heartRate: 'Heart rate',
-    noHeartRate: '––',
+    noHeartRate: '--',
     unknown: 'unknown',
     distanceUnit: { m: 'meters', km: 'kilometers', mi: 'miles' },
     paceUnit: { km: 'per kilometer', mi: 'per mile' },

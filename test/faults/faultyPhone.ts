@@ -9,7 +9,7 @@ interface AppProcess {
   remainingCallCount: number;
 }
 
-/** Once the process has used up its calls, it is dead: no later call has any effect. */
+/** Simulates a kill: once `remainingCallCount` is used up, every call fails without an effect. */
 function limitCalls<Methods extends object>(methods: Methods, appProcess: AppProcess) {
   return mapValues(methods as Record<string, Function>, (method) => async (...parameters) => {
     appProcess.remainingCallCount -= 1;

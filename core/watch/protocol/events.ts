@@ -99,7 +99,6 @@ export const watchEventSchema = z.discriminatedUnion('type', [
 
 export type Action = z.infer<typeof actionSchema>;
 export type Permissions = z.infer<typeof permissionsSchema>;
-export type SensorEvent = z.infer<typeof sensorEventSchema>;
 export type WatchEvent = z.infer<typeof watchEventSchema>;
 export type EventOfType<Type extends WatchEvent['type']> = Extract<WatchEvent, { type: Type }>;
 export type EventEnvelope = Pick<WatchEvent, keyof typeof envelope>;

@@ -18,7 +18,7 @@ import {
 import { createBatch, recordItems, recordMeasurement, recordStepUpdate } from './recording';
 import { type SensorReadings } from './sensorReadings';
 
-const MAX_STARTING_FIX_AGE_MS = 1500;
+const MAX_STARTING_FIX_AGE_MS = 2500;
 
 /** Measures from the latest fix if it is recent, so that the first second is not lost. */
 function startOdometer(totals: DistanceSample, clock: RunClock, { fix }: SensorReadings): Odometer {

@@ -10,7 +10,7 @@ export interface SensorInput {
   pedometerDistanceM?: number | null;
 }
 
-export interface FakeSensors {
+interface FakeSensors {
   /** Turns the sensors on and off. Other effects are ignored. */
   executeEffect(effect: Effect): void;
   /** Returns the events that the sensors which are on report for `input`. */

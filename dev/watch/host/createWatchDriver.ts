@@ -9,7 +9,7 @@ const NO_INPUT: SensorInput = { location: null, heartRateBpm: null };
 const START_TIMEOUT_S = 60;
 
 /** Acts as the runner who wears a headless watch. */
-export interface WatchDriver {
+interface WatchDriver {
   /** `overrides` replaces readings: `{ location: null }` is a GPS gap. */
   runFor(durationS: number, paceSecondsPerKm: number, overrides?: Partial<SensorInput>): void;
   standFor(durationS: number, overrides?: Partial<SensorInput>): void;

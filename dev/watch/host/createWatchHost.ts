@@ -22,7 +22,7 @@ export interface WatchHostOptions {
   createEngine?: () => WatchEngine;
 }
 
-export interface WatchHost {
+interface WatchHost {
   /** Starts a new engine on the files. A second call acts as a killed and restarted app. */
   launchApp(usesMetricSystem?: boolean): void;
   dispatchEvent(event: HostEvent): void;

@@ -81,6 +81,13 @@ describe('drift cues', () => {
     expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
   });
 
+  it('counts 20 s from the start of a step that the runner enters too slowly', () => {
+    const steps = [createStep('time', 30), createStep('time', 600, TEMPO_TARGET)];
+    const watch = launchWorkout({ kind: 'tempo', steps });
+    watch.runFor(60, SLOW_PACE);
+    expect(listCorrectionTimesS(watch)).toEqual([50]);
+  });
+
   it('does not count the pace of a recovery against the next repeat', () => {
     const recovery = createStep('time', 120, { type: 'recover' });
     const repeat = createStep('distance', 800, { paceMin: 291, paceMax: 306 });
@@ -156,11 +163,12 @@ describe('drift cues', () => {
 describe('trackDrift', () => {
   function getExcursionStartS(paces: number[]) {
     const readings = paces.map((paceSecondsPerKm, elapsedS) => ({
+      elapsedS,
       measurement: { elapsedS, distanceM: 0 },
       paceSecondsPerKm,
       target: TEMPO_TARGET,
     }));
-    return readings.reduce(trackDrift, INITIAL_DRIFT_STATE).excursion?.start.elapsedS;
+    return readings.reduce(trackDrift, INITIAL_DRIFT_STATE).excursion?.startS;
   }
 
   it('keeps timing through 2 s of noise', () => {
