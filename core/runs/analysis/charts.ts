@@ -16,7 +16,7 @@ import { type TargetBand } from './targets';
 const PACE_AXIS_QUANTILE = 0.97;
 
 /** With less of its time in motion, most of a run would collapse on a distance axis. */
-const MIN_MOVING_FRACTION = 0.5;
+const MIN_MOVING_FRACTION = 0.7;
 
 export interface ChartData {
   /** One for each point of the series. A null `y` is a gap in the line. */

@@ -1,4 +1,4 @@
-import { bisector, sum } from 'd3-array';
+import { bisector, pairs, range, sum } from 'd3-array';
 import clamp from 'lodash/clamp';
 import { getAveragePace } from '@/core/pace/averagePace';
 import { RUN_START, type Split } from '@/core/runs/computeSplits';
@@ -8,14 +8,14 @@ import { getDistanceAtTimeM, getStepEndS, type TimeRange } from './timeline';
 /** Long enough to average out GPS noise, and short enough to show a surge. */
 export const PACE_WINDOW_S = 45;
 
-/** Nested windows weight their center most, which gives a smoother line than a single window. */
-const WINDOW_FRACTIONS = [0.25, 0.5, 0.75, 1];
+/** The window is divided into equal intervals, and those near its center count most. */
+const INTERVAL_WEIGHTS = [1, 2, 3, 4, 3, 2, 1];
+const CENTER_INDEX = 3;
 
 /** A shorter step, such as a skipped one, has too few samples for a pace of its own. */
 const MIN_STEP_DURATION_S = 15;
 
-/** A slower pace than 30:00 /km is standing. */
-const MAX_PACE_SECONDS_PER_KM = 1800;
+const MIN_MOVING_SPEED_MPS = 0.5;
 
 const stepEndBisector = bisector(getStepEndS);
 
@@ -26,29 +26,40 @@ function getWindowBounds({ stepResults, samples }: RunDetails, elapsedS: number)
     : { startS: 0, endS: (samples.at(-1) ?? RUN_START).elapsedS };
 }
 
-function measureWindow(run: RunDetails, centerS: number, windowS: number): Split {
-  const bounds = getWindowBounds(run, centerS);
-  const durationS = Math.min(windowS, bounds.endS - bounds.startS);
-  const startS = clamp(centerS - durationS / 2, bounds.startS, bounds.endS - durationS);
-  const startM = getDistanceAtTimeM(run.samples, startS);
-  return { durationS, distanceM: getDistanceAtTimeM(run.samples, startS + durationS) - startM };
+function measureIntervals(run: RunDetails, centerS: number, windowS: number): Split[] {
+  const { startS, endS } = getWindowBounds(run, centerS);
+  const boundaries = range(INTERVAL_WEIGHTS.length + 1).map((index) => {
+    const offsetS = windowS * (index / INTERVAL_WEIGHTS.length - 0.5);
+    const elapsedS = clamp(centerS + offsetS, startS, endS);
+    return { elapsedS, distanceM: getDistanceAtTimeM(run.samples, elapsedS) };
+  });
+  return pairs(boundaries, (start, end) => ({
+    distanceM: end.distanceM - start.distanceM,
+    durationS: end.elapsedS - start.elapsedS,
+  }));
+}
+
+function isMoving({ distanceM, durationS }: Split): boolean {
+  return distanceM > MIN_MOVING_SPEED_MPS * durationS;
 }
 
 /**
  * Returns the seconds per kilometer over `windowS` around `elapsedS`, or null while standing. The
- * window stays within one step, so that a recovery does not count against the next repeat.
+ * window excludes stops and stays within one step, so that neither a stop nor a recovery counts
+ * against the running next to it.
  */
 export function getSmoothedPace(
   run: RunDetails,
   elapsedS: number,
   windowS = PACE_WINDOW_S,
 ): number | null {
-  const windows = WINDOW_FRACTIONS.map((fraction) =>
-    measureWindow(run, elapsedS, fraction * windowS),
+  const intervals = measureIntervals(run, elapsedS, windowS);
+  if (!isMoving(intervals[CENTER_INDEX])) return null;
+  const weights = intervals.map((interval, index) =>
+    isMoving(interval) ? INTERVAL_WEIGHTS[index] : 0,
   );
-  const pace = getAveragePace({
-    distanceM: sum(windows, ({ distanceM }) => distanceM),
-    durationS: sum(windows, ({ durationS }) => durationS),
+  return getAveragePace({
+    distanceM: sum(intervals, ({ distanceM }, index) => distanceM * weights[index]),
+    durationS: sum(intervals, ({ durationS }, index) => durationS * weights[index]),
   });
-  return pace !== null && pace <= MAX_PACE_SECONDS_PER_KM ? pace : null;
 }

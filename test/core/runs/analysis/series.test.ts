@@ -26,6 +26,12 @@ describe('createSeries', () => {
     expect(findNearestInTime(createSeries(run), 360)?.paceSecondsPerKm).toBeNull();
   });
 
+  it('keeps the running pace just before a stop', () => {
+    const run = createRun({ segments: [{ distanceM: 1000 }, { distanceM: 0, durationS: 120 }] });
+
+    expect(findNearestInTime(createSeries(run), 297)?.paceSecondsPerKm).toBeLessThan(310);
+  });
+
   it('gives a 20-second run its average pace', () => {
     const run = createRun({ segments: [{ distanceM: 50, durationS: 20 }] });
 
