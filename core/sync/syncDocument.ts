@@ -9,7 +9,7 @@ import { type TrainingData, trainingDataSchema } from './trainingData';
 // The document that iCloud and the watch receive. Steps are grouped tuples, because a year of
 // steps as objects exceeds the size limits of both transports.
 
-export const SYNC_DOCUMENT_VERSION = 1;
+const SYNC_DOCUMENT_VERSION = 1;
 
 /** Keeps a damaged `stepCount` from expanding without bound. */
 const MAX_GROUP_STEP_COUNT = 1000;

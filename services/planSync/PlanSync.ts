@@ -1,6 +1,6 @@
 import { type Unsubscribe } from '@/services/Unsubscribe';
 
-export type PlanSyncStatus = 'available' | 'signedOut';
+type PlanSyncStatus = 'available' | 'signedOut';
 
 /** `changed` means that the document or the status may differ from the last read. */
 export type PlanSyncEvent = 'changed' | 'quotaExceeded' | 'accountChanged';
