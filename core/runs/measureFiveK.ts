@@ -9,7 +9,7 @@ const FIVE_K_M = RACE_DISTANCES_M['5k'];
 
 const distanceBisector = bisector((sample: DistanceSample) => sample.distanceM);
 
-export interface MeasuredFiveK {
+interface MeasuredFiveK {
   durationS: number;
   source: 'trial' | 'run';
 }

@@ -10,7 +10,7 @@ export interface HealthRun {
   distanceM: number;
 }
 
-export interface AddedRuns {
+interface AddedRuns {
   /** Newest first. */
   runIds: string[];
   /** Marks the end of this list for the next call. */
