@@ -16,7 +16,7 @@ import { type RunCardProps } from './cardProps';
 import { TitledCard } from './TitledCard';
 
 /** At the default text size. The columns grow with the text, and the bars take what is left. */
-const COLUMN_WIDTHS = { number: 36, pace: 54, heartRate: 34 };
+const COLUMN_WIDTHS = { number: 38, pace: 56, heartRate: 34 };
 
 function formatSpokenSplit(split: SplitRow, units: Units): string {
   const { splitNumber, distanceM, paceSecondsPerKm, heartRateBpm } = split;

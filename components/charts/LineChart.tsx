@@ -78,5 +78,5 @@ export function LineChart({ summary, ...props }: PlotProps & { summary: string }
 
 const styles = StyleSheet.create({
   // The plot's own top margin already separates it from the title.
-  frame: { height: 160, marginTop: -spacing.sm },
+  frame: { height: 160, marginTop: -spacing.xs },
 });

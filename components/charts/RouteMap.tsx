@@ -9,6 +9,7 @@ import { type SeriesPoint } from '@/core/runs/analysis/series';
 import { findNearestInTime } from '@/core/runs/analysis/timeline';
 import { type RunDetails } from '@/core/runs/schema';
 import { colors } from '@/theme/colors';
+import { routeMarkerColors } from '@/theme/runColors';
 import { radius } from '@/theme/spacing';
 import { useChartCursor } from './ChartCursor';
 import { CursorDot } from './CursorDot';
@@ -38,7 +39,10 @@ function RouteCursor({ points, series }: RouteCursorProps): ReactElement | null 
   const point = findNearestInTime(points, series[cursorIndex].elapsedS);
   if (point === null) return null;
   return (
-    <CursorDot point={{ x: MARGIN.side + point.x, y: MARGIN.top + point.y }} color={colors.text} />
+    <CursorDot
+      point={{ x: MARGIN.side + point.x, y: MARGIN.top + point.y }}
+      color={routeMarkerColors.cursor}
+    />
   );
 }
 

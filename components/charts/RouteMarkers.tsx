@@ -3,7 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { type SplitMarker } from '@/core/runs/analysis/routeAnnotations';
 import { type Point } from '@/core/runs/analysis/routeGeometry';
 import { colors } from '@/theme/colors';
-import { routeStartColor } from '@/theme/runColors';
+import { routeMarkerColors } from '@/theme/runColors';
 import { fonts } from '@/theme/typography';
 import { ChartLabel } from './ChartLabel';
 
@@ -35,7 +35,7 @@ export function RouteMarkers({ start, finish, splitMarkers }: RouteMarkersProps)
         </G>
       ))}
       <G transform={`translate(${start.x} ${start.y})`}>
-        <Circle r={11} fill={routeStartColor} stroke={colors.sheet} />
+        <Circle r={11} fill={routeMarkerColors.start} stroke={colors.sheet} />
         <Path d={PLAY_SYMBOL_PATH} fill={colors.onAccent} />
       </G>
       <G transform={`translate(${finish.x} ${finish.y})`}>

@@ -62,11 +62,11 @@ function isOverlapping(marker: Point, otherMarker: Point): boolean {
   return getPointDistance(marker, otherMarker) < MIN_MARKER_SPACING_PT;
 }
 
-/** Returns the longest round distance that fits the bar at a map scale of `pointsPerM`. */
-export function getScaleBar(pointsPerM: number, units: Units): ScaleBar {
+/** Returns the longest round distance that fits the bar at a map scale of `unitsPerM`. */
+export function getScaleBar(unitsPerM: number, units: Units): ScaleBar {
   const bars = SCALE_BAR_LENGTHS[units].flatMap(({ unit, counts }) =>
     counts.map((count) => ({
-      width: count * METERS_PER_SCALE_UNIT[unit] * pointsPerM,
+      width: count * METERS_PER_SCALE_UNIT[unit] * unitsPerM,
       label: formatQuantity({ value: String(count), unit: translate(`format.unit.${unit}`) }),
     })),
   );

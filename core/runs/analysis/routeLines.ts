@@ -22,7 +22,7 @@ const SLOW_PACE_QUANTILE = 0.9;
 /** A smaller span would color the noise of a steady run. */
 const MIN_PACE_SPAN_SECONDS_PER_KM = 45;
 
-export interface RouteEdge {
+interface RouteEdge {
   from: Point;
   to: Point;
   /** From 0 at the run's slow pace to 1 at its fast pace. */

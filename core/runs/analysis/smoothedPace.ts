@@ -26,8 +26,11 @@ function getWindowBounds({ stepResults, samples }: RunDetails, elapsedS: number)
     : { startS: 0, endS: (samples.at(-1) ?? RUN_START).elapsedS };
 }
 
-function measureIntervals(run: RunDetails, centerS: number, windowS: number): Split[] {
-  const { startS, endS } = getWindowBounds(run, centerS);
+function measureIntervals(run: RunDetails, timeS: number, windowS: number): Split[] {
+  const { startS, endS } = getWindowBounds(run, timeS);
+  // A window centered on a bound would lose half of its samples, and spike there.
+  const insetS = Math.min(windowS / 4, (endS - startS) / 2);
+  const centerS = clamp(timeS, startS + insetS, endS - insetS);
   const boundaries = range(INTERVAL_WEIGHTS.length + 1).map((index) => {
     const offsetS = windowS * (index / INTERVAL_WEIGHTS.length - 0.5);
     const elapsedS = clamp(centerS + offsetS, startS, endS);

@@ -50,11 +50,11 @@ export function listSplitRows(samples: RunSample[], units: Units): SplitRow[] {
   const splits = measureSplits(samples, METERS_PER_UNIT[units]);
   const fullSplits = splits.filter((split) => !split.isPartial);
   const fastestSplit = least(fullSplits, (split) => split.paceSecondsPerKm);
-  const [minPace = 0, maxPace = 0] = extent(splits, (split) => split.paceSecondsPerKm);
+  const [minPace = 0, maxPace = 0] = extent(fullSplits, (split) => split.paceSecondsPerKm);
   const getBarFraction = scaleLinear(
     [minPace, Math.max(maxPace, minPace * MIN_BAR_PACE_RATIO)],
     [1, MIN_BAR_FRACTION],
-  );
+  ).clamp(true);
   return splits.map((split) => ({
     ...split,
     barFraction: getBarFraction(split.paceSecondsPerKm),
