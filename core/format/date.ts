@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { type CalendarDate, countDaysBetween } from '@/core/calendar/calendarDate';
+import { type CalendarDate, countDaysBetween, parseDate } from '@/core/calendar/calendarDate';
 import { type TimeOfDay } from '@/core/calendar/timestamp';
 import { translate } from '@/i18n';
 import { type format } from '@/i18n/en/format';
@@ -7,12 +7,12 @@ import { type format } from '@/i18n/en/format';
 export type DateStyle = keyof typeof format.date;
 
 export function formatDate(date: CalendarDate, style: DateStyle): string {
-  return moment.utc(date).format(translate(`format.date.${style}`));
+  return parseDate(date).format(translate(`format.date.${style}`));
 }
 
 /** Formats as "Feb 8–14", or "Feb 22–Mar 1" across months. */
 export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate): string {
-  const isSameMonth = moment.utc(startDate).isSame(moment.utc(endDate), 'month');
+  const isSameMonth = parseDate(startDate).isSame(parseDate(endDate), 'month');
   const endStyle = isSameMonth ? 'day' : 'shortMonthDay';
   return `${formatDate(startDate, 'shortMonthDay')}–${formatDate(endDate, endStyle)}`;
 }
@@ -33,7 +33,7 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
 
 /** Formats as "February", or "December 2026" outside the year of `today`. */
 export function formatMonth(date: CalendarDate, today: CalendarDate): string {
-  const isThisYear = moment.utc(date).isSame(moment.utc(today), 'year');
+  const isThisYear = parseDate(date).isSame(parseDate(today), 'year');
   return formatDate(date, isThisYear ? 'month' : 'monthYear');
 }
 

@@ -58,7 +58,7 @@ export const goalSetup = {
     start: 'Start my plan',
   },
   tooLittleTime: {
-    title: 'A big step for this date',
+    title: 'This race is a big step',
     message:
       'A safe build reaches %{longest}, and a %{goal} calls for a run of %{required}. We won’t rush it, but you can still go ahead.',
     shorterRace: 'Train for a %{goal}',

@@ -1,6 +1,7 @@
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { type FiveKTime } from '@/core/pace/schema';
 import { rebuildPlan } from '@/core/plan/rebuildPlan';
+import { getLongestRecentRunM } from '@/core/plan/recentTraining';
 import { type Program } from '@/core/plan/schema';
 import { updatePlanPaces } from '@/core/plan/updatePaces';
 import { type Services } from '@/services/Services';
@@ -18,7 +19,7 @@ export function createPaceProfileEdit(
     const { goal, plan } = program;
     const isSizedForEstimate = isFirstTime && plan.sharedFrom === null;
     if (!isSizedForEstimate) return { goal, plan: updatePlanPaces(plan, fiveKSeconds, today) };
-    const { longestRecentRunM } = goal;
+    const longestRecentRunM = getLongestRecentRunM(program, null, today);
     return rebuildPlan({
       program,
       fiveKSeconds,

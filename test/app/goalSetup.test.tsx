@@ -124,7 +124,7 @@ describe('the preview', () => {
   it('offers a later date that leaves enough time', async () => {
     await openPreview(closeMarathon);
     await pressButton(/^Move race day to/);
-    expect(screen.queryByText('A big step for this date')).toBeNull();
+    expect(screen.queryByText('This race is a big step')).toBeNull();
   });
 
   it('says which plan the new one replaces', async () => {
