@@ -1,4 +1,4 @@
-import { getEpochMs } from '@/core/calendar/timestamp';
+import { getEpochMs, type Timestamp } from '@/core/calendar/timestamp';
 import {
   MESSAGE_VERSION,
   parsePhoneMessage,
@@ -30,15 +30,22 @@ function receiveContext(
   return addEffects(receiveDocument(state, document), [{ type: 'sendContext', text }]);
 }
 
+/** Detects a request that is repeated or arrives out of order. */
+function isSuperseded({ history }: WatchState, sentAt: Timestamp, nowEpochMs: number): boolean {
+  if (!history.request) return false;
+  const lastEpochMs = getEpochMs(history.request.sentAt);
+  const wasClockSetBack = lastEpochMs - nowEpochMs > MAX_AUTOSTART_AGE_MS;
+  return !wasClockSetBack && getEpochMs(sentAt) <= lastEpochMs;
+}
+
 function receiveWorkoutRequest(
   state: WatchState,
   { sentAt, sessionId, workout }: MessageOfType<'workoutRequest'>,
   epochMs: number,
 ): Transition {
-  const lastRequest = state.history.request;
-  if (lastRequest && getEpochMs(sentAt) <= getEpochMs(lastRequest.sentAt)) return keepState(state);
+  if (isSuperseded(state, sentAt, epochMs)) return keepState(state);
 
-  const isFresh = epochMs - getEpochMs(sentAt) <= MAX_AUTOSTART_AGE_MS;
+  const isFresh = Math.abs(epochMs - getEpochMs(sentAt)) <= MAX_AUTOSTART_AGE_MS;
   const startsNow = isFresh && isHomeScreen(state.screen);
   const request = { sentAt, sessionId, workout, isPending: !startsNow };
   const history = { ...state.history, request };

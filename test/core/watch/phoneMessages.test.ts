@@ -103,6 +103,13 @@ describe('a workout request', () => {
     expect(watch.getViewOfType('home').state).toBe('noPlan');
   });
 
+  it('is accepted after the clock was set back', () => {
+    const watch = receiveStaleRequest();
+    watch.advanceClock(-24 * 3600);
+    watch.receiveWorkoutRequest(createTempoWorkout());
+    expect(watch.getViewOfType('prompt').state).toBe('findingGps');
+  });
+
   it('expires at midnight', () => {
     const watch = receiveStaleRequest();
     watch.advanceClock(17 * 3600);
