@@ -1,10 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
-import { ImportPlanScreen } from '@/app/importPlan/ImportPlanScreen';
-import { OpenedFileListener } from '@/app/importPlan/OpenedFileListener';
 import { FiveKTimeScreen } from '@/app/fiveKTime/FiveKTimeScreen';
 import { GoalSetupScreen } from '@/app/goalSetup/GoalSetupScreen';
+import { ImportPlanScreen } from '@/app/importPlan/ImportPlanScreen';
+import { OpenedFileListener } from '@/app/importPlan/OpenedFileListener';
 import { OnboardingScreen } from '@/app/onboarding/OnboardingScreen';
 import { PaceUpdatePrompt } from '@/app/paceUpdate/PaceUpdatePrompt';
 import { PrivacyScreen } from '@/app/privacy/PrivacyScreen';
