@@ -1,4 +1,5 @@
 import { calendarDateSchema } from '@/core/calendar/calendarDate';
+import { timeOfDaySchema } from '@/core/calendar/timestamp';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { getErrorMessage } from 'react-error-boundary';
 import * as z from 'zod/mini';
@@ -9,7 +10,7 @@ import {
   type PhoneServices,
 } from './phone/loadPhoneServices';
 import { installSample } from './samples/installSample';
-import { SAMPLES } from './samples/samples';
+import { type Sample, SAMPLES } from './samples/samples';
 import { acquireTabLock } from './state/acquireTabLock';
 import { createPreviewClock, type PreviewClock } from './state/createPreviewClock';
 import { createObservable, type Observable } from './state/observable';
@@ -41,24 +42,31 @@ async function eraseDevices(): Promise<void> {
   await deleteDatabaseAsync(HEALTH_DATABASE_NAME);
 }
 
+function readUrlParameters(): { sample?: Sample; query: URLSearchParams } {
+  const urlQuery = new URLSearchParams(location.search);
+  const sampleName = parseParameter(urlQuery, 'sample', z.enum(Object.keys(SAMPLES)));
+  const sample = sampleName === undefined ? undefined : SAMPLES[sampleName];
+  const query = new URLSearchParams({ ...sample?.parameters, ...Object.fromEntries(urlQuery) });
+  return { sample, query };
+}
+
 /** Restores the last visit and applies the URL parameters to it. */
 async function loadPreview(): Promise<Preview> {
-  const urlQuery = new URLSearchParams(location.search);
-  // Without its parameters, a reload continues this visit instead of starting over.
-  history.replaceState(null, '', location.pathname);
-  const sampleName = parseParameter(urlQuery, 'sample', z.enum(Object.keys(SAMPLES)));
-  const date = parseParameter(urlQuery, 'date', calendarDateSchema);
-  const sample = sampleName === undefined ? undefined : SAMPLES[sampleName];
+  const { sample, query } = readUrlParameters();
+  const date = parseParameter(query, 'date', calendarDateSchema);
+  const time = parseParameter(query, 'time', timeOfDaySchema);
   if (sample) await eraseDevices();
 
-  const query = new URLSearchParams({ ...sample?.parameters, ...Object.fromEntries(urlQuery) });
   const scenario = createScenario(query);
   const clock = createPreviewClock();
   if (date) clock.setDate(date);
+  if (time) clock.setTime(time);
   const foreground = createObservable<Foreground>('app');
   const services = await loadPhoneServices(scenario, clock, () => foreground.setValue('settings'));
   if (sample) await installSample(sample, services);
   const watch = startSimulatedWatch(scenario, clock, services);
+  // Without the parameters, a reload continues this visit instead of starting over.
+  history.replaceState(null, '', location.pathname);
   return { scenario, clock, services, watch, foreground };
 }
 

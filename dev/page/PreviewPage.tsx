@@ -50,7 +50,7 @@ export function PreviewPage(props: { startup: Observable<PreviewStartup> }): Rea
           title="The preview couldn’t start"
           message={startup.message}
         >
-          <Button title="Reload" onPress={() => location.reload()} />
+          <Button title="Reload" onPress={() => location.replace(location.pathname)} />
         </EmptyState>
       );
     case 'ready':

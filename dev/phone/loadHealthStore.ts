@@ -1,20 +1,27 @@
-import { type CalendarDate } from '@/core/calendar/calendarDate';
+import { type CalendarDate, calendarDateSchema } from '@/core/calendar/calendarDate';
 import { runRecordSchema } from '@/core/runs/schema';
 import { createFakeHealthStore, type FakeHealthStore } from '@/test/fakes/createFakeHealthStore';
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
+import sortBy from 'lodash/sortBy';
 import { createOtherAppRuns } from '@/dev/samples/createOtherAppRuns';
+import { readStoredValue, writeStoredValue } from '@/dev/state/storage';
 
 export const HEALTH_DATABASE_NAME = 'health.db';
+
+function loadInstallDate(today: CalendarDate): CalendarDate {
+  const installDate = readStoredValue('installDate', calendarDateSchema) ?? today;
+  writeStoredValue('installDate', installDate);
+  return installDate;
+}
 
 /** Returns a fake Health that keeps its workouts. Their routes are too large for `localStorage`. */
 export async function loadHealthStore(today: CalendarDate): Promise<FakeHealthStore> {
   const storage = new SQLiteStorage(HEALTH_DATABASE_NAME);
   const healthStore = createFakeHealthStore();
-  healthStore.otherRuns.push(...createOtherAppRuns(today));
-  for (const runId of await storage.getAllKeysAsync()) {
-    const text = await storage.getItemAsync(runId);
-    if (text !== null) await healthStore.saveWorkout(runRecordSchema.parse(JSON.parse(text)));
-  }
+  healthStore.otherRuns.push(...createOtherAppRuns(loadInstallDate(today)));
+  const entries = await storage.multiGet(await storage.getAllKeysAsync());
+  const runs = entries.map(([, text]) => runRecordSchema.parse(JSON.parse(String(text))));
+  for (const run of sortBy(runs, ({ start }) => start)) await healthStore.saveWorkout(run);
   return {
     ...healthStore,
     async saveWorkout(run) {

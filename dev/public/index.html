@@ -16,12 +16,28 @@
         flex-direction: column;
         height: 100dvh;
       }
+      #loading {
+        margin: auto;
+        padding: 32px;
+        color: #aeaeb2;
+        font: 15px system-ui;
+        text-align: center;
+        /* An ordinary load ends before the message appears. */
+        animation: fade-in 0.4s 3s both;
+      }
+      @keyframes fade-in {
+        from {
+          opacity: 0;
+        }
+      }
       * {
         scrollbar-width: thin;
       }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p id="loading">Loading Pacenote. The first build can take a minute.</p>
+    </div>
   </body>
 </html>

@@ -14,7 +14,7 @@ export interface TrainingHistory {
 
 export interface Sample {
   title: string;
-  /** Defaults for the URL parameters of the scenario. */
+  /** Defaults for the other URL parameters. */
   parameters?: Record<string, string>;
   history?: TrainingHistory;
   /** Leaves the app empty, with `history` only in iCloud and Health. */
@@ -30,12 +30,10 @@ const MID_PLAN: TrainingHistory = {
   daysSinceLastRun: 1,
 };
 
+const ALL_GRANTED = { health: 'granted', notifications: 'granted', location: 'granted' };
+
 function createSample(title: string, overrides: Partial<TrainingHistory> = {}): Sample {
-  return {
-    title,
-    parameters: { health: 'granted', notifications: 'granted', location: 'granted' },
-    history: { ...MID_PLAN, ...overrides },
-  };
+  return { title, parameters: ALL_GRANTED, history: { ...MID_PLAN, ...overrides } };
 }
 
 /** By the value of the URL parameter `sample`. */
@@ -45,7 +43,10 @@ export const SAMPLES: Record<string, Sample> = {
   raceWeek: createSample('Race week', { daysSinceStart: 37, daysToRace: 5 }),
   raceDay: createSample('Race day', { daysSinceStart: 35, daysToRace: 0, daysSinceLongRunDay: 0 }),
   planFinished: createSample('Plan finished', { daysSinceStart: 37, daysToRace: -2 }),
-  doneToday: createSample('Today’s run is done', { daysSinceLastRun: 0 }),
+  doneToday: {
+    ...createSample('Today’s run is done', { daysSinceLastRun: 0 }),
+    parameters: { ...ALL_GRANTED, time: '18:00' },
+  },
   restDay: createSample('Rest day', { daysSinceStart: 29, daysToRace: 41, daysSinceLongRunDay: 1 }),
   missedRun: createSample('Missed yesterday’s run', {
     daysSinceStart: 31,

@@ -1,31 +1,30 @@
-import { addDays } from '@/core/calendar/calendarDate';
+import { addDays, type CalendarDate, getWeekday } from '@/core/calendar/calendarDate';
 import { getLocalDate } from '@/core/calendar/timestamp';
-import { skipSession } from '@/core/plan/editSession';
-import { type Program, type Session } from '@/core/plan/schema';
+import { type GoalAnswers } from '@/core/plan/generateProgram';
+import { type Session } from '@/core/plan/schema';
 import { type TrainingData } from '@/core/sync/trainingData';
 import { type Services } from '@/services/Services';
 import { type AppThunk, createStore } from '@/store/createStore';
 import { commitDeviceState } from '@/store/device/deviceStorage';
 import { saveRun } from '@/store/runs/runThunks';
 import { loadStoredData } from '@/store/startup/loadStoredData';
-import { createPlanEdit } from '@/store/training/createPlanEdit';
-import { selectTraining } from '@/store/training/trainingSlice';
-import { commitTrainingEdit } from '@/store/training/trainingStorage';
+import { startPlan } from '@/store/training/planThunks';
+import { markSessionSkipped } from '@/store/training/sessionThunks';
+import { selectProgram, selectTraining } from '@/store/training/trainingSlice';
 import { createFakeClock } from '@/dev/fakes/createFakeClock';
-import { createSampleProgram } from './createSampleProgram';
+import { createLocalTimestamp } from './createLocalTimestamp';
 import { recordSampleRun } from './recordSampleRun';
 import { type TrainingHistory } from './samples';
 
 const SKIPPED_SESSION_INDEX = 6;
 const MISSED_SESSION_INDEX = 13;
 
-function startProgram(program: Program, fiveKSeconds: number | null): AppThunk<Promise<boolean>> {
-  const updatedAt = program.goal.createdAt;
-  return commitTrainingEdit((training) => ({
-    ...training,
-    program,
-    paceProfile: fiveKSeconds === null ? null : { fiveKSeconds, source: 'typed', updatedAt },
-  }));
+export function createGoalAnswers(history: TrainingHistory, today: CalendarDate): GoalAnswers {
+  return {
+    ...history.goal,
+    raceDate: history.daysToRace === null ? null : addDays(today, history.daysToRace),
+    longRunDay: getWeekday(addDays(today, -history.daysSinceLongRunDay)),
+  };
 }
 
 function runSession(session: Session, seed: number): AppThunk<Promise<boolean>> {
@@ -42,23 +41,21 @@ export async function storeHistory(
   history: TrainingHistory,
   services: Services,
 ): Promise<TrainingData> {
+  const { fiveKSeconds, daysSinceStart, daysSinceLastRun } = history;
   const today = getLocalDate(services.clock.getNow());
-  const program = createSampleProgram(history, today);
-  const lastRunDate = addDays(today, -history.daysSinceLastRun);
-  const pastSessions = program.plan.sessions.filter((session) => session.date <= lastRunDate);
-  const clock = createFakeClock(program.goal.createdAt);
+  const clock = createFakeClock(createLocalTimestamp(addDays(today, -daysSinceStart), 0));
   const { dispatch, getState } = createStore({ ...services, clock });
+  const fiveKTime = fiveKSeconds === null ? null : ({ fiveKSeconds, source: 'typed' } as const);
 
   await dispatch(loadStoredData());
   await dispatch(commitDeviceState({ hasCompletedOnboarding: true }));
-  await dispatch(startProgram(program, history.fiveKSeconds));
+  await dispatch(startPlan(createGoalAnswers(history, today), fiveKTime));
+
+  const sessions = selectProgram(getState())?.plan.sessions ?? [];
+  const pastSessions = sessions.filter(({ date }) => date <= addDays(today, -daysSinceLastRun));
   for (const [index, session] of pastSessions.entries()) {
-    if (index === SKIPPED_SESSION_INDEX) {
-      const edit = createPlanEdit(({ plan }) => skipSession(plan, session.id));
-      await dispatch(commitTrainingEdit(edit));
-    } else if (index !== MISSED_SESSION_INDEX) {
-      await dispatch(runSession(session, index + 1));
-    }
+    if (index === SKIPPED_SESSION_INDEX) await dispatch(markSessionSkipped(session.id));
+    else if (index !== MISSED_SESSION_INDEX) await dispatch(runSession(session, index + 1));
   }
   return selectTraining(getState());
 }

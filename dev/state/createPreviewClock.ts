@@ -1,5 +1,5 @@
 import { type CalendarDate } from '@/core/calendar/calendarDate';
-import { type Timestamp } from '@/core/calendar/timestamp';
+import { type TimeOfDay, type Timestamp } from '@/core/calendar/timestamp';
 import { type Clock } from '@/services/clock/Clock';
 import moment from 'moment';
 import * as z from 'zod/mini';
@@ -14,8 +14,8 @@ export interface PreviewClock extends Clock {
   minute: Observable<Timestamp>;
   getEpochMs(): number;
   advanceTime(durationMs: number): void;
-  /** Keeps the time of day. */
   setDate(date: CalendarDate): void;
+  setTime(time: TimeOfDay): void;
 }
 
 export function createPreviewClock(): PreviewClock {
@@ -45,6 +45,10 @@ export function createPreviewClock(): PreviewClock {
     setDate(date) {
       const now = moment(getEpochMs());
       advanceTime(moment(`${date}T${now.format(moment.HTML5_FMT.TIME_MS)}`).diff(now));
+    },
+    setTime(time) {
+      const now = moment(getEpochMs());
+      advanceTime(moment(`${now.format(moment.HTML5_FMT.DATE)}T${time}`).diff(now));
     },
   };
 }

@@ -14,12 +14,13 @@ export function readStoredValue<Value>(
   return text === null ? undefined : schema.safeParse(JSON.parse(text)).data;
 }
 
+export function writeStoredValue(key: string, value: unknown): void {
+  localStorage.setItem(KEY_PREFIX + key, JSON.stringify(value));
+}
+
 /** Returns a function to call after each change. The last change is stored before a reload. */
 export function createStorageWriter(key: string, getValue: () => unknown): () => void {
-  const requestWrite = throttle(
-    () => localStorage.setItem(KEY_PREFIX + key, JSON.stringify(getValue())),
-    WRITE_INTERVAL_MS,
-  );
+  const requestWrite = throttle(() => writeStoredValue(key, getValue()), WRITE_INTERVAL_MS);
   window.addEventListener('pagehide', requestWrite.flush);
   return requestWrite;
 }

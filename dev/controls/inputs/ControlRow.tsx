@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/theme/spacing';
 import { type ReactElement, type ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-export interface ControlRowProps extends AccessibilityProps {
+export interface ControlRowProps extends Pick<AccessibilityProps, 'aria-label'> {
   label: string;
   detail?: string;
   isDetailError?: boolean;

@@ -1,7 +1,5 @@
-import { colors } from '@/theme/colors';
-import { radius } from '@/theme/spacing';
+import { Toggle } from '@/components/Toggle';
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { type Observable, useObservable } from '@/dev/state/observable';
 import { ControlRow } from './ControlRow';
 
@@ -13,22 +11,8 @@ interface SwitchRowProps {
 export function SwitchRow({ label, setting }: SwitchRowProps): ReactElement {
   const isOn = useObservable(setting);
   return (
-    <ControlRow
-      label={label}
-      role="switch"
-      aria-checked={isOn}
-      onPress={() => setting.setValue(!isOn)}
-    >
-      <View style={[styles.track, isOn && styles.activeTrack]}>
-        <View style={[styles.thumb, isOn && styles.activeThumb]} />
-      </View>
+    <ControlRow label={label}>
+      <Toggle label={label} isOn={isOn} onChange={setting.setValue} />
     </ControlRow>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { width: 42, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inactive },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 18, height: 18, borderRadius: radius.pill, backgroundColor: colors.text },
-  activeThumb: { backgroundColor: colors.onAccent },
-});
