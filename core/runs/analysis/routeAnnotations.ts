@@ -13,7 +13,10 @@ const MIN_MARKER_SPACING_PT = 21;
 
 const MAX_SCALE_BAR_WIDTH_PT = 90;
 const METERS_PER_SCALE_UNIT = { ...METERS_PER_UNIT, m: 1, ft: 0.3048 };
-const SCALE_BAR_LENGTHS = {
+
+type ScaleUnit = keyof typeof METERS_PER_SCALE_UNIT;
+
+const SCALE_BAR_LENGTHS: Record<Units, { unit: ScaleUnit; counts: number[] }[]> = {
   km: [
     { unit: 'm', counts: [10, 20, 50, 100, 200, 500] },
     { unit: 'km', counts: [1, 2, 5, 10, 20, 50] },
@@ -22,7 +25,7 @@ const SCALE_BAR_LENGTHS = {
     { unit: 'ft', counts: [50, 100, 200, 500, 1000] },
     { unit: 'mi', counts: [0.25, 0.5, 1, 2, 5, 10, 20] },
   ],
-} as const;
+};
 
 export interface SplitMarker extends Point {
   splitNumber: number;

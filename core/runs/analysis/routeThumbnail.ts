@@ -1,5 +1,4 @@
 import round from 'lodash/round';
-import * as z from 'zod/mini';
 import { type RunDetails } from '@/core/runs/schema';
 import { hasRoute, projectRoute, simplifyToCount } from './routeGeometry';
 
@@ -8,10 +7,8 @@ const MAX_POINT_COUNT = 64;
 const DECIMAL_COUNT = 2;
 const TOLERANCE = 0.01;
 
-export const routeThumbnailSchema = z.array(z.tuple([z.number(), z.number()]));
-
 /** One polyline of `[x, y]` points, centered in the unit square, with y growing southward. */
-export type RouteThumbnail = z.infer<typeof routeThumbnailSchema>;
+type RouteThumbnail = [x: number, y: number][];
 
 /** Floating-point error can put a point just outside the square, which would round to -0. */
 function roundCoordinate(value: number): number {

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import compact from 'lodash/compact';
 import { createHeartRateChart, createPaceChart } from '@/core/runs/analysis/charts';
 import { createSeries } from '@/core/runs/analysis/series';
 import { listTargetBands } from '@/core/runs/analysis/targets';
@@ -90,5 +92,27 @@ describe('createHeartRateChart', () => {
 
   it('returns null for a run without heart rate', () => {
     expect(createCharts({ hasHeartRate: false }).heartRate).toBeNull();
+  });
+});
+
+describe('any mix of running, standing, pauses and skipped steps', () => {
+  const segment = fc.record({
+    distanceM: fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 600 })),
+    durationS: fc.integer({ min: 1, max: 200 }),
+    isPaused: fc.boolean(),
+    step: fc.constant({ paceMin: 318, paceMax: 330 }),
+  });
+
+  it('gives the charts finite values', () => {
+    fc.assert(
+      fc.property(fc.array(segment, { maxLength: 6 }), (segments) => {
+        const values = compact(Object.values(createCharts({ segments }))).flatMap((chart) => [
+          ...chart.xAxis.domain,
+          ...chart.yAxis.domain,
+          ...chart.points.flatMap(({ x, y }) => [x, y ?? 0]),
+        ]);
+        expect(values.filter((value) => !Number.isFinite(value))).toEqual([]);
+      }),
+    );
   });
 });

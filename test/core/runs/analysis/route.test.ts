@@ -136,7 +136,7 @@ describe('getScaleBar', () => {
     [0.01, 'km', '5 km', 50],
     [1, 'mi', '200 ft', 60.96],
     [0.1, 'mi', '0.5 mi', 80.47],
-  ] as const)('at %d pt/m in %s is %s', (pointsPerM, units, label, width) => {
-    expect(getScaleBar(pointsPerM, units)).toEqual({ label, width: expect.closeTo(width) });
+  ] as const)('at %d pt/m in %s is %s', (unitsPerM, units, label, width) => {
+    expect(getScaleBar(unitsPerM, units)).toEqual({ label, width: expect.closeTo(width) });
   });
 });
