@@ -7,7 +7,7 @@ import { spacing } from '@/theme/spacing';
 import { fontSources } from '@/theme/typography';
 import { useFonts } from 'expo-font';
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type PreviewStartup } from '@/dev/startPreview';
 import { type Observable, useObservable } from '@/dev/state/observable';
 import { CompactPage } from './CompactPage';
@@ -32,6 +32,7 @@ export function PreviewPage(props: { startup: Observable<PreviewStartup> }): Rea
         <View style={styles.loading}>
           <LogoMark size={120} />
           <AppText color={colors.textSecondary}>Setting up the phone and the watch…</AppText>
+          <ActivityIndicator color={colors.accent} aria-hidden />
         </View>
       );
     case 'blocked':

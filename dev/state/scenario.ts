@@ -20,12 +20,10 @@ const paceSchema = z.coerce
   .number()
   .check(z.gte(RUNNER_PACE_RANGE.paceMin), z.lte(RUNNER_PACE_RANGE.paceMax));
 
-/** `window` fills the browser window with the app. */
-export type Device = z.infer<typeof deviceSchema>;
-
 /** The conditions around the app. Each has a control, and a URL parameter of the same name. */
 export interface Scenario {
-  device: Observable<Device>;
+  /** `window` fills the browser window with the app. */
+  device: Observable<z.infer<typeof deviceSchema>>;
   health: Observable<Permission>;
   notifications: Observable<Permission>;
   /** The watch's access to location and motion. */

@@ -28,7 +28,7 @@ test('a phone-sized window switches between the app and the watch', async ({ pag
   await expect(preview.watch).toBeHidden();
 });
 
-test('the app still saves changes after the window is narrowed', async ({ page, preview }) => {
+test('the app still reaches the watch after the window is narrowed', async ({ page, preview }) => {
   await preview.openScenario({ sample: 'firstDay' });
   await expect(preview.phone.getByText('On your watch')).toBeVisible();
 

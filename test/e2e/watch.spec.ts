@@ -24,6 +24,19 @@ test('a run saved in flight mode reaches the phone once the watch reconnects', a
   await expect(watch).not.toContainText('1 run is saved here');
 });
 
+test('a cue is spoken through the browser', async ({ page, preview }) => {
+  await preview.openScenario({ sample: 'firstDay', speed: '1' });
+  const spokenTexts = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    speechSynthesis.speak = (utterance) => texts.push(utterance.text);
+    return texts;
+  });
+
+  await pressButton(preview.watch, 'Start');
+
+  await expect.poll(() => spokenTexts.jsonValue()).toEqual([expect.stringContaining('Aim for')]);
+});
+
 test('a slow runner is told to speed up, and then that the pace is back', async ({ preview }) => {
   await preview.openScenario({
     sample: 'firstDay',
