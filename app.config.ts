@@ -33,6 +33,14 @@ const PLAN_FILE_INFO = {
   LSSupportsOpeningDocumentsInPlace: false,
 };
 
+// Only the watch app asks for these, but the system shares both permissions with the phone app.
+const WATCH_PERMISSION_INFO = {
+  NSLocationWhenInUseUsageDescription:
+    'Pacenote uses your watch’s location during a run to coach your pace and draw your route.',
+  NSMotionUsageDescription:
+    'Pacenote uses your watch’s motion to measure distance indoors and when GPS drops out.',
+};
+
 // The plan is in key-value storage. The container stays empty and hidden from iCloud Drive: it
 // exists for `ubiquityIdentityToken`, the iCloud Drive call that tells who is signed in.
 const ICLOUD_ENTITLEMENTS = {
@@ -61,7 +69,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: ICLOUD_ENTITLEMENTS,
-    infoPlist: PLAN_FILE_INFO,
+    infoPlist: { ...PLAN_FILE_INFO, ...WATCH_PERMISSION_INFO },
     // `pod install` adds the reasons that React Native and the libraries declare.
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -89,6 +97,8 @@ const config: ExpoConfig = {
           'Pacenote saves each run with its route and effort, so it counts toward your rings.',
       },
     ],
+    // An app that is built with Xcode 27 terminates at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
