@@ -6,7 +6,8 @@ module.exports = ({ ios }) => ({
   displayName: 'Pacenote',
   bundleIdentifier: '.watch',
   deploymentTarget: '11.0',
-  icon: '../../assets/icon.png',
+  // The phone's black icon would have no outline on the watch's black display.
+  icon: '../../assets/watch-icon.png',
   frameworks: ['HealthKit'],
   entitlements: {
     'com.apple.developer.healthkit': true,
