@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { type HealthRun } from '@/services/healthStore/HealthStore';
+import { withTimeout } from '@/services/withTimeout';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
-import { withTimeout } from '@/store/withTimeout';
 import { useAppSelector } from './useAppStore';
 import { useServices } from './useServices';
 

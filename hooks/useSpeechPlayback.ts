@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
+import { withTimeout } from '@/services/withTimeout';
 import { attemptAction } from '@/store/toast/attemptAction';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
+
+/** iOS reports no error for a text that it fails to speak. */
+const SPEECH_TIMEOUT_MS = 30_000;
 
 interface SpeechPlayback {
   /** The index of the text that is being spoken, or null while silent. */
@@ -22,13 +26,14 @@ export function useSpeechPlayback(): SpeechPlayback {
     if (playback === null) return undefined;
     const { texts, index } = playback;
     let isSpeaking = true;
-    dispatch(attemptAction(() => speech.speakText(texts[index]), 'common.speechFailed')).then(
-      (isSpoken) => {
-        if (!isSpeaking) return;
-        isSpeaking = false;
-        setPlayback(isSpoken && index + 1 < texts.length ? { texts, index: index + 1 } : null);
-      },
-    );
+    const speakActiveText = (): Promise<void> =>
+      withTimeout(speech.speakText(texts[index]), SPEECH_TIMEOUT_MS);
+    dispatch(attemptAction(speakActiveText, 'common.speechFailed')).then((isSpoken) => {
+      if (!isSpeaking) return;
+      // A text that timed out is still queued, so the cleanup has to stop it.
+      isSpeaking = !isSpoken;
+      setPlayback(isSpoken && index + 1 < texts.length ? { texts, index: index + 1 } : null);
+    });
     return () => {
       if (isSpeaking) speech.stopSpeaking().catch(system.logError);
       isSpeaking = false;

@@ -2,7 +2,11 @@ import { type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n';
-import { healthSaveRetried, selectHasHealthSaveFailed } from '@/store/health/healthSlice';
+import {
+  healthSyncRetried,
+  selectHasHealthRestoreFailed,
+  selectHasHealthSaveFailed,
+} from '@/store/health/healthSlice';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { selectRunCount } from '@/store/runs/runsSlice';
 import { useHealthAccess } from './useHealthAccess';
@@ -27,18 +31,29 @@ function AccessBanner(): ReactElement {
   );
 }
 
-/** Shown for as long as runs do not reach Health. */
+/** Shown for as long as runs do not reach Health, or do not come back from it. */
 export function HealthBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const permission = useAppSelector(selectHealthPermission);
   const hasSaveFailed = useAppSelector(selectHasHealthSaveFailed);
+  const hasRestoreFailed = useAppSelector(selectHasHealthRestoreFailed);
+
+  function retrySync(): void {
+    dispatch(healthSyncRetried());
+  }
 
   if (permission === 'denied' || permission === 'undetermined') return <AccessBanner />;
-  if (!hasSaveFailed) return null;
+  if (hasSaveFailed) {
+    return <NotSavingNotice message={translate('runs.health.retry')} onPress={retrySync} />;
+  }
+  if (!hasRestoreFailed) return null;
   return (
-    <NotSavingNotice
-      message={translate('runs.health.retry')}
-      onPress={() => dispatch(healthSaveRetried())}
+    <Notice
+      isWarning
+      icon="heart-dislike"
+      title={translate('runs.health.restoreFailed')}
+      message={translate('runs.health.retryRestore')}
+      onPress={retrySync}
     />
   );
 }

@@ -20,6 +20,7 @@ export function createFakeNotifier(initialPermission: Permission = 'granted'): F
       reminders.set(sessionId, { sessionId, date, time, title });
       return 'scheduled';
     },
+    listReminderIds: async () => [...reminders.keys()],
     async cancelReminder(sessionId) {
       reminders.delete(sessionId);
     },

@@ -27,12 +27,12 @@ export function createGoalAnswers(history: TrainingHistory, today: CalendarDate)
   };
 }
 
-function runSession(session: Session, seed: number): AppThunk<Promise<boolean>> {
+function runSession(session: Session, seed: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { healthStore }) => {
     const run = recordSampleRun(session, selectTraining(getState()), seed);
     const isHealthGranted = (await healthStore.getPermission()) === 'granted';
     const healthId = isHealthGranted ? await healthStore.saveWorkout(run) : null;
-    return dispatch(saveRun({ ...run, healthId }));
+    await dispatch(saveRun({ ...run, healthId }));
   };
 }
 

@@ -1,4 +1,5 @@
 export const plan = {
+  updateFailed: 'Your plan couldn’t be brought up to date. Check your free storage.',
   progress: '%{doneCount} of %{sessionCount} runs',
   weeksToGo: { zero: 'Finished', one: 'Final week', other: '%{count} weeks to go' },
   block: 'Block %{number}',

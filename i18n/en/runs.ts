@@ -15,6 +15,7 @@ export const runs = {
   effort: 'Effort',
   rowLabel: '%{kind}, %{date}, %{distance} in %{duration}, %{pace}, effort %{effort} of 10',
   noPace: 'no pace',
+  damaged: 'A run’s route and splits couldn’t be read. Its totals are safe.',
   health: {
     notSaving: 'Not saving to Health',
     allowWithRuns: 'Your runs are safe here. Allow access to count them toward your rings.',
@@ -22,6 +23,8 @@ export const runs = {
     retry: 'Your runs are safe here, but Health didn’t take them all. Tap to try again.',
     restoring: 'Restoring from Health',
     restoringProgress: 'Run %{number} of %{total}',
+    restoreFailed: 'Some runs may be missing',
+    retryRestore: 'Pacenote couldn’t bring them back from Health. Tap to try again.',
     instructions: {
       title: 'Allow Health access',
       openProfile: 'Open Health and tap your picture',

@@ -10,7 +10,7 @@ export const sync = {
     summary: 'Can’t reach iCloud right now',
     title: 'Can’t reach iCloud',
     advice:
-      'Your changes are safe on this device, and Pacenote keeps trying by itself. If it doesn’t clear up, check your connection.',
+      'Your changes are safe on this device, and Pacenote keeps trying by itself. If it doesn’t clear up, check your connection and your free storage.',
   },
   signedOut: {
     label: 'Off',

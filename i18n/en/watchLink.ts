@@ -1,5 +1,7 @@
 export const watchLink = {
   start: 'Start on watch',
+  receiveFailed:
+    'Pacenote couldn’t sync with your watch. Your runs are safe there. Check this iPhone’s free storage.',
   statusPill: {
     synced: 'On your watch',
     pending: 'Sending to watch',

@@ -15,7 +15,8 @@ export interface Transaction extends SqlConnection {
 export interface Database {
   /**
    * Commits when `work` resolves and rolls back when it rejects. Transactions run one at a time,
-   * so `work` must not wait for another transaction.
+   * so `work` must not wait for another transaction. After a timeout it rejects, and `work` is
+   * rolled back unless its commit has begun.
    */
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 }

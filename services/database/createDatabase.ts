@@ -1,21 +1,29 @@
 import { Mutex } from 'async-mutex';
 import noop from 'lodash/noop';
-import { type Database, type SqlConnection } from './Database';
+import { withTimeout } from '@/services/withTimeout';
+import { type Database, type SqlConnection, type Transaction } from './Database';
 
 async function runAtomically<Result>(
   connection: SqlConnection,
-  work: () => Promise<Result>,
+  work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  await connection.executeScript('BEGIN');
+  const commitCallbacks: (() => void)[] = [];
+  let result: Result;
+  // BEGIN fails while an earlier transaction, whose ROLLBACK failed, is still open.
+  await connection.executeScript('BEGIN').catch(() => connection.executeScript('ROLLBACK; BEGIN'));
   try {
-    const result = await work();
+    result = await work({
+      ...connection,
+      afterCommit: (callback) => commitCallbacks.push(callback),
+    });
     await connection.executeScript('COMMIT');
-    return result;
   } catch (error) {
     // ROLLBACK fails when SQLite has already rolled back, as on a full disk. `error` is the cause.
     await connection.executeScript('ROLLBACK').catch(noop);
     throw error;
   }
+  commitCallbacks.forEach((callback) => callback());
+  return result;
 }
 
 /** Opens the connection on first use. After a failure, the next transaction tries again. */
@@ -24,17 +32,20 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   let connection: SqlConnection | undefined;
 
   return {
-    runTransaction: (work) =>
-      mutex.runExclusive(async () => {
+    runTransaction(work) {
+      let isCallerWaiting = true;
+      // A timeout does not release the mutex: a late statement would join the next transaction.
+      const queuedResult = mutex.runExclusive(async () => {
         connection ??= await openConnection();
-        const commitCallbacks: (() => void)[] = [];
-        const transaction = {
-          ...connection,
-          afterCommit: (callback: () => void): number => commitCallbacks.push(callback),
-        };
-        const result = await runAtomically(connection, () => work(transaction));
-        commitCallbacks.forEach((callback) => callback());
-        return result;
-      }),
+        return runAtomically(connection, async (transaction) => {
+          const result = await work(transaction);
+          if (!isCallerWaiting) throw new Error('work finished after the timeout');
+          return result;
+        });
+      });
+      return withTimeout(queuedResult).finally(() => {
+        isCallerWaiting = false;
+      });
+    },
   };
 }

@@ -19,7 +19,7 @@ export interface OpenedFile {
 }
 
 export interface Files {
-  /** Writes `file` and opens the share sheet for it. */
+  /** Writes `file` and opens the share sheet for it, without waiting for the sheet to close. */
   shareFile(file: SharedFile): Promise<void>;
   /** Calls `listener` with the file that launched the app, if any, and with each later one. */
   subscribeToOpenedFiles(listener: (file: OpenedFile) => void): Unsubscribe;

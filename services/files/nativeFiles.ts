@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import pTimeout from 'p-timeout';
 import { type Files, type OpenedFile, type SharedFile } from './Files';
 
 const FILE_TYPES: Record<SharedFile['type'], { extension: string; UTI: string }> = {
@@ -10,11 +11,21 @@ const FILE_TYPES: Record<SharedFile['type'], { extension: string; UTI: string }>
 
 const PATH_SEPARATORS = /[/:\\]/g;
 
+/**
+ * `shareAsync` rejects at once, but resolves only when the sheet closes, and never if iOS declines
+ * to present it.
+ */
+const SHARE_ERROR_TIMEOUT_MS = 1000;
+
 async function writeChunks(file: File, chunks: SharedFile['chunks']): Promise<void> {
   const encoder = new TextEncoder();
   const handle = file.open();
   try {
     for await (const chunk of chunks) handle.writeBytes(encoder.encode(chunk));
+  } catch (error) {
+    // On a full disk, the partial file holds the last free space.
+    file.delete();
+    throw error;
   } finally {
     handle.close();
   }
@@ -39,7 +50,10 @@ export const nativeFiles: Files = {
     const file = new File(Paths.cache, `${name.replace(PATH_SEPARATORS, '-')}.${extension}`);
     file.create({ overwrite: true });
     await writeChunks(file, chunks);
-    await shareAsync(file.uri, { UTI });
+    await pTimeout(shareAsync(file.uri, { UTI }), {
+      milliseconds: SHARE_ERROR_TIMEOUT_MS,
+      message: false,
+    });
   },
 
   subscribeToOpenedFiles(listener) {

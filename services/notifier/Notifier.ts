@@ -14,6 +14,8 @@ export interface Notifier {
     time: TimeOfDay,
     title: string,
   ): Promise<'scheduled' | 'denied'>;
+  /** Returns the id of each pending reminder. */
+  listReminderIds(): Promise<string[]>;
   cancelReminder(sessionId: string): Promise<void>;
   cancelAllReminders(): Promise<void>;
   /** Also reports the tap that launched the app. */

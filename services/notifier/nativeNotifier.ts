@@ -46,6 +46,11 @@ export function createNativeNotifier(): Notifier {
       return 'scheduled';
     },
 
+    async listReminderIds() {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.map((request) => request.identifier);
+    },
+
     cancelReminder: Notifications.cancelScheduledNotificationAsync,
     cancelAllReminders: Notifications.cancelAllScheduledNotificationsAsync,
 

@@ -20,7 +20,7 @@ export interface WatchLink {
   /** Returns the received messages, oldest first. Each stays on disk until it is deleted. */
   listInboxMessages(): Promise<InboxMessage[]>;
   deleteInboxMessage(id: string): Promise<void>;
-  /** Calls `listener` when the pairing changes, also to another watch. */
+  /** Calls `listener` when the link becomes usable or the pairing changes, also to another watch. */
   subscribeToPairing(listener: () => void): Unsubscribe;
   subscribeToInbox(listener: () => void): Unsubscribe;
 }

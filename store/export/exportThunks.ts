@@ -12,11 +12,11 @@ import { toastShown } from '@/store/toast/toastSlice';
 
 // Every GPX point needs a position, so a run without a route cannot be exported.
 
-/** Reads each record only when it is needed, and skips a run that was deleted in the meantime. */
+/** Reads each record only when it is needed, and skips a run that is damaged or deleted by then. */
 async function* loadRecords(dispatch: AppDispatch, runIds: string[]): AsyncGenerator<RunRecord> {
   for (const runId of runIds) {
     const record = await dispatch(loadRunRecord(runId));
-    if (record) yield record;
+    if (record && hasRoute(record)) yield record;
   }
 }
 

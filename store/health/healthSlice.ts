@@ -10,11 +10,18 @@ interface HealthState {
   restoreProgress: RestoreProgress | null;
   /** Whether the last attempt left a run unsaved although access is granted. */
   hasSaveFailed: boolean;
-  /** Counts the runner's requests to try saving again. */
+  /** Whether the last attempt left a workout unimported. */
+  hasRestoreFailed: boolean;
+  /** Counts the requests to try both again. */
   retryCount: number;
 }
 
-const initialState: HealthState = { restoreProgress: null, hasSaveFailed: false, retryCount: 0 };
+const initialState: HealthState = {
+  restoreProgress: null,
+  hasSaveFailed: false,
+  hasRestoreFailed: false,
+  retryCount: 0,
+};
 
 export const healthSlice = createSlice({
   name: 'health',
@@ -23,11 +30,15 @@ export const healthSlice = createSlice({
     restoreProgressChanged(state, action: PayloadAction<RestoreProgress | null>) {
       state.restoreProgress = action.payload;
     },
-    healthSaveFinished(state, action: PayloadAction<{ hasFailed: boolean }>) {
+    healthSaveSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.hasSaveFailed = action.payload.hasFailed;
     },
-    healthSaveRetried(state) {
+    healthRestoreSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasRestoreFailed = action.payload.hasFailed;
+    },
+    healthSyncRetried(state) {
       state.hasSaveFailed = false;
+      state.hasRestoreFailed = false;
       state.retryCount += 1;
     },
   },
@@ -35,15 +46,21 @@ export const healthSlice = createSlice({
     selectRestoreProgress: (state) => state.restoreProgress,
     selectIsRestoring: (state) => state.restoreProgress !== null,
     selectHasHealthSaveFailed: (state) => state.hasSaveFailed,
+    selectHasHealthRestoreFailed: (state) => state.hasRestoreFailed,
     selectHealthRetryCount: (state) => state.retryCount,
   },
 });
 
-export const { restoreProgressChanged, healthSaveFinished, healthSaveRetried } =
-  healthSlice.actions;
+export const {
+  restoreProgressChanged,
+  healthSaveSettled,
+  healthRestoreSettled,
+  healthSyncRetried,
+} = healthSlice.actions;
 export const {
   selectRestoreProgress,
   selectIsRestoring,
   selectHasHealthSaveFailed,
+  selectHasHealthRestoreFailed,
   selectHealthRetryCount,
 } = healthSlice.selectors;

@@ -1,15 +1,19 @@
 import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
+import noop from 'lodash/noop';
 import * as z from 'zod/mini';
 import { calendarDateSchema, getCalendarWeekStart } from '@/core/calendar/calendarDate';
 import { type RunRecord } from '@/core/runs/schema';
+import { withTimeout } from '@/services/withTimeout';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
-import { readRunsById } from '@/store/runs/runQueries';
-import { writeRuns } from '@/store/runs/runThunks';
+import { processEachItem } from '@/store/listeners/processEachItem';
+import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
+import { readMissingRunIds, readRestoredRunIdsWithoutRoute } from '@/store/runs/runQueries';
+import { writeRuns } from '@/store/runs/runStorage';
 import { readDocument, writeDocument } from '@/store/storage/documents';
 import { selectTraining } from '@/store/training/trainingSlice';
-import { withTimeout } from '@/store/withTimeout';
 import { restoreProgressChanged } from './healthSlice';
 
 // An anchor limits a query to new workouts. It is used for one calendar week, because it misses
@@ -22,58 +26,59 @@ const ANCHOR_DOCUMENT = {
 /** Runs per transaction. Each transaction also reloads the list and the statistics. */
 const BATCH_SIZE = 10;
 
-/** Returns whether every run could be read. Calls `onProgress` before each read. */
+/** Calls `onRead` before each read. Stores the readable runs also when it rejects. */
 function importRuns(
   runIds: string[],
-  onProgress?: (finishedCount: number) => void,
-): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { database, healthStore, system }) => {
-    let hasSucceeded = true;
-    for (const [batchIndex, batchIds] of chunk(runIds, BATCH_SIZE).entries()) {
+  onRead: (runId: string) => void = noop,
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { database, healthStore }) =>
+    processEachItem(chunk(runIds, BATCH_SIZE), async (batchIds) => {
       const runs: RunRecord[] = [];
-      for (const [index, runId] of batchIds.entries()) {
-        onProgress?.(batchIndex * BATCH_SIZE + index);
-        try {
+      try {
+        await processEachItem(batchIds, async (runId) => {
+          onRead(runId);
           const run = await withTimeout(healthStore.readRun(runId));
           if (run) runs.push(run);
-        } catch (error) {
-          system.logError(error);
-          hasSucceeded = false;
-        }
+        });
+      } finally {
+        await database.runTransaction((transaction) =>
+          dispatch(writeRuns(transaction, runs, 'health')),
+        );
       }
-      await database.runTransaction((transaction) =>
-        dispatch(writeRuns(transaction, runs, 'health')),
-      );
+    });
+}
+
+function importMissingRuns(runIds: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database }) => {
+    const missingIds = difference(
+      await database.runTransaction((transaction) => readMissingRunIds(transaction, runIds)),
+      selectTraining(getState()).deletedRunIds,
+    );
+    function reportProgress(runId: string): void {
+      const finishedCount = missingIds.indexOf(runId);
+      dispatch(restoreProgressChanged({ finishedCount, totalCount: missingIds.length }));
     }
-    return hasSucceeded;
+    try {
+      await dispatch(importRuns(missingIds, reportProgress));
+    } finally {
+      dispatch(restoreProgressChanged(null));
+    }
   };
 }
 
-/** Restores those of `runIds` that are missing, or that Health delivered without their route. */
-function restoreRuns(runIds: string[]): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { database }) => {
-    const storedRuns = await database.runTransaction((transaction) =>
-      readRunsById(transaction, runIds),
-    );
-    const storedIds = storedRuns.map((run) => run.id);
-    const missingIds = difference(runIds, storedIds, selectTraining(getState()).deletedRunIds);
-    const routelessIds = storedRuns
-      .filter((run) => run.origin === 'health' && run.thumbnailPoints === null)
-      .map((run) => run.id);
-
-    const hasSucceeded = await dispatch(
-      importRuns(missingIds, (finishedCount) =>
-        dispatch(restoreProgressChanged({ finishedCount, totalCount: missingIds.length })),
-      ),
-    ).finally(() => dispatch(restoreProgressChanged(null)));
-    await dispatch(importRuns(routelessIds));
-    return hasSucceeded;
+/** Health can deliver a workout before its route. */
+function importLateRoutes(runIds: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    const routelessIds = await database.runTransaction(readRestoredRunIdsWithoutRoute);
+    await dispatch(importRuns(intersection(routelessIds, runIds)));
   };
 }
 
 /** Imports the Pacenote workouts that this device lacks. After a failure, the next call retries. */
 export function restoreRunsFromHealth(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database, healthStore }) => {
+    // After a refusal to save, reading may still be allowed.
+    if (selectHealthPermission(getState()) === null) return;
     const weekStart = getCalendarWeekStart(selectToday(getState()));
     const stored = await database.runTransaction((transaction) =>
       readDocument(transaction, ANCHOR_DOCUMENT),
@@ -81,7 +86,10 @@ export function restoreRunsFromHealth(): AppThunk<Promise<void>> {
     const { runIds, anchor } = await withTimeout(
       healthStore.listAddedRuns(stored?.weekStart === weekStart ? stored.anchor : null),
     );
-    if (runIds.length === 0 || !(await dispatch(restoreRuns(runIds)))) return;
+    if (runIds.length === 0) return;
+    await processEachItem([importLateRoutes(runIds), importMissingRuns(runIds)], (thunk) =>
+      dispatch(thunk),
+    );
     await database.runTransaction((transaction) =>
       writeDocument(transaction, ANCHOR_DOCUMENT, { anchor, weekStart }),
     );

@@ -1,10 +1,11 @@
+import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
+import { processEachItem } from '@/store/listeners/processEachItem';
+import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { readRunIdsWithoutHealthId } from '@/store/runs/runQueries';
 import { runUpdated } from '@/store/runs/runsSlice';
 import { updateHealthId } from '@/store/runs/runStatements';
 import { loadRunRecord } from '@/store/runs/runThunks';
-import { withTimeout } from '@/store/withTimeout';
-import { healthSaveFinished } from './healthSlice';
 
 /** `saveWorkout` is idempotent, so a crash before `healthId` is stored duplicates nothing. */
 function saveRunToHealth(runId: string): AppThunk<Promise<void>> {
@@ -17,19 +18,11 @@ function saveRunToHealth(runId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Saves the runs that the watch could not save. One failure does not stop the rest. */
+/** Saves the runs that the watch could not save. Rejects when one of them stays unsaved. */
 export function saveRunsToHealth(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, healthStore, system }) => {
-    if ((await withTimeout(healthStore.getPermission())) !== 'granted') return;
-    let hasFailed = false;
-    for (const runId of await database.runTransaction(readRunIdsWithoutHealthId)) {
-      try {
-        await dispatch(saveRunToHealth(runId));
-      } catch (error) {
-        system.logError(error);
-        hasFailed = true;
-      }
-    }
-    dispatch(healthSaveFinished({ hasFailed }));
+  return async (dispatch, getState, { database }) => {
+    if (selectHealthPermission(getState()) !== 'granted') return;
+    const runIds = await database.runTransaction(readRunIdsWithoutHealthId);
+    await processEachItem(runIds, (runId) => dispatch(saveRunToHealth(runId)));
   };
 }

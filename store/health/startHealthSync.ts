@@ -1,26 +1,33 @@
 import { type Unsubscribe } from '@/services/Unsubscribe';
-import { createSerialTask } from '@/store/listeners/createSerialTask';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
-import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
+import { startBackgroundTask } from '@/store/listeners/startBackgroundTask';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { selectRunCount } from '@/store/runs/runsSlice';
-import { selectHealthRetryCount } from './healthSlice';
+import {
+  healthRestoreSettled,
+  healthSaveSettled,
+  healthSyncRetried,
+  selectHealthRetryCount,
+} from './healthSlice';
 import { restoreRunsFromHealth } from './restoreRunsFromHealth';
 import { saveRunsToHealth } from './saveRunsToHealth';
 
 /** Keeps the runs in the app and in Health alike. The first read of the permission starts it. */
-export function startHealthSync({ store, services }: ListenerContext): Unsubscribe[] {
-  const { logError, subscribeToForeground } = services.system;
-  const requestSave = createSerialTask(() => store.dispatch(saveRunsToHealth()), logError);
-  const requestRestore = createSerialTask(() => store.dispatch(restoreRunsFromHealth()), logError);
-  function requestSync(): void {
-    requestSave();
-    requestRestore();
-  }
+export function startHealthSync(context: ListenerContext): Unsubscribe[] {
+  const { store, services } = context;
+  const selectors = [selectHealthPermission, selectHealthRetryCount];
   return [
-    subscribeToSelector(store, selectHealthPermission, requestSync),
-    subscribeToForeground(requestSync),
-    subscribeToSelector(store, selectRunCount, requestSave),
-    subscribeToSelector(store, selectHealthRetryCount, requestSave),
+    // Health is unreadable while the phone is locked, so a failure in the background is expected.
+    services.system.subscribeToForeground(() => store.dispatch(healthSyncRetried())),
+    ...startBackgroundTask(context, {
+      thunk: saveRunsToHealth(),
+      selectors: [...selectors, selectRunCount],
+      onSettled: (hasFailed) => store.dispatch(healthSaveSettled({ hasFailed })),
+    }),
+    ...startBackgroundTask(context, {
+      thunk: restoreRunsFromHealth(),
+      selectors,
+      onSettled: (hasFailed) => store.dispatch(healthRestoreSettled({ hasFailed })),
+    }),
   ];
 }

@@ -1,6 +1,6 @@
+import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
 import { attemptAction } from '@/store/toast/attemptAction';
-import { withTimeout } from '@/store/withTimeout';
 import { permissionRead, type PermissionService } from './permissionsSlice';
 
 /** A service that fails counts as denied, so that the screens say it is not working. */

@@ -7,12 +7,12 @@ import {
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
 import { translate } from '@/i18n';
 import { type OpenedFile } from '@/services/files/Files';
+import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
 import { attemptAction } from '@/store/toast/attemptAction';
 import { selectLongestRecentRunM } from '@/store/training/planSelectors';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { commitTrainingEdit } from '@/store/training/trainingStorage';
-import { withTimeout } from '@/store/withTimeout';
 
 export type ImportChoices = Pick<AdoptionRequest, 'sharedPlan' | 'sharedFrom' | 'timing'>;
 

@@ -1,61 +1,50 @@
+import difference from 'lodash/difference';
 import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
 import { listReminders, type Reminder } from '@/core/reminders/listReminders';
 import { type Notifier } from '@/services/notifier/Notifier';
 import { type Unsubscribe } from '@/services/Unsubscribe';
-import { createSerialTask } from '@/store/listeners/createSerialTask';
+import { withTimeout } from '@/services/withTimeout';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
-import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
+import { startBackgroundTask } from '@/store/listeners/startBackgroundTask';
 import { selectNotificationPermission } from '@/store/permissions/permissionsSlice';
-import { attemptAction } from '@/store/toast/attemptAction';
+import { createFailureReporter } from '@/store/toast/createFailureReporter';
 import { selectTraining } from '@/store/training/trainingSlice';
-import { withTimeout } from '@/store/withTimeout';
 
-/** Makes `expected` the pending reminders. A null `scheduled` means that those are unknown. */
-async function replaceReminders(
-  notifier: Notifier,
-  scheduled: Reminder[] | null,
-  expected: Reminder[],
-): Promise<void> {
-  if (scheduled === null) await notifier.cancelAllReminders();
-  for (const { sessionId } of differenceWith(scheduled, expected, isEqual)) {
-    await notifier.cancelReminder(sessionId);
-  }
-  for (const { sessionId, date, time, title } of differenceWith(
-    expected,
-    scheduled ?? [],
-    isEqual,
-  )) {
-    if ((await notifier.scheduleReminder(sessionId, date, time, title)) === 'denied') return;
+/** Leaves the others pending, so that they survive a failure or a suspension of the app. */
+async function cancelUnexpectedReminders(notifier: Notifier, expected: Reminder[]): Promise<void> {
+  if (expected.length === 0) return withTimeout(notifier.cancelAllReminders());
+  const pendingIds = await withTimeout(notifier.listReminderIds());
+  const expectedIds = expected.map(({ sessionId }) => sessionId);
+  for (const sessionId of difference(pendingIds, expectedIds)) {
+    await withTimeout(notifier.cancelReminder(sessionId));
   }
 }
 
 /** Keeps the pending reminders equal to those that the plan and the settings call for. */
-export function startReminderSync({ store, services }: ListenerContext): Unsubscribe[] {
-  const { clock, notifier, system } = services;
-  let scheduled: Reminder[] | null = null;
+export function startReminderSync(context: ListenerContext): Unsubscribe[] {
+  const { store, services } = context;
+  const { clock, notifier } = services;
+  // Empty unless the last update was completed.
+  let scheduled: Reminder[] = [];
 
   async function updateReminders(): Promise<void> {
     const state = store.getState();
-    if (selectNotificationPermission(state) !== 'granted') {
-      scheduled = null;
-      return;
-    }
     const expected = listReminders(selectTraining(state), clock.getNow());
-    const isUpdated = await store.dispatch(
-      attemptAction(
-        () => withTimeout(replaceReminders(notifier, scheduled, expected)),
-        'reminders.updateFailed',
-      ),
-    );
-    scheduled = isUpdated ? expected : null;
+    const changed = differenceWith(expected, scheduled, isEqual);
+    scheduled = [];
+    await cancelUnexpectedReminders(notifier, expected);
+    if (selectNotificationPermission(state) !== 'granted') return;
+    for (const { sessionId, date, time, title } of changed) {
+      const result = await withTimeout(notifier.scheduleReminder(sessionId, date, time, title));
+      if (result === 'denied') return;
+    }
+    scheduled = expected;
   }
 
-  const requestUpdate = createSerialTask(updateReminders, system.logError);
-  requestUpdate();
-  return [
-    subscribeToSelector(store, selectTraining, requestUpdate),
-    subscribeToSelector(store, selectNotificationPermission, requestUpdate),
-    system.subscribeToForeground(requestUpdate),
-  ];
+  return startBackgroundTask(context, {
+    thunk: updateReminders,
+    selectors: [selectTraining, selectNotificationPermission],
+    onSettled: createFailureReporter(store, 'reminders.updateFailed'),
+  });
 }

@@ -1,14 +1,21 @@
 import { type RunDetails, runDetailsSchema, type RunSummary } from '@/core/runs/schema';
-import { type SqlConnection } from '@/services/database/Database';
+import { type SqlConnection, type SqlValue } from '@/services/database/Database';
+import { parseStoredJson } from '@/store/storage/parseStoredJson';
 
 /** A run from Health lacks the step results and the cues of the watch's own recording. */
 export type RunOrigin = 'watch' | 'health';
 
-/** A row of `runs`. It has no `sessionId`, because the plan's `session.runId` holds that link. */
+/** A listed run. It has no `sessionId`, because the plan's `session.runId` holds that link. */
 export interface StoredRun extends Omit<RunSummary, 'sessionId'> {
   origin: RunOrigin;
   /** The `points` of an SVG polyline in the unit square, or null without a route. */
   thumbnailPoints: string | null;
+}
+
+/** A run and the session that it was recorded for. */
+export interface SessionRun {
+  runId: string;
+  sessionId: string;
 }
 
 const SELECT_RUNS = `
@@ -37,20 +44,53 @@ export function readRunsById(connection: SqlConnection, runIds: string[]): Promi
   ]);
 }
 
+/** Oldest first. */
+export function readSessionRuns(
+  connection: SqlConnection,
+  sessionIds: string[],
+): Promise<SessionRun[]> {
+  return connection.queryRows(
+    `SELECT id AS runId, session_id AS sessionId FROM runs
+    WHERE session_id IN (SELECT value FROM json_each(?)) ORDER BY start_epoch_ms`,
+    [JSON.stringify(sessionIds)],
+  );
+}
+
+/** Returns null when the details are missing or damaged. */
 export async function readRunDetails(
   connection: SqlConnection,
   runId: string,
-): Promise<RunDetails> {
+): Promise<RunDetails | null> {
   const [row] = await connection.queryRows<{ json: string }>(
     'SELECT json FROM run_details WHERE run_id = ?',
     [runId],
   );
-  return runDetailsSchema.parse(JSON.parse(row.json));
+  return (row && parseStoredJson(row.json, runDetailsSchema)) ?? null;
 }
 
-async function readIds(connection: SqlConnection, sql: string): Promise<string[]> {
-  const rows = await connection.queryRows<{ id: string }>(sql);
+async function readIds(
+  connection: SqlConnection,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<string[]> {
+  const rows = await connection.queryRows<{ id: string }>(sql, parameters);
   return rows.map((row) => row.id);
+}
+
+/** Returns those of `runIds` that are not stored, in the same order. */
+export function readMissingRunIds(connection: SqlConnection, runIds: string[]): Promise<string[]> {
+  return readIds(
+    connection,
+    'SELECT value AS id FROM json_each(?) WHERE value NOT IN (SELECT runs.id FROM runs)',
+    [JSON.stringify(runIds)],
+  );
+}
+
+export function readRestoredRunIdsWithoutRoute(connection: SqlConnection): Promise<string[]> {
+  return readIds(
+    connection,
+    `SELECT id FROM runs WHERE origin = 'health' AND thumbnail_points IS NULL`,
+  );
 }
 
 export function readRunIds(connection: SqlConnection): Promise<string[]> {

@@ -13,11 +13,12 @@ export async function insertRunRows(
 ): Promise<void> {
   await connection.runStatement(
     `INSERT INTO runs (
-      id, kind, start, start_epoch_ms, duration_s, distance_m, avg_pace_s, avg_hr, effort,
-      health_id, origin, five_k_seconds, thumbnail_points
-    ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      id, session_id, kind, start, start_epoch_ms, duration_s, distance_m, avg_pace_s, avg_hr,
+      effort, health_id, origin, five_k_seconds, thumbnail_points
+    ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       run.id,
+      run.sessionId,
       run.kind,
       run.start,
       getEpochMs(run.start),

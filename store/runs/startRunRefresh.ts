@@ -1,28 +1,26 @@
 import { type Unsubscribe } from '@/services/Unsubscribe';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
-import { createSerialTask } from '@/store/listeners/createSerialTask';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
-import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
+import { startBackgroundTask } from '@/store/listeners/startBackgroundTask';
 import { selectTraining } from '@/store/training/trainingSlice';
-import { removeRuns } from './runThunks';
+import { completeSessionsOfRuns, removeRuns } from './runStorage';
 
 function refreshRuns(): AppThunk<Promise<void>> {
   return (dispatch, getState, { database }) =>
-    database.runTransaction((transaction) =>
-      dispatch(removeRuns(transaction, selectTraining(getState()).deletedRunIds)),
-    );
+    database.runTransaction(async (transaction) => {
+      await dispatch(removeRuns(transaction, selectTraining(getState()).deletedRunIds));
+      await dispatch(completeSessionsOfRuns(transaction));
+    });
 }
 
-/** A sync can bring tombstones and links to runs, and a new day changes the weekly statistics. */
-export function startRunRefresh({ store, services }: ListenerContext): Unsubscribe[] {
-  const requestRefresh = createSerialTask(
-    () => store.dispatch(refreshRuns()),
-    services.system.logError,
-  );
-  requestRefresh();
-  return [
-    subscribeToSelector(store, selectTraining, requestRefresh),
-    subscribeToSelector(store, selectToday, requestRefresh),
-  ];
+/**
+ * A sync can bring tombstones, links to runs and the plan that a stored run belongs to. A new day
+ * changes the weekly statistics.
+ */
+export function startRunRefresh(context: ListenerContext): Unsubscribe[] {
+  return startBackgroundTask(context, {
+    thunk: refreshRuns(),
+    selectors: [selectTraining, selectToday],
+  });
 }

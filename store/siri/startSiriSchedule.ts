@@ -1,22 +1,23 @@
 import { createScheduleSnapshot } from '@/core/watch/createScheduleSnapshot';
 import { type Unsubscribe } from '@/services/Unsubscribe';
+import { withTimeout } from '@/services/withTimeout';
 import { selectToday } from '@/store/calendar/calendarSlice';
-import { createSerialTask } from '@/store/listeners/createSerialTask';
+import { type AppThunk } from '@/store/createStore';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
-import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
+import { startBackgroundTask } from '@/store/listeners/startBackgroundTask';
 import { selectTraining } from '@/store/training/trainingSlice';
 
+function publishSchedule(): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { siri }) => {
+    const snapshot = createScheduleSnapshot(selectTraining(getState()), selectToday(getState()));
+    return withTimeout(siri.publishSchedule(snapshot));
+  };
+}
+
 /** Keeps Siri's answers in step with the plan and the date. */
-export function startSiriSchedule({ store, services }: ListenerContext): Unsubscribe[] {
-  function publishSchedule(): Promise<void> {
-    const state = store.getState();
-    const snapshot = createScheduleSnapshot(selectTraining(state), selectToday(state));
-    return services.siri.publishSchedule(snapshot);
-  }
-  const requestPublish = createSerialTask(publishSchedule, services.system.logError);
-  requestPublish();
-  return [
-    subscribeToSelector(store, selectTraining, requestPublish),
-    subscribeToSelector(store, selectToday, requestPublish),
-  ];
+export function startSiriSchedule(context: ListenerContext): Unsubscribe[] {
+  return startBackgroundTask(context, {
+    thunk: publishSchedule(),
+    selectors: [selectTraining, selectToday],
+  });
 }

@@ -5,7 +5,6 @@ import { loadRuns } from '@/store/runs/loadRuns';
 import { migrateDatabase } from '@/store/storage/migrations';
 import { loadSyncState } from '@/store/sync/syncStorage';
 import { loadTraining } from '@/store/training/trainingStorage';
-import { withTimeout } from '@/store/withTimeout';
 import { startupStatusChanged } from './startupSlice';
 
 /** A failure leaves the database as it is, so that a retry or a later release can still open it. */
@@ -13,16 +12,14 @@ export function loadStoredData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { database, system }) => {
     dispatch(startupStatusChanged('loading'));
     try {
-      await withTimeout(
-        database.runTransaction(async (transaction) => {
-          await migrateDatabase(transaction);
-          await dispatch(loadDeviceState(transaction));
-          await dispatch(loadSyncState(transaction));
-          await dispatch(loadTraining(transaction));
-          await dispatch(loadRuns(transaction));
-          await dispatch(loadPaceUpdate(transaction));
-        }),
-      );
+      await database.runTransaction(async (transaction) => {
+        await migrateDatabase(transaction);
+        await dispatch(loadDeviceState(transaction));
+        await dispatch(loadSyncState(transaction));
+        await dispatch(loadTraining(transaction));
+        await dispatch(loadRuns(transaction));
+        await dispatch(loadPaceUpdate(transaction));
+      });
       dispatch(startupStatusChanged('ready'));
     } catch (error) {
       system.logError(error);

@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
 import { type SqlConnection } from '@/services/database/Database';
+import { parseStoredJson } from './parseStoredJson';
 
 /** A single JSON value that is always read and written whole. */
 export interface DocumentType<Value> {
@@ -7,6 +8,10 @@ export interface DocumentType<Value> {
   schema: z.ZodMiniType<Value>;
 }
 
+/**
+ * Returns null when the document is missing or damaged. A damaged one moves to the key
+ * `damaged:<key>`, so that the next write does not erase it.
+ */
 export async function readDocument<Value>(
   connection: SqlConnection,
   { key, schema }: DocumentType<Value>,
@@ -15,10 +20,17 @@ export async function readDocument<Value>(
     'SELECT json FROM documents WHERE key = ?',
     [key],
   );
-  return row ? schema.parse(JSON.parse(row.json)) : null;
+  if (!row) return null;
+  const value = parseStoredJson(row.json, schema);
+  if (value !== undefined) return value;
+  await connection.runStatement('UPDATE OR REPLACE documents SET key = ? WHERE key = ?', [
+    `damaged:${key}`,
+    key,
+  ]);
+  return null;
 }
 
-/** Validates `value` first, so that no write can make the next launch fail. */
+/** Validates `value` first, so that no write can leave the document unreadable. */
 export async function writeDocument<Value>(
   connection: SqlConnection,
   { key, schema }: DocumentType<Value>,

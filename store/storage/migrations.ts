@@ -11,7 +11,8 @@ const MIGRATIONS = [
       );
 
       CREATE TABLE runs (
-        id TEXT PRIMARY KEY,
+        id TEXT PRIMARY KEY NOT NULL,
+        session_id TEXT,
         kind TEXT NOT NULL,
         start TEXT NOT NULL,
         start_epoch_ms INTEGER NOT NULL,
@@ -26,8 +27,10 @@ const MIGRATIONS = [
         thumbnail_points TEXT
       );
       CREATE INDEX runs_by_start ON runs (start_epoch_ms, id);
+      CREATE INDEX runs_by_session ON runs (session_id);
       CREATE INDEX runs_by_five_k ON runs (five_k_seconds);
       CREATE INDEX runs_without_health_id ON runs (start_epoch_ms) WHERE health_id IS NULL;
+      CREATE INDEX runs_without_route ON runs (origin) WHERE thumbnail_points IS NULL;
 
       CREATE TABLE run_details (
         run_id TEXT PRIMARY KEY,

@@ -22,7 +22,7 @@ export function startCloudSync({ store, services }: ListenerContext): Unsubscrib
     const outcome = await store.dispatch(syncWithCloud());
     if (outcome === 'retrying') retryTimer.scheduleRetry();
     else retryTimer.resetBackoff();
-    if (outcome === 'synced') requestSave();
+    requestSave();
   }
 
   function handleAccountChange(): void {

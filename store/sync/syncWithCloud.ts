@@ -2,10 +2,10 @@ import isEqual from 'lodash/isEqual';
 import { mergeTrainingData } from '@/core/sync/mergeTrainingData';
 import { packTrainingData, parseSyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { isFreshInstall, type TrainingData } from '@/core/sync/trainingData';
+import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
 import { selectTraining } from '@/store/training/trainingSlice';
 import { writeTraining } from '@/store/training/trainingStorage';
-import { withTimeout } from '@/store/withTimeout';
 import { selectIsAccountUnconfirmed, syncEnded, type SyncOutcome, syncStarted } from './syncSlice';
 
 /** Reads the local data inside the transaction, so that an edit made during the pull is kept. */

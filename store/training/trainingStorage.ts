@@ -1,10 +1,12 @@
 import { recordEdits } from '@/core/sync/recordEdits';
 import { type TrainingData, trainingDataSchema } from '@/core/sync/trainingData';
+import { translate } from '@/i18n';
 import { type Transaction } from '@/services/database/Database';
 import { type AppThunk } from '@/store/createStore';
 import { writeDeviceState } from '@/store/device/deviceStorage';
 import { commitTransaction } from '@/store/storage/commitTransaction';
 import { readDocument, writeDocument } from '@/store/storage/documents';
+import { toastShown } from '@/store/toast/toastSlice';
 import { selectTraining, trainingChanged } from './trainingSlice';
 
 const TRAINING_DOCUMENT = { key: 'training', schema: trainingDataSchema };
@@ -12,10 +14,19 @@ const TRAINING_DOCUMENT = { key: 'training', schema: trainingDataSchema };
 /** Returns the edited data, or its argument to change nothing. */
 export type TrainingEdit = (training: TrainingData) => TrainingData;
 
+/** The document and its revision are written together, so one without the other means damage. */
 export function loadTraining(transaction: Transaction): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const training = await readDocument(transaction, TRAINING_DOCUMENT);
-    if (training) dispatch(trainingChanged(training));
+    const hasRevision = getState().device.trainingRevision !== null;
+    if (training) {
+      dispatch(trainingChanged(training));
+      if (!hasRevision) await dispatch(writeTraining(transaction, training));
+    } else if (hasRevision) {
+      // As on a fresh install, iCloud restores the data, and neither it nor the watch is overwritten.
+      await dispatch(writeDeviceState(transaction, { trainingRevision: null }));
+      dispatch(toastShown(translate('startup.damagedPlan')));
+    }
   };
 }
 

@@ -4,44 +4,51 @@ import {
   serializeMessage,
   type WatchMessage,
 } from '@/core/watch/messages';
+import { type InboxMessage, type WatchLink } from '@/services/watchLink/WatchLink';
+import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
-import { commitDeviceState } from '@/store/device/deviceStorage';
+import { processEachItem } from '@/store/listeners/processEachItem';
 import { saveRun } from '@/store/runs/runThunks';
-import { withTimeout } from '@/store/withTimeout';
+import { saveWatchRevision } from './saveWatchRevision';
 
-/** Returns whether the message is handled and can be deleted. */
-function handleMessage(message: WatchMessage): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { watchLink }) => {
-    switch (message.type) {
-      case 'contextAcknowledged': {
-        const isStale = message.revision !== getState().device.trainingRevision;
-        return isStale || dispatch(commitDeviceState({ watchRevision: message.revision }));
-      }
-      case 'run': {
-        const isStored = await dispatch(saveRun(message.run));
-        if (!isStored) return false;
-        const acknowledgement = serializeMessage({
-          version: MESSAGE_VERSION,
-          type: 'runAcknowledged',
-          runId: message.run.id,
-        });
-        await withTimeout(watchLink.sendMessage(acknowledgement));
-        return true;
-      }
+function storeMessage(message: WatchMessage): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (message.type === 'run') {
+      await dispatch(saveRun(message.run));
+    } else if (message.revision === getState().device.trainingRevision) {
+      await dispatch(saveWatchRevision(message.revision));
     }
   };
 }
 
-/** Deletes each message only after its effect is committed, so a crash repeats it at worst. */
+async function acknowledgeMessage(watchLink: WatchLink, message: WatchMessage): Promise<void> {
+  if (message.type !== 'run') return;
+  const runId = message.run.id;
+  const text = serializeMessage({ version: MESSAGE_VERSION, type: 'runAcknowledged', runId });
+  await withTimeout(watchLink.sendMessage(text));
+}
+
+/** Deletes the message only after its effect is committed, so a crash repeats it at worst. */
+function processMessage({ id, text }: InboxMessage): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { system, watchLink }) => {
+    const result = parseWatchMessage(text);
+    // A newer message waits for an update. The watch resends a run whose message was damaged.
+    if (result.success) await dispatch(storeMessage(result.data));
+    else if (result.error === 'newerVersion') return;
+    try {
+      if (result.success) await acknowledgeMessage(watchLink, result.data);
+      await withTimeout(watchLink.deleteInboxMessage(id));
+    } catch (error) {
+      // The runner misses nothing, and the next pass over the inbox repeats both calls.
+      system.logError(error);
+    }
+  };
+}
+
+/** Rejects when the inbox cannot be read or one of its messages cannot be stored. */
 export function processInbox(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { watchLink }) => {
-    for (const { id, text } of await withTimeout(watchLink.listInboxMessages())) {
-      const result = parseWatchMessage(text);
-      // The watch resends a run whose message was damaged. A newer message waits for an update.
-      const isFinished = result.success
-        ? await dispatch(handleMessage(result.data))
-        : result.error === 'unreadable';
-      if (isFinished) await withTimeout(watchLink.deleteInboxMessage(id));
-    }
+    const messages = await withTimeout(watchLink.listInboxMessages());
+    await processEachItem(messages, (message) => dispatch(processMessage(message)));
   };
 }

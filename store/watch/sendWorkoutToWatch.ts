@@ -1,8 +1,8 @@
 import { MESSAGE_VERSION, serializeMessage } from '@/core/watch/messages';
 import { type Workout, workoutSchema } from '@/core/workout/schema';
 import { type Services } from '@/services/Services';
+import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
-import { withTimeout } from '@/store/withTimeout';
 import { type RequestStatus, workoutRequestChanged } from './watchSlice';
 
 async function deliverMessage(

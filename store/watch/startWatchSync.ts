@@ -1,22 +1,25 @@
 import { createWatchDocument } from '@/core/sync/createWatchDocument';
 import { MESSAGE_VERSION, serializeMessage } from '@/core/watch/messages';
 import { type Unsubscribe } from '@/services/Unsubscribe';
+import { withTimeout } from '@/services/withTimeout';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
-import { createSerialTask } from '@/store/listeners/createSerialTask';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
-import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
+import { startBackgroundTask } from '@/store/listeners/startBackgroundTask';
+import { createFailureReporter } from '@/store/toast/createFailureReporter';
 import { selectTraining } from '@/store/training/trainingSlice';
-import { withTimeout } from '@/store/withTimeout';
 import { processInbox } from './processInbox';
+import { saveWatchRevision } from './saveWatchRevision';
 import { pairingRead } from './watchSlice';
 
 function sendContext(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, watchLink }) => {
     const pairing = await withTimeout(watchLink.getPairing());
     dispatch(pairingRead(pairing));
+    // A watch app that is installed later starts without the plan.
+    if (pairing !== 'installed') return dispatch(saveWatchRevision(null));
     const revision = getState().device.trainingRevision;
-    if (pairing !== 'installed' || revision === null) return;
+    if (revision === null) return;
     const context = serializeMessage({
       version: MESSAGE_VERSION,
       type: 'context',
@@ -29,17 +32,18 @@ function sendContext(): AppThunk<Promise<void>> {
 }
 
 /** Sends the training data to the watch, and stores what the watch sends back. */
-export function startWatchSync({ store, services }: ListenerContext): Unsubscribe[] {
-  const { system, watchLink } = services;
-  const requestSend = createSerialTask(() => store.dispatch(sendContext()), system.logError);
-  const requestReceive = createSerialTask(() => store.dispatch(processInbox()), system.logError);
-  requestSend();
-  requestReceive();
+export function startWatchSync(context: ListenerContext): Unsubscribe[] {
+  const { subscribeToInbox, subscribeToPairing } = context.services.watchLink;
   return [
-    subscribeToSelector(store, selectTraining, requestSend),
-    watchLink.subscribeToPairing(requestSend),
-    system.subscribeToForeground(requestSend),
-    watchLink.subscribeToInbox(requestReceive),
-    system.subscribeToForeground(requestReceive),
+    ...startBackgroundTask(context, {
+      thunk: sendContext(),
+      selectors: [selectTraining],
+      eventSources: [subscribeToPairing],
+    }),
+    ...startBackgroundTask(context, {
+      thunk: processInbox(),
+      eventSources: [subscribeToInbox, subscribeToPairing],
+      onSettled: createFailureReporter(context.store, 'watchLink.receiveFailed'),
+    }),
   ];
 }

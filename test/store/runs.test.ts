@@ -56,7 +56,7 @@ describe('saveRun', () => {
   it('stores nothing when the session cannot be written', async () => {
     const { store, services } = await launchSeededStore({ program });
     await executeSql(services, 'DROP TABLE documents');
-    expect(await store.dispatch(saveRun(sessionRun))).toBe(false);
+    await expect(store.dispatch(saveRun(sessionRun))).rejects.toThrow('no such table');
     expect(await store.dispatch(loadRunRecord(sessionRun.id))).toBeNull();
     expect(selectLoadedRuns(store.getState())).toEqual([]);
   });
