@@ -49,9 +49,12 @@ export function hasGps({ lastFix }: Odometer, elapsedS: number): boolean {
   return lastFix !== null && elapsedS - lastFix.elapsedS <= GPS_GAP_S;
 }
 
-/** Ignores a fix that precedes the latest measurement, such as a cached one from before a resume. */
 export function addFix(odometer: Odometer, fix: LocationSample): Odometer {
-  if (fix.elapsedS < odometer.measurement.elapsedS) return odometer;
+  // A fix arrives after it was measured, so it can precede the pedometer's measurement or a resume.
+  // It adds no distance then, but it shows that GPS is back, which ends the pedometer's counting.
+  if (fix.elapsedS < odometer.measurement.elapsedS) {
+    return hasGps(odometer, fix.elapsedS) ? odometer : { ...odometer, lastFix: fix };
+  }
   const tracker = updateTracker(odometer.tracker, fix);
   const measurement = {
     elapsedS: fix.elapsedS,

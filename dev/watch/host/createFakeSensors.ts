@@ -8,6 +8,8 @@ export interface SensorInput {
   heartRateBpm: number | null;
   /** Cumulative from any origin. */
   pedometerDistanceM?: number | null;
+  /** How long before its delivery `location` was measured. */
+  locationAgeMs?: number;
 }
 
 interface FakeSensors {
@@ -27,7 +29,10 @@ export function createFakeSensors(): FakeSensors {
         session = { usesLocation: effect.usesLocation, pedometerOriginM: lastPedometerM };
       }
     },
-    createEvents({ location, heartRateBpm, pedometerDistanceM = null }, epochMs) {
+    createEvents(
+      { location, heartRateBpm, pedometerDistanceM = null, locationAgeMs = 0 },
+      epochMs,
+    ) {
       lastPedometerM = pedometerDistanceM ?? lastPedometerM;
       if (!session) return [];
       const events: HostEvent[] = [];
@@ -42,7 +47,7 @@ export function createFakeSensors(): FakeSensors {
         const { lat, lon, horizontalAccuracyM, speedMps } = location;
         events.push({
           type: 'location',
-          fixEpochMs: epochMs,
+          fixEpochMs: epochMs - locationAgeMs,
           lat,
           lon,
           horizontalAccuracyM,

@@ -94,6 +94,13 @@ describe('a GPS gap', () => {
     expect(Math.abs(watch.finishRun().distanceM - (50 + gapS) * 4)).toBeLessThan(5);
   });
 
+  it.each([400, 3000])('ends although each fix arrives %d ms late', (locationAgeMs) => {
+    const watch = launchWorkout();
+    watch.runFor(30, 324, NO_GPS);
+    watch.runFor(30, 324, { locationAgeMs });
+    expect(watch.getViewOfType('live').state).toBe('onPace');
+  });
+
   it('still ends a distance step', () => {
     const watch = launchWorkout({ kind: 'easy', steps: [createStep('distance', 400)] });
     watch.runFor(121, 300, NO_GPS);
