@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { getEpochMs } from '@/core/calendar/timestamp';
 import { convertToEpochMs } from '@/core/runs/clockTime';
 import { RUN_START } from '@/core/runs/computeSplits';
@@ -5,16 +6,19 @@ import { createHealthMetadata } from '@/core/runs/healthMetadata';
 import { type HealthWorkout } from './protocol/effects';
 import { type AssembledRun } from './storage/assembleRun';
 
+/** Millimeters, in which a mile is exact. */
+const DISTANCE_DECIMAL_COUNT = 3;
+
 /** Converts a run, whose times exclude pauses, to the wall-clock times that Health stores. */
-export function createHealthWorkout({ record, route }: AssembledRun): HealthWorkout {
-  const { samples, pauses } = record;
-  const distanceSamples = samples.slice(1).map((after, index) => {
-    const before = samples[index];
+export function createHealthWorkout(record: AssembledRun): HealthWorkout {
+  const { samples, route, pauses } = record;
+  const distanceSamples = samples.map((after, index) => {
+    const before = samples[index - 1] ?? RUN_START;
     const endEpochMs = convertToEpochMs(record, after.elapsedS);
     return {
       startEpochMs: endEpochMs - Math.floor((after.elapsedS - before.elapsedS) * 1000),
       endEpochMs,
-      distanceM: after.distanceM - before.distanceM,
+      distanceM: round(after.distanceM - before.distanceM, DISTANCE_DECIMAL_COUNT),
     };
   });
   return {

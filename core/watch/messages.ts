@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import { timestampSchema } from '@/core/calendar/timestamp';
-import { runRecordSchema } from '@/core/runs/schema';
+import { routePointSchema, runRecordSchema, runSampleSchema } from '@/core/runs/schema';
 import { parseVersionedJson, type VersionedResult } from '@/core/sync/parseVersionedJson';
 import { syncDocumentSchema } from '@/core/sync/syncDocument';
 import { workoutSchema } from '@/core/workout/schema';
+import { createRowsSchema, packRows } from './rows';
 
 // The messages between phone and watch. Native code carries them as opaque JSON text.
 
@@ -31,8 +32,13 @@ const phoneMessageSchema = z.discriminatedUnion('type', [
   z.object({ version, type: z.literal('runAcknowledged'), runId: z.uuid() }),
 ]);
 
+const packedRunSchema = z.extend(runRecordSchema, {
+  samples: createRowsSchema(runSampleSchema),
+  route: createRowsSchema(routePointSchema),
+});
+
 const watchMessageSchema = z.discriminatedUnion('type', [
-  z.object({ version, type: z.literal('run'), run: runRecordSchema }),
+  z.object({ version, type: z.literal('run'), run: packedRunSchema }),
   z.object({ version, type: z.literal('contextAcknowledged'), revision: z.string() }),
 ]);
 
@@ -43,7 +49,10 @@ export type PhoneMessage = z.infer<typeof phoneMessageSchema>;
 export type WatchMessage = z.infer<typeof watchMessageSchema>;
 
 export function serializeMessage(message: PhoneMessage | WatchMessage): string {
-  return JSON.stringify(message);
+  if (message.type !== 'run') return JSON.stringify(message);
+  const samples = packRows(runSampleSchema, message.run.samples);
+  const route = packRows(routePointSchema, message.run.route);
+  return JSON.stringify({ ...message, run: { ...message.run, samples, route } });
 }
 
 export function parsePhoneMessage(text: string): VersionedResult<PhoneMessage> {

@@ -3,7 +3,7 @@ import { MESSAGE_VERSION, serializeMessage } from './messages';
 import { type Effect } from './protocol/effects';
 import { type EventOfType } from './protocol/events';
 import { type WatchState } from './state';
-import { assembleRun } from './storage/assembleRun';
+import { assembleRun, extendToTotals } from './storage/assembleRun';
 import { getRunId } from './storage/fileNames';
 import { deleteRunLog, parseRunLog, readRunLog } from './storage/runLog';
 import { keepState, type Transition } from './transition';
@@ -46,19 +46,28 @@ export function isOutboxFile({ outbox }: WatchState, fileName: string): boolean 
   return outbox.runIds.includes(getRunId(fileName));
 }
 
+/** The history supplies the header and the totals that a damaged log or a full disk has lost. */
+function restoreRun({ history }: WatchState, runId: string, logText: string): RunRecord | null {
+  const { header, series } = parseRunLog(logText);
+  const summary = history.savedRuns.find(({ id }) => id === runId);
+  if (!summary) return header && assembleRun(header, series);
+  const totals = { elapsedS: summary.durationS, distanceM: summary.distanceM };
+  const healthId = header?.healthId ?? null;
+  return assembleRun({ ...summary, healthId }, extendToTotals(series, totals));
+}
+
 /** An unreadable log stays on disk and is read again at the next launch. */
 export function resendRun(
   state: WatchState,
   { fileName, text }: EventOfType<'fileRead'>,
 ): Transition {
-  const { header, batches } = parseRunLog(text);
-  if (!header) {
-    return {
-      state: dequeueRun(state, getRunId(fileName)),
-      effects: [{ type: 'logError', message: `The run log ${fileName} has no readable header` }],
-    };
-  }
-  return { state, effects: [sendRun(assembleRun(header, batches).record)] };
+  const runId = getRunId(fileName);
+  const run = restoreRun(state, runId, text);
+  if (run) return { state, effects: [sendRun(run)] };
+  return {
+    state: dequeueRun(state, runId),
+    effects: [{ type: 'logError', message: `The run log ${fileName} has no readable header` }],
+  };
 }
 
 export function acknowledgeRun(state: WatchState, runId: string): Transition {

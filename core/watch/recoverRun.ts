@@ -18,7 +18,7 @@ const MAX_AUTORESUME_GAP_MS = 60_000;
 
 /** Applies the sensor events since the checkpoint. Applying an event twice changes nothing. */
 function replayJournal(run: ActiveRun, journalText = ''): ActiveRun {
-  return parseJsonLines(journalText, sensorEventSchema)
+  return [...parseJsonLines(journalText, sensorEventSchema)]
     .filter((event) => event.epochMs >= run.clock.epochMs)
     .reduce(advanceRun, run);
 }

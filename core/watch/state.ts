@@ -37,8 +37,9 @@ export interface RunScreen {
   run: ActiveRun;
 }
 
-export interface SummaryScreen extends AssembledRun {
+export interface SummaryScreen {
   name: 'summary' | 'discardConfirmation' | 'saving';
+  record: AssembledRun;
   /** When the run saves itself, or the wait for Health times out. */
   deadlineEpochMs: number;
 }

@@ -52,9 +52,9 @@ export function receiveDocument(previous: WatchState, document: SyncDocument): T
   };
 }
 
-export function recordSavedRun(previous: WatchState, run: RunSummary): Transition {
-  const savedRuns = [...previous.history.savedRuns, runSummarySchema.parse(run)];
-  const history = { ...previous.history, savedRuns: savedRuns.slice(-MAX_SAVED_RUN_COUNT) };
-  const state = { ...previous, history };
-  return { state, effects: [writeHistory(history), publishSnapshot(state)] };
+export function recordSavedRun(state: WatchState, run: RunSummary): Transition {
+  const otherRuns = state.history.savedRuns.filter(({ id }) => id !== run.id);
+  const savedRuns = [...otherRuns, runSummarySchema.parse(run)];
+  const history = { ...state.history, savedRuns: savedRuns.slice(-MAX_SAVED_RUN_COUNT) };
+  return { state: { ...state, history }, effects: [writeHistory(history)] };
 }

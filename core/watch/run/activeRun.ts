@@ -38,6 +38,7 @@ export interface ActiveRun {
   batch: RunBatch;
   checkpointElapsedMs: number;
   lastSampleS: number;
+  lastPositionS: number;
   lastSplitS: number;
 }
 

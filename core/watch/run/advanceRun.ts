@@ -14,11 +14,14 @@ import {
   getRunTotals,
   type RunClock,
 } from './activeRun';
-import { recordMeasurement, recordSample, recordStepUpdate } from './recording';
+import {
+  isPositionDue,
+  isSampleDue,
+  recordPosition,
+  recordSample,
+  recordStepUpdate,
+} from './recording';
 import { type SensorReadings, updateReadings } from './sensorReadings';
-
-/** The longest interval that Health recommends between route points. */
-const SAMPLE_INTERVAL_S = 3;
 
 /** A system clock that is set back does not take time off the run. */
 function advanceClock(clock: RunClock, nowEpochMs: number): RunClock {
@@ -57,7 +60,8 @@ function applyMeasurement(previous: ActiveRun, before: DistanceSample): ActiveRu
   const splitDistanceM = METERS_PER_UNIT[previous.setup.settings.units];
   const boundaries = findSplitBoundaries(before, after, splitDistanceM);
   const run = completeSteps(boundaries.reduce(completeSplit, previous), before, after);
-  return isSampleDue(run, after.elapsedS) ? recordMeasurement(run) : run;
+  if (isPositionDue(run, after.elapsedS)) return recordPosition(run);
+  return isSampleDue(run, after.elapsedS) ? recordSample(run, after) : run;
 }
 
 /** Timed steps end and heart rate is recorded also while no sensor measures distance. */
@@ -69,10 +73,6 @@ function applyElapsedTime(previous: ActiveRun): ActiveRun {
   return isDistanceUnknown && isSampleDue(run, elapsedS)
     ? recordSample(run, { elapsedS, distanceM: null })
     : run;
-}
-
-function isSampleDue({ lastSampleS }: ActiveRun, elapsedS: number): boolean {
-  return Math.round(elapsedS - lastSampleS) >= SAMPLE_INTERVAL_S;
 }
 
 /** Advances the run to the time of `event`, and applies its sensor reading if it has one. */

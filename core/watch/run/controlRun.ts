@@ -3,6 +3,7 @@ import { createCueSchedule } from '@/core/cues/scheduleCues';
 import { RUN_START } from '@/core/runs/computeSplits';
 import { type DistanceSample } from '@/core/runs/schema';
 import { type EventEnvelope } from '@/core/watch/protocol/events';
+import { createBatch } from '@/core/watch/storage/runLog';
 import { estimateEffort } from '@/core/workout/estimateEffort';
 import { estimateWorkout } from '@/core/workout/estimates';
 import { createOdometer, type Odometer } from '@/core/workout/odometer';
@@ -15,7 +16,7 @@ import {
   type RunClock,
   type RunSetup,
 } from './activeRun';
-import { createBatch, recordItems, recordMeasurement, recordStepUpdate } from './recording';
+import { recordItems, recordPosition, recordStepUpdate } from './recording';
 import { type SensorReadings } from './sensorReadings';
 
 const MAX_STARTING_FIX_AGE_MS = 2500;
@@ -33,7 +34,7 @@ export function startRun(
 ): ActiveRun {
   const { workout, sessionId, fiveKSeconds } = setup;
   const clock = { epochMs, elapsedMs: 0 };
-  return recordMeasurement({
+  return recordPosition({
     header: {
       id,
       sessionId,
@@ -51,6 +52,7 @@ export function startRun(
     batch: createBatch(0),
     checkpointElapsedMs: 0,
     lastSampleS: 0,
+    lastPositionS: 0,
     lastSplitS: 0,
   });
 }
@@ -58,7 +60,7 @@ export function startRun(
 /** Closes the current segment with a sample at the instant of the pause. */
 export function pauseRun(run: ActiveRun): ActiveRun {
   const measurement = getRunTotals(run);
-  return recordMeasurement({ ...run, odometer: { ...run.odometer, measurement } });
+  return recordPosition({ ...run, odometer: { ...run.odometer, measurement } });
 }
 
 export function resumeRun(run: ActiveRun, epochMs: number): ActiveRun {

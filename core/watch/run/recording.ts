@@ -1,23 +1,37 @@
 import round from 'lodash/round';
-import { type LoggedSample, type RunBatch } from '@/core/watch/storage/runLog';
+import { type LoggedSample, type RunSeries } from '@/core/watch/storage/runLog';
 import { hasGps } from '@/core/workout/odometer';
 import { type StepUpdate } from '@/core/workout/stepProgress';
 import { type ActiveRun, getHeartRateBpm } from './activeRun';
 import { MAX_FIX_ACCURACY_M } from './sensorReadings';
 
+const SAMPLE_INTERVAL_S = 3;
+/** The longest interval that Health recommends between route points. */
+const POSITION_INTERVAL_S = 3;
+/**
+ * A long run's route is coarser, to limit the memory that saving it takes. The interval stays short
+ * enough that a dropout of up to `GPS_GAP_S` never reads as a gap in the route.
+ */
+const COARSE_POSITION_INTERVAL_S = 6;
+const COARSE_ROUTE_START_S = 2 * 3600;
+
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-type Series = Exclude<keyof RunBatch, 'index'>;
-
-export function createBatch(index: number): RunBatch {
-  return { index, samples: [], route: [], pauses: [], stepResults: [], cues: [] };
+export function isSampleDue({ lastSampleS }: ActiveRun, elapsedS: number): boolean {
+  return Math.round(elapsedS - lastSampleS) >= SAMPLE_INTERVAL_S;
 }
 
-export function recordItems<Name extends Series>(
+export function isPositionDue({ lastPositionS }: ActiveRun, elapsedS: number): boolean {
+  const intervalS =
+    elapsedS < COARSE_ROUTE_START_S ? POSITION_INTERVAL_S : COARSE_POSITION_INTERVAL_S;
+  return Math.round(elapsedS - lastPositionS) >= intervalS;
+}
+
+export function recordItems<Name extends keyof RunSeries>(
   run: ActiveRun,
   series: Name,
-  items: RunBatch[Name],
+  items: RunSeries[Name],
 ): ActiveRun {
   return { ...run, batch: { ...run.batch, [series]: [...run.batch[series], ...items] } };
 }
@@ -31,13 +45,13 @@ export function recordSample(
 }
 
 /** Records the odometer's latest distance and, while there is GPS, its position. */
-export function recordMeasurement(run: ActiveRun): ActiveRun {
+export function recordPosition(run: ActiveRun): ActiveRun {
   const { measurement, tracker, lastFix } = run.odometer;
-  const sampledRun = recordSample(run, measurement);
+  const sampledRun = recordSample({ ...run, lastPositionS: measurement.elapsedS }, measurement);
   if (!tracker.position || !hasGps(run.odometer, measurement.elapsedS)) return sampledRun;
   const lat = round(tracker.position.lat, COORDINATE_DECIMAL_COUNT);
   const lon = round(tracker.position.lon, COORDINATE_DECIMAL_COUNT);
-  const horizontalAccuracyM = lastFix?.horizontalAccuracyM ?? MAX_FIX_ACCURACY_M;
+  const horizontalAccuracyM = Math.ceil(lastFix?.horizontalAccuracyM ?? MAX_FIX_ACCURACY_M);
   const point = { lat, lon, t: measurement.elapsedS, horizontalAccuracyM };
   return recordItems(sampledRun, 'route', [point]);
 }

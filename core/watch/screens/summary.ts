@@ -5,19 +5,12 @@ import { enqueueRun } from '@/core/watch/outbox';
 import { type Effect } from '@/core/watch/protocol/effects';
 import { getAction, type WatchEvent } from '@/core/watch/protocol/events';
 import { getRunTotals } from '@/core/watch/run/activeRun';
-import { recordSample } from '@/core/watch/run/recording';
 import { type RunScreen, type SummaryScreen, type WatchState } from '@/core/watch/state';
-import { assembleRun } from '@/core/watch/storage/assembleRun';
+import { assembleRun, extendToTotals } from '@/core/watch/storage/assembleRun';
 import { DELETE_CHECKPOINT } from '@/core/watch/storage/checkpoint';
 import { getRunId } from '@/core/watch/storage/fileNames';
-import {
-  appendBatch,
-  appendHeader,
-  deleteRunLog,
-  parseRunLog,
-  readRunLog,
-} from '@/core/watch/storage/runLog';
-import { recordSavedRun } from '@/core/watch/training';
+import { appendHeader, deleteRunLog, parseRunLog, readRunLog } from '@/core/watch/storage/runLog';
+import { publishSnapshot, recordSavedRun } from '@/core/watch/training';
 import {
   addEffects,
   chainTransitions,
@@ -34,14 +27,10 @@ export function reduceEnded(state: WatchState, { run }: RunScreen, event: WatchE
   const { header } = run;
   if (event.type === 'tick') return { state, effects: [readRunLog(header.id)] };
   if (event.type !== 'fileRead' || getRunId(event.fileName) !== header.id) return keepState(state);
-  // The header and the totals are written again, so that they survive any damage to the log.
-  const totalsBatch = recordSample(run, getRunTotals(run)).batch;
-  const assembledRun = assembleRun(header, [...parseRunLog(event.text).batches, totalsBatch]);
+  const totals = getRunTotals(run);
+  const record = assembleRun(header, extendToTotals(parseRunLog(event.text).series, totals));
   const deadlineEpochMs = event.epochMs + AUTOSAVE_DELAY_MS;
-  return showScreen(state, { name: 'summary', ...assembledRun, deadlineEpochMs }, [
-    appendBatch(header.id, totalsBatch),
-    appendHeader(header),
-  ]);
+  return showScreen(state, { name: 'summary', record, deadlineEpochMs });
 }
 
 function changeEffort(screen: SummaryScreen, change: number): SummaryScreen {
@@ -56,7 +45,7 @@ function saveRun(state: WatchState, screen: SummaryScreen, epochMs: number): Tra
     showScreen(next, { ...screen, name: 'saving', deadlineEpochMs }, [
       appendHeader(screen.record),
       DELETE_CHECKPOINT,
-      { type: 'saveHealthWorkout', workout: createHealthWorkout(screen) },
+      { type: 'saveHealthWorkout', workout: createHealthWorkout(screen.record) },
     ]),
   );
 }
@@ -99,8 +88,16 @@ export function reduceSummary(
   }
 }
 
+/**
+ * The snapshot is published here and not with the Health workout: its curly apostrophes would make
+ * QuickJS store that large output with two bytes per character.
+ */
 function finishSaving(state: WatchState, run: RunRecord, epochMs: number): Transition {
-  const effects: Effect[] = [appendHeader(run), { type: 'playHaptic', haptic: 'success' }];
+  const effects: Effect[] = [
+    appendHeader(run),
+    publishSnapshot(state),
+    { type: 'playHaptic', haptic: 'success' },
+  ];
   return chainTransitions(showScreen(state, { name: 'home' }, effects), (next) =>
     enqueueRun(next, run, epochMs),
   );

@@ -2,11 +2,10 @@ import { RUN_START } from '@/core/runs/computeSplits';
 import { createRunRecord } from '@/core/runs/createRunRecord';
 import { interpolateDistanceM } from '@/core/runs/interpolation';
 import { type DistanceSample, type RunRecord, type RunSample } from '@/core/runs/schema';
-import { type LoggedRoutePoint, type LoggedSample, type RunBatch, type RunHeader } from './runLog';
+import { type LoggedRoutePoint, type LoggedSample, type RunHeader, type RunSeries } from './runLog';
 
-export interface AssembledRun {
-  record: RunRecord;
-  /** The route with the accuracies that Health needs. */
+/** A run whose route has the accuracies that Health needs. */
+export interface AssembledRun extends RunRecord {
   route: LoggedRoutePoint[];
 }
 
@@ -15,8 +14,10 @@ export interface AssembledRun {
  * after later samples, and a pause can repeat the instant of the previous sample.
  */
 function sortByTime<Item>(items: Item[], getTimeS: (item: Item) => number): Item[] {
-  const itemsByTime = new Map(items.map((item) => [getTimeS(item), item]));
-  return [...itemsByTime.values()].sort((left, right) => getTimeS(left) - getTimeS(right));
+  const sorted = [...items].sort((left, right) => getTimeS(left) - getTimeS(right));
+  return sorted.filter(
+    (item, index) => index === sorted.length - 1 || getTimeS(item) < getTimeS(sorted[index + 1]),
+  );
 }
 
 function isMeasured(sample: LoggedSample): sample is RunSample {
@@ -38,22 +39,15 @@ function fillDistances(samples: LoggedSample[]): RunSample[] {
   });
 }
 
-export function assembleRun(header: RunHeader, batches: RunBatch[]): AssembledRun {
-  const route = sortByTime(
-    batches.flatMap((batch) => batch.route),
-    (point) => point.t,
-  );
-  const samples = sortByTime(
-    batches.flatMap((batch) => batch.samples),
-    (sample) => sample.elapsedS,
-  );
-  const record = createRunRecord({
-    ...header,
-    samples: fillDistances(samples),
-    route: route.map(({ lat, lon, t }) => ({ lat, lon, t })),
-    pauses: batches.flatMap((batch) => batch.pauses),
-    stepResults: batches.flatMap((batch) => batch.stepResults),
-    cues: batches.flatMap((batch) => batch.cues),
-  });
-  return { record, route };
+/** Returns `series` with a last sample at `totals`, unless the log reaches that far by itself. */
+export function extendToTotals(series: RunSeries, totals: DistanceSample): RunSeries {
+  const isComplete = series.samples.some(({ elapsedS }) => totals.elapsedS - elapsedS < 1);
+  if (isComplete) return series;
+  return { ...series, samples: [...series.samples, { ...totals, heartRateBpm: null }] };
+}
+
+export function assembleRun(header: RunHeader, series: RunSeries): AssembledRun {
+  const route = sortByTime(series.route, (point) => point.t);
+  const samples = fillDistances(sortByTime(series.samples, (sample) => sample.elapsedS));
+  return { ...createRunRecord({ ...header, ...series, samples }), route };
 }

@@ -1,11 +1,10 @@
 import * as z from 'zod/mini';
 import { type Effect } from '@/core/watch/protocol/effects';
 import { type ActiveRun } from '@/core/watch/run/activeRun';
-import { createBatch } from '@/core/watch/run/recording';
 import { type RunScreen, type WatchState } from '@/core/watch/state';
 import { showScreen, type Transition } from '@/core/watch/transition';
 import { CHECKPOINT_FILE_NAME, JOURNAL_FILE_NAME } from './fileNames';
-import { appendBatch } from './runLog';
+import { appendBatch, createBatch } from './runLog';
 
 /** Increase it when `ActiveRun` changes. A run with an older checkpoint is saved from its log. */
 const CHECKPOINT_VERSION = 1;

@@ -8,6 +8,7 @@ import {
   stepResultSchema,
 } from '@/core/runs/schema';
 import { type Effect } from '@/core/watch/protocol/effects';
+import { createRowsSchema, packRows } from '@/core/watch/rows';
 import { getRunLogFileName } from './fileNames';
 import { formatJsonLine, parseJsonLines } from './jsonLines';
 
@@ -31,49 +32,78 @@ const loggedSampleSchema = z.extend(runSampleSchema, {
 
 const loggedRoutePointSchema = z.extend(routePointSchema, { horizontalAccuracyM: z.number() });
 
-/** What was recorded between two checkpoints. */
-const batchSchema = z.object({
-  /** Recovery can write a batch a second time. The later one replaces the earlier. */
-  index: z.int(),
-  samples: z.array(loggedSampleSchema),
-  route: z.array(loggedRoutePointSchema),
+const seriesSchema = z.object({
+  samples: createRowsSchema(loggedSampleSchema),
+  route: createRowsSchema(loggedRoutePointSchema),
   pauses: z.array(pauseSchema),
   stepResults: z.array(stepResultSchema),
   cues: z.array(spokenCueSchema),
 });
 
-const runLogEntrySchema = z.union([
-  z.object({ batch: batchSchema }),
-  z.object({ header: headerSchema }),
-]);
+/** A logged batch omits its empty series. */
+const loggedBatchSchema = z.extend(z.partial(seriesSchema), { index: z.int() });
+
+const lineSchema = z.union([loggedBatchSchema, headerSchema]);
 
 export type RunHeader = z.infer<typeof headerSchema>;
 export type LoggedSample = z.infer<typeof loggedSampleSchema>;
 export type LoggedRoutePoint = z.infer<typeof loggedRoutePointSchema>;
-export type RunBatch = z.infer<typeof batchSchema>;
-type RunLogEntry = z.infer<typeof runLogEntrySchema>;
+export type RunSeries = z.infer<typeof seriesSchema>;
 
-function appendEntry(runId: string, entry: RunLogEntry): Effect {
-  return { type: 'appendFile', fileName: getRunLogFileName(runId), text: formatJsonLine(entry) };
+/** What was recorded between two checkpoints. */
+export interface RunBatch extends RunSeries {
+  /** Recovery can write the last batch a second time. The later one replaces the earlier. */
+  index: number;
 }
 
-export function appendBatch(runId: string, batch: RunBatch): Effect {
-  return appendEntry(runId, { batch });
+function createEmptySeries(): RunSeries {
+  return { samples: [], route: [], pauses: [], stepResults: [], cues: [] };
+}
+
+export function createBatch(index: number): RunBatch {
+  return { index, ...createEmptySeries() };
+}
+
+function appendLine(runId: string, line: object): Effect {
+  return { type: 'appendFile', fileName: getRunLogFileName(runId), text: formatJsonLine(line) };
+}
+
+export function appendBatch(runId: string, { index, ...series }: RunBatch): Effect {
+  const entries = Object.entries({
+    ...series,
+    samples: packRows(loggedSampleSchema, series.samples),
+    route: packRows(loggedRoutePointSchema, series.route),
+  }).filter(([, items]) => items.length > 0);
+  return appendLine(runId, { index, ...Object.fromEntries(entries) });
 }
 
 /** `run` may be a whole record, of which only the header fields are written. */
 export function appendHeader(run: RunHeader): Effect {
-  return appendEntry(run.id, { header: headerSchema.parse(run) });
+  return appendLine(run.id, headerSchema.parse(run));
 }
 
-export function parseRunLog(text: string): { header: RunHeader | null; batches: RunBatch[] } {
+function addBatch(series: RunSeries, batch: Partial<RunSeries>): void {
+  series.samples.push(...(batch.samples ?? []));
+  series.route.push(...(batch.route ?? []));
+  series.pauses.push(...(batch.pauses ?? []));
+  series.stepResults.push(...(batch.stepResults ?? []));
+  series.cues.push(...(batch.cues ?? []));
+}
+
+export function parseRunLog(text: string): { header: RunHeader | null; series: RunSeries } {
+  const series = createEmptySeries();
   let header: RunHeader | null = null;
-  const batchesByIndex = new Map<number, RunBatch>();
-  for (const entry of parseJsonLines(text, runLogEntrySchema)) {
-    if ('header' in entry) header = entry.header;
-    else batchesByIndex.set(entry.batch.index, entry.batch);
+  let lastBatch: Partial<RunBatch> = {};
+  for (const line of parseJsonLines(text, lineSchema)) {
+    if ('index' in line) {
+      if (line.index !== lastBatch.index) addBatch(series, lastBatch);
+      lastBatch = line;
+    } else {
+      header = line;
+    }
   }
-  return { header, batches: [...batchesByIndex.values()] };
+  addBatch(series, lastBatch);
+  return { header, series };
 }
 
 export function readRunLog(runId: string): Effect {

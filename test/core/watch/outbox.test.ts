@@ -56,11 +56,19 @@ describe('the outbox', () => {
     expect(listResentRuns()).toEqual([runs[1]]);
   });
 
-  it('keeps an unreadable log on disk and sends the others', () => {
-    const { watch, runs, listResentRuns } = saveRuns(2);
-    watch.files.set(`${runs[0].id}.run`, 'damaged');
+  it('sends the totals of a recent run whose log is unreadable', () => {
+    const { watch, runs, listResentRuns } = saveRuns(1);
+    const [{ id, distanceM }] = runs;
+    watch.files.set(`${id}.run`, 'damaged');
     watch.relaunchApp();
-    expect(listResentRuns()).toEqual([runs[1]]);
-    expect(watch.files.has(`${runs[0].id}.run`)).toBe(true);
+    expect(listResentRuns()).toMatchObject([{ id, distanceM, durationS: 20 }]);
+  });
+
+  it('keeps an unreadable log of an unknown run on disk and sends the others', () => {
+    const { watch, runs, listResentRuns } = saveRuns(1);
+    watch.files.set('unknown.run', 'damaged');
+    watch.relaunchApp();
+    expect(listResentRuns()).toEqual(runs);
+    expect(watch.files.has('unknown.run')).toBe(true);
   });
 });
