@@ -36,8 +36,9 @@ function loadState(event: LaunchEvent): WatchState {
     history: parseHistory(event.fileTexts[HISTORY_FILE_NAME]),
     permissions: { health: 'undetermined', location: 'undetermined', motion: 'undetermined' },
     outbox: createOutbox(event.fileNames.filter(isRunLogFileName).map(getRunId)),
-    requestDeadlineEpochMs: null,
+    phoneLaunchEpochMs: null,
     utterance: null,
+    lastTap: null,
   };
 }
 

@@ -6,13 +6,14 @@ import { type WatchState } from './state';
 import { assembleRun, extendToTotals } from './storage/assembleRun';
 import { getRunId } from './storage/fileNames';
 import { deleteRunLog, parseRunLog, readRunLog } from './storage/runLog';
+import { hasTimedOut } from './timeout';
 import { keepState, type Transition } from './transition';
 
 const RESEND_INTERVAL_MS = 5 * 60_000;
 
 /** Returns an outbox whose runs are sent at the next opportunity. */
 export function createOutbox(runIds: string[]): WatchState['outbox'] {
-  return { runIds, nextSendEpochMs: 0 };
+  return { runIds, lastSendEpochMs: 0 };
 }
 
 export function dequeueRun(state: WatchState, runId: string): WatchState {
@@ -28,16 +29,17 @@ function sendRun(run: RunRecord): Effect {
 /** Sends a saved run, and keeps it in the outbox until the phone acknowledges it. */
 export function enqueueRun(state: WatchState, run: RunRecord, epochMs: number): Transition {
   const runIds = [...state.outbox.runIds, run.id];
-  const outbox = { runIds, nextSendEpochMs: epochMs + RESEND_INTERVAL_MS };
+  const outbox = { runIds, lastSendEpochMs: epochMs };
   return { state: { ...state, outbox }, effects: [sendRun(run)] };
 }
 
 /** Reads the logs of the waiting runs when a send is due. `resendRun` continues with each. */
 export function readDueRuns(state: WatchState, epochMs: number): Transition {
-  const { runIds, nextSendEpochMs } = state.outbox;
-  if (runIds.length === 0 || epochMs < nextSendEpochMs) return keepState(state);
+  const { runIds, lastSendEpochMs } = state.outbox;
+  const isDue = runIds.length > 0 && hasTimedOut(lastSendEpochMs, RESEND_INTERVAL_MS, epochMs);
+  if (!isDue) return keepState(state);
   return {
-    state: { ...state, outbox: { runIds, nextSendEpochMs: epochMs + RESEND_INTERVAL_MS } },
+    state: { ...state, outbox: { runIds, lastSendEpochMs: epochMs } },
     effects: runIds.map(readRunLog),
   };
 }

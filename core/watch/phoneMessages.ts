@@ -7,14 +7,24 @@ import {
 } from './messages';
 import { acknowledgeRun } from './outbox';
 import { type EventOfType } from './protocol/events';
-import { isHomeScreen, startWorkout } from './screens/home';
-import { type WatchState } from './state';
+import { startWorkout } from './screens/home';
+import { type Screen, type WatchState } from './state';
 import { writeHistory } from './storage/history';
+import { hasTimedOut } from './timeout';
 import { receiveDocument } from './training';
 import { addEffects, chainTransitions, keepState, type Transition } from './transition';
 
 /** A request that took longer to arrive waits on the home screen instead of starting by itself. */
 const MAX_AUTOSTART_AGE_MS = 60_000;
+
+/** The screens that a fresh request replaces. On any other, it waits until the run is over. */
+const REPLACEABLE_SCREEN_NAMES: Screen['name'][] = [
+  'home',
+  'quickStart',
+  'permissions',
+  'findingGps',
+  'countdown',
+];
 
 type MessageOfType<Type> = Extract<PhoneMessage, { type: Type }>;
 
@@ -45,8 +55,8 @@ function receiveWorkoutRequest(
 ): Transition {
   if (isSuperseded(state, sentAt, epochMs)) return keepState(state);
 
-  const isFresh = Math.abs(epochMs - getEpochMs(sentAt)) <= MAX_AUTOSTART_AGE_MS;
-  const startsNow = isFresh && isHomeScreen(state.screen);
+  const isFresh = !hasTimedOut(getEpochMs(sentAt), MAX_AUTOSTART_AGE_MS, epochMs);
+  const startsNow = isFresh && REPLACEABLE_SCREEN_NAMES.includes(state.screen.name);
   const request = { sentAt, sessionId, workout, isPending: !startsNow };
   const history = { ...state.history, request };
   const stored = { state: { ...state, history }, effects: [writeHistory(history)] };

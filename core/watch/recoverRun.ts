@@ -11,10 +11,11 @@ import { checkpointScreen } from './storage/checkpoint';
 import { JOURNAL_FILE_NAME } from './storage/fileNames';
 import { parseJsonLines } from './storage/jsonLines';
 import { readRunLog } from './storage/runLog';
+import { hasTimedOut } from './timeout';
 import { addEffects, showScreen, type Transition } from './transition';
 
 /** After a shorter interruption the runner is still running, so the run continues unasked. */
-const MAX_AUTORESUME_GAP_MS = 60_000;
+const AUTORESUME_TIMEOUT_MS = 60_000;
 
 /** Applies the sensor events since the checkpoint. Applying an event twice changes nothing. */
 function replayJournal(run: ActiveRun, journalText = ''): ActiveRun {
@@ -26,7 +27,7 @@ function replayJournal(run: ActiveRun, journalText = ''): ActiveRun {
 function getRecoveredScreen(checkpoint: RunScreen, event: EventOfType<'launched'>): RunScreen {
   if (checkpoint.name !== 'running') return { ...checkpoint, name: 'recovery' };
   const run = replayJournal(checkpoint.run, event.fileTexts[JOURNAL_FILE_NAME]);
-  if (event.epochMs - run.clock.epochMs > MAX_AUTORESUME_GAP_MS) {
+  if (hasTimedOut(run.clock.epochMs, AUTORESUME_TIMEOUT_MS, event.epochMs)) {
     return { name: 'recovery', run: pauseRun(run) };
   }
   const resumedRun = advanceRun(run, event);

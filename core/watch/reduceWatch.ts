@@ -1,4 +1,5 @@
 import { parseSyncDocument } from '@/core/sync/syncDocument';
+import { isDoubleTap } from './doubleTap';
 import { createOutbox, isOutboxFile, readDueRuns, resendRun } from './outbox';
 import { receivePhoneMessage } from './phoneMessages';
 import { getEventDate, type WatchEvent } from './protocol/events';
@@ -79,5 +80,10 @@ function reduceScreen(state: WatchState, event: WatchEvent): Transition {
 }
 
 export function reduceWatch(state: WatchState, event: WatchEvent): Transition {
+  if (event.type === 'action') {
+    return isDoubleTap(state.lastTap, event)
+      ? keepState(state)
+      : reduceScreen({ ...state, lastTap: event }, event);
+  }
   return chainTransitions(reduceSharedState(state, event), (next) => reduceScreen(next, event));
 }

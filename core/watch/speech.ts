@@ -1,6 +1,7 @@
 import { type Effect, type Haptic } from './protocol/effects';
 import { type WatchEvent } from './protocol/events';
 import { type WatchState } from './state';
+import { hasTimedOut } from './timeout';
 import { keepState, type Transition } from './transition';
 
 /** The synthesizer does not always report the end of an utterance, as after a phone call. */
@@ -24,7 +25,7 @@ export function playAnnouncement(
   if (state.utterance === null) effects.push({ type: 'duckAudio' });
   else if (event.type === 'action') effects.push({ type: 'stopSpeech' });
   effects.push({ type: 'speak', utteranceId: event.id, text });
-  const utterance = { id: event.id, deadlineEpochMs: event.epochMs + UTTERANCE_TIMEOUT_MS };
+  const utterance = { id: event.id, startEpochMs: event.epochMs };
   return { state: { ...state, utterance }, effects };
 }
 
@@ -35,7 +36,9 @@ export function endUtterance(state: WatchState, utteranceId: string): Transition
 }
 
 export function expireUtterance(state: WatchState, epochMs: number): Transition {
-  if (!state.utterance || epochMs < state.utterance.deadlineEpochMs) return keepState(state);
+  const { utterance } = state;
+  const isExpired = utterance && hasTimedOut(utterance.startEpochMs, UTTERANCE_TIMEOUT_MS, epochMs);
+  if (!isExpired) return keepState(state);
   return {
     state: { ...state, utterance: null },
     effects: [{ type: 'stopSpeech' }, { type: 'releaseAudio' }],

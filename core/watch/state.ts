@@ -1,6 +1,7 @@
 import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { type TrainingData } from '@/core/sync/trainingData';
 import { type QuickStartKind } from '@/core/workout/quickStart';
+import { type Tap } from './doubleTap';
 import { type Permissions } from './protocol/events';
 import { type ActiveRun, type RunSetup } from './run/activeRun';
 import { type SensorReadings } from './run/sensorReadings';
@@ -22,7 +23,7 @@ export interface Preparation {
 
 export interface FindingGpsScreen extends Preparation {
   name: 'findingGps';
-  deadlineEpochMs: number;
+  startEpochMs: number;
 }
 
 export interface CountdownScreen extends Preparation {
@@ -40,8 +41,8 @@ export interface RunScreen {
 export interface SummaryScreen {
   name: 'summary' | 'discardConfirmation' | 'saving';
   record: AssembledRun;
-  /** When the run saves itself, or the wait for Health times out. */
-  deadlineEpochMs: number;
+  /** The autosave and the wait for Health are timed from here. A tap resets it. */
+  startEpochMs: number;
 }
 
 export type Screen =
@@ -54,10 +55,11 @@ export interface WatchState {
   trainingData: TrainingData;
   history: History;
   permissions: Permissions;
-  /** Until when an app that the phone launched stays awake for the phone's workout request. */
-  requestDeadlineEpochMs: number | null;
+  /** Set while an app that the phone launched stays awake for the phone's workout request. */
+  phoneLaunchEpochMs: number | null;
   /** The saved runs that the phone has not acknowledged. */
-  outbox: { runIds: string[]; nextSendEpochMs: number };
+  outbox: { runIds: string[]; lastSendEpochMs: number };
   /** The last utterance, until it ends. Other audio is ducked while there is one. */
-  utterance: { id: string; deadlineEpochMs: number } | null;
+  utterance: { id: string; startEpochMs: number } | null;
+  lastTap: Tap | null;
 }

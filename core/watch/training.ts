@@ -1,7 +1,6 @@
 import { completeSession } from '@/core/plan/editSession';
 import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
 import { getEditEpochMs, getLastEditEpochMs } from '@/core/sync/editTimes';
-import { orderByPrecedence } from '@/core/sync/precedence';
 import { type SyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { type TrainingData } from '@/core/sync/trainingData';
 import { createScheduleSnapshot } from './createScheduleSnapshot';
@@ -12,6 +11,13 @@ import { writeHistory } from './storage/history';
 import { keepState, type Transition } from './transition';
 
 const MAX_SAVED_RUN_COUNT = 20;
+
+/** What puts one copy of a plan ahead of another. The phone trims the end of an oversized plan. */
+const RECENCY_CRITERIA: ((trainingData: TrainingData) => number | string)[] = [
+  getLastEditEpochMs,
+  ({ program }) => program?.plan.version ?? 0,
+  ({ program }) => program?.plan.sessions.at(-1)?.date ?? '',
+];
 
 export function getFiveKSeconds({ trainingData }: WatchState): number | null {
   return trainingData.paceProfile?.fiveKSeconds ?? null;
@@ -33,17 +39,24 @@ export function publishSnapshot(state: WatchState): Effect {
   return { type: 'publishSnapshot', snapshot };
 }
 
+function isAhead(left: TrainingData, right: TrainingData): boolean {
+  return RECENCY_CRITERIA.some((getRank) => getRank(left) > getRank(right));
+}
+
+/** Of two copies that are each ahead in some respect, neither is outdated. */
+function isOutdated(received: TrainingData, stored: TrainingData): boolean {
+  const receivedEpochMs = getEditEpochMs(received.editTimes.program);
+  const storedEpochMs = getEditEpochMs(stored.editTimes.program);
+  if (receivedEpochMs !== storedEpochMs) return receivedEpochMs < storedEpochMs;
+  return isAhead(stored, received) && !isAhead(received, stored);
+}
+
 /** Stores a document from the phone or from iCloud, unless the watch has a newer one. */
 export function receiveDocument(previous: WatchState, document: SyncDocument): Transition {
   const trainingData = unpackTrainingData(document);
-  const [newest] = orderByPrecedence(trainingData, previous.trainingData, [
-    ({ editTimes }) => getEditEpochMs(editTimes.program),
-    getLastEditEpochMs,
-    ({ program }) => program?.plan.version ?? 0,
-  ]);
   // Both sources repeat their document, and the system limits how often the widget reloads.
-  const isUnchanged = JSON.stringify(newest) === JSON.stringify(previous.trainingData);
-  if (isUnchanged) return keepState(previous);
+  const isUnchanged = JSON.stringify(trainingData) === JSON.stringify(previous.trainingData);
+  if (isUnchanged || isOutdated(trainingData, previous.trainingData)) return keepState(previous);
   const state = { ...previous, trainingData };
   const text = JSON.stringify(document);
   return {

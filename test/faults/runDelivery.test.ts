@@ -59,6 +59,8 @@ function recordRun({ watch }: Devices, { isDiscarded, crashes }) {
     const view = watch.getView();
     const title = chooseButton(view, runS, isDiscarded);
     isDiscardConfirmed = view.type === 'prompt' && view.state === 'discardConfirmation';
+    // An immediate confirmation would be ignored as a double tap.
+    if (isDiscardConfirmed) watch.advanceClock(1);
     if (title === null) runS += 1;
     const performMove = () => (title === null ? watch.runFor(1, 300) : watch.pressButton(title));
     watch.performWithCrash(performMove, crashes[moveIndex]);

@@ -29,6 +29,7 @@ describe.each(range(1, 9))('an app that is killed after effect %d', (effectCount
   it('of a confirmed Discard sends nothing', () => {
     const watch = openSummary();
     watch.pressButton('Discard');
+    watch.standFor(1);
     pressWithCrash(watch, 'Discard');
     expect(watch.listSentRuns()).toEqual([]);
   });

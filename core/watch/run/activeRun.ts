@@ -3,12 +3,13 @@ import { type DistanceSample } from '@/core/runs/schema';
 import { type Settings } from '@/core/settings/schema';
 import { type LocationSample } from '@/core/tracking/tracker';
 import { type RunBatch, type RunHeader } from '@/core/watch/storage/runLog';
+import { hasTimedOut } from '@/core/watch/timeout';
 import { getGpsPace, getPedometerPace, type Odometer } from '@/core/workout/odometer';
 import { type Workout } from '@/core/workout/schema';
 import { type StepProgress } from '@/core/workout/stepProgress';
 import { type Fix, type SensorReadings } from './sensorReadings';
 
-const MAX_HEART_RATE_AGE_MS = 15_000;
+const HEART_RATE_TIMEOUT_MS = 15_000;
 
 /** Fixed when the runner taps Start, so that a sync cannot change a run in progress. */
 export interface RunSetup {
@@ -56,7 +57,8 @@ export function getCurrentPace(run: ActiveRun): number | null {
 }
 
 export function getHeartRateBpm({ readings: { heartRate }, clock }: ActiveRun): number | null {
-  const isFresh = heartRate && clock.epochMs - heartRate.epochMs <= MAX_HEART_RATE_AGE_MS;
+  const isFresh =
+    heartRate && !hasTimedOut(heartRate.epochMs, HEART_RATE_TIMEOUT_MS, clock.epochMs);
   return isFresh ? heartRate.bpm : null;
 }
 

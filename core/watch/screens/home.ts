@@ -1,7 +1,8 @@
 import { type EventOfType, type WatchEvent } from '@/core/watch/protocol/events';
 import { type RunSetup } from '@/core/watch/run/activeRun';
-import { type HomeScreen, type Screen, type WatchState } from '@/core/watch/state';
+import { type HomeScreen, type WatchState } from '@/core/watch/state';
 import { writeHistory } from '@/core/watch/storage/history';
+import { hasTimedOut } from '@/core/watch/timeout';
 import { getFiveKSeconds } from '@/core/watch/training';
 import { chainTransitions, keepState, showScreen, type Transition } from '@/core/watch/transition';
 import { QUICK_START_KINDS } from '@/core/workout/quickStart';
@@ -10,10 +11,6 @@ import { getHomeContent } from './homeContent';
 import { prepareRun } from './preparation';
 
 const REQUEST_TIMEOUT_MS = 60_000;
-
-export function isHomeScreen(screen: Screen): screen is HomeScreen {
-  return screen.name === 'home' || screen.name === 'quickStart';
-}
 
 export function startWorkout(
   state: WatchState,
@@ -41,15 +38,18 @@ function dismissPhoneRequest(state: WatchState): Transition {
 /** The system suspends an app that the phone launched unless it prepares a workout session. */
 function awaitPhoneRequest(state: WatchState, epochMs: number): Transition {
   return {
-    state: { ...state, requestDeadlineEpochMs: epochMs + REQUEST_TIMEOUT_MS },
+    state: { ...state, phoneLaunchEpochMs: epochMs },
     effects: [{ type: 'prepareHealthWorkout', isIndoor: false }],
   };
 }
 
-function expireRequestDeadline(state: WatchState, epochMs: number): Transition {
-  if (epochMs < (state.requestDeadlineEpochMs ?? Infinity)) return keepState(state);
+function expirePhoneLaunch(state: WatchState, epochMs: number): Transition {
+  const { phoneLaunchEpochMs } = state;
+  const isExpired =
+    phoneLaunchEpochMs !== null && hasTimedOut(phoneLaunchEpochMs, REQUEST_TIMEOUT_MS, epochMs);
+  if (!isExpired) return keepState(state);
   return {
-    state: { ...state, requestDeadlineEpochMs: null },
+    state: { ...state, phoneLaunchEpochMs: null },
     effects: [{ type: 'discardHealthWorkout' }],
   };
 }
@@ -86,6 +86,6 @@ export function reduceHome(state: WatchState, screen: HomeScreen, event: WatchEv
     case 'phoneLaunch':
       return awaitPhoneRequest(state, event.epochMs);
     default:
-      return expireRequestDeadline(state, event.epochMs);
+      return expirePhoneLaunch(state, event.epochMs);
   }
 }

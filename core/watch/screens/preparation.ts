@@ -11,6 +11,7 @@ import {
   type WatchState,
 } from '@/core/watch/state';
 import { DELETE_JOURNAL } from '@/core/watch/storage/checkpoint';
+import { hasTimedOut } from '@/core/watch/timeout';
 import { chainTransitions, keepState, showScreen, type Transition } from '@/core/watch/transition';
 import { beginRun } from './running';
 
@@ -51,8 +52,7 @@ function startSensors(state: WatchState, setup: RunSetup, epochMs: number): Tran
       startCountdown(next, preparation, epochMs),
     );
   }
-  const deadlineEpochMs = epochMs + GPS_SEARCH_TIMEOUT_MS;
-  return showScreen(state, { name: 'findingGps', ...preparation, deadlineEpochMs }, effects);
+  return showScreen(state, { name: 'findingGps', ...preparation, startEpochMs: epochMs }, effects);
 }
 
 function cancelPreparation(state: WatchState): Transition {
@@ -95,7 +95,8 @@ export function reduceFindingGps(
 ): Transition {
   const screen = { ...previous, readings: updateReadings(previous.readings, event) };
   const action = getAction(event);
-  if (action === 'back' || event.epochMs >= screen.deadlineEpochMs) return cancelPreparation(state);
+  const isAbandoned = hasTimedOut(screen.startEpochMs, GPS_SEARCH_TIMEOUT_MS, event.epochMs);
+  if (action === 'back' || isAbandoned) return cancelPreparation(state);
   // The first fix can be a cached one from another location.
   const isGpsReady =
     event.type === 'location' &&
@@ -112,7 +113,8 @@ export function reduceCountdown(
   event: WatchEvent,
 ): Transition {
   if (getAction(event) === 'back') return cancelPreparation(state);
-  if (event.type !== 'tick' || event.epochMs - screen.startEpochMs < MIN_FIRST_COUNT_MS) {
+  const isTooEarly = !hasTimedOut(screen.startEpochMs, MIN_FIRST_COUNT_MS, event.epochMs);
+  if (event.type !== 'tick' || isTooEarly) {
     return showScreen(state, { ...screen, readings: updateReadings(screen.readings, event) });
   }
   return screen.remainingS > 1

@@ -26,7 +26,10 @@ import { playAnnouncement } from '@/core/watch/speech';
 import { type Preparation, type RunScreen, type WatchState } from '@/core/watch/state';
 import { checkpointScreen, DELETE_JOURNAL, isCheckpointDue } from '@/core/watch/storage/checkpoint';
 import { appendHeader, readRunLog } from '@/core/watch/storage/runLog';
+import { hasTimedOut } from '@/core/watch/timeout';
 import { addEffects, chainTransitions, showScreen, type Transition } from '@/core/watch/transition';
+
+const EVENT_TIMEOUT_MS = 5 * 60_000;
 
 /** Shows the run and plays its announcement. The checkpoint keeps a recovery from repeating it. */
 function commitRun(
@@ -65,8 +68,18 @@ export function beginRun(
   );
 }
 
+/**
+ * A workout session keeps the ticks coming, so a long time without an event means that the system
+ * clock was changed. Without Health access there is no session, and the app may have been suspended.
+ */
+function skipClockJump({ permissions }: WatchState, run: ActiveRun, epochMs: number): ActiveRun {
+  const isClockJump =
+    permissions.health === 'granted' && hasTimedOut(run.clock.epochMs, EVENT_TIMEOUT_MS, epochMs);
+  return isClockJump ? { ...run, clock: { ...run.clock, epochMs } } : run;
+}
+
 export function reduceRunning(state: WatchState, screen: RunScreen, event: WatchEvent): Transition {
-  const run = advanceRun(screen.run, event);
+  const run = advanceRun(skipClockJump(state, screen.run, event.epochMs), event);
   const action = getAction(event);
   switch (action) {
     case 'pause':

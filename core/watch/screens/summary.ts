@@ -10,6 +10,7 @@ import { assembleRun, extendToTotals } from '@/core/watch/storage/assembleRun';
 import { DELETE_CHECKPOINT } from '@/core/watch/storage/checkpoint';
 import { getRunId } from '@/core/watch/storage/fileNames';
 import { appendHeader, deleteRunLog, parseRunLog, readRunLog } from '@/core/watch/storage/runLog';
+import { hasTimedOut } from '@/core/watch/timeout';
 import { publishSnapshot, recordSavedRun } from '@/core/watch/training';
 import {
   addEffects,
@@ -29,8 +30,7 @@ export function reduceEnded(state: WatchState, { run }: RunScreen, event: WatchE
   if (event.type !== 'fileRead' || getRunId(event.fileName) !== header.id) return keepState(state);
   const totals = getRunTotals(run);
   const record = assembleRun(header, extendToTotals(parseRunLog(event.text).series, totals));
-  const deadlineEpochMs = event.epochMs + AUTOSAVE_DELAY_MS;
-  return showScreen(state, { name: 'summary', record, deadlineEpochMs });
+  return showScreen(state, { name: 'summary', record, startEpochMs: event.epochMs });
 }
 
 function changeEffort(screen: SummaryScreen, change: number): SummaryScreen {
@@ -39,10 +39,9 @@ function changeEffort(screen: SummaryScreen, change: number): SummaryScreen {
 }
 
 /** Without a checkpoint the log counts as a saved run, whatever becomes of the Health workout. */
-function saveRun(state: WatchState, screen: SummaryScreen, epochMs: number): Transition {
-  const deadlineEpochMs = epochMs + HEALTH_SAVE_TIMEOUT_MS;
+function saveRun(state: WatchState, screen: SummaryScreen): Transition {
   return chainTransitions(recordSavedRun(state, screen.record), (next) =>
-    showScreen(next, { ...screen, name: 'saving', deadlineEpochMs }, [
+    showScreen(next, { ...screen, name: 'saving' }, [
       appendHeader(screen.record),
       DELETE_CHECKPOINT,
       { type: 'saveHealthWorkout', workout: createHealthWorkout(screen.record) },
@@ -65,14 +64,14 @@ export function reduceSummary(
   event: WatchEvent,
 ): Transition {
   const { epochMs } = event;
-  const screen = { ...previous, deadlineEpochMs: epochMs + AUTOSAVE_DELAY_MS };
+  const screen = { ...previous, startEpochMs: epochMs };
   switch (getAction(event)) {
     case 'decreaseEffort':
       return showScreen(state, changeEffort(screen, -1));
     case 'increaseEffort':
       return showScreen(state, changeEffort(screen, 1));
     case 'save':
-      return saveRun(state, screen, epochMs);
+      return saveRun(state, screen);
     case 'discard':
       return showScreen(state, { ...screen, name: 'discardConfirmation' });
     case 'back':
@@ -82,8 +81,8 @@ export function reduceSummary(
         ? discardRun(state, screen.record.id)
         : keepState(state);
     default:
-      return epochMs >= previous.deadlineEpochMs
-        ? saveRun(state, screen, epochMs)
+      return hasTimedOut(previous.startEpochMs, AUTOSAVE_DELAY_MS, epochMs)
+        ? saveRun(state, screen)
         : keepState(state);
   }
 }
@@ -106,7 +105,7 @@ function finishSaving(state: WatchState, run: RunRecord, epochMs: number): Trans
 /** Waits for Health. A run that is sent without a `healthId` is saved to Health by the phone. */
 export function reduceSaving(
   state: WatchState,
-  { record, deadlineEpochMs }: SummaryScreen,
+  { record, startEpochMs }: SummaryScreen,
   event: WatchEvent,
 ): Transition {
   const { epochMs } = event;
@@ -114,7 +113,7 @@ export function reduceSaving(
     return finishSaving(state, { ...record, healthId: event.healthId }, epochMs);
   }
   const hasFailed = event.type === 'healthSaveFailed' && event.runId === record.id;
-  return hasFailed || epochMs >= deadlineEpochMs
+  return hasFailed || hasTimedOut(startEpochMs, HEALTH_SAVE_TIMEOUT_MS, epochMs)
     ? addEffects(finishSaving(state, record, epochMs), [{ type: 'discardHealthWorkout' }])
     : keepState(state);
 }

@@ -19,6 +19,10 @@ function receiveCloudDocument(watch, trainingData) {
   });
 }
 
+function changePlan(fields) {
+  return { ...program, plan: { ...program.plan, ...fields } };
+}
+
 describe('training data', () => {
   it('is acknowledged each time that it arrives', () => {
     const watch = launchWatch({ training: null });
@@ -41,6 +45,34 @@ describe('training data', () => {
     const watch = launchWatch();
     receiveCloudDocument(watch, createWatchTrainingData({ program, editedAt: LATER }));
     expect(watch.getViewOfType('home').state).toBe('workout');
+  });
+
+  it('is replaced by a later plan version that has dropped the last edited session', () => {
+    const watch = launchWatch({ training: null });
+    const stored = createWatchTrainingData({ program: changePlan({ sessions: [] }) });
+    watch.receiveTrainingData({
+      ...stored,
+      editTimes: { ...stored.editTimes, sessions: { dropped: LATER } },
+    });
+    watch.receiveTrainingData(createWatchTrainingData({ program: changePlan({ version: 2 }) }));
+    expect(watch.getViewOfType('home').state).toBe('workout');
+  });
+
+  it('keeps the sessions that a trimmed copy of the same plan lacks', () => {
+    const watch = launchWatch({ training: { program } });
+    const sessions = program.plan.sessions.slice(0, 1);
+    watch.receiveTrainingData(createWatchTrainingData({ program: changePlan({ sessions }) }));
+    const { entriesByDate } = watch.listEffects('publishSnapshot').at(-1)!.snapshot;
+    expect(entriesByDate[program.plan.sessions[1].date].isRelevant).toBe(true);
+  });
+
+  it('does not change a run in progress when its plan is deleted', () => {
+    const watch = launchWatch({ training: { program } });
+    watch.pressButton('Start');
+    watch.waitUntilLive();
+    const view = watch.getView();
+    watch.receiveTrainingData(createWatchTrainingData({ editedAt: LATER }));
+    expect(watch.getView()).toEqual(view);
   });
 
   it('loses its plan to a later deletion', () => {
@@ -115,6 +147,14 @@ describe('a workout request', () => {
     watch.advanceClock(17 * 3600);
     watch.standFor(1);
     expect(watch.getViewOfType('home').state).toBe('noPlan');
+  });
+
+  it('replaces a workout that is still waiting for GPS', () => {
+    const watch = launchWatch();
+    watch.receiveWorkoutRequest(createTempoWorkout());
+    watch.advanceClock(2);
+    watch.startWorkout({ ...createTempoWorkout(), kind: 'easy' });
+    expect(watch.finishRun().kind).toBe('easy');
   });
 
   it('does not interrupt a run', () => {

@@ -104,9 +104,21 @@ describe('the controls', () => {
     expect(watch.getView()).toMatchObject({ state: 'paused', title: 'Run 1 of 4' });
   });
 
+  it.each([
+    [0.2, 'Run 1 of 4'],
+    [1, 'Recover'],
+  ])('go from the warm-up, after two taps on Next step %d s apart, to "%s"', (intervalS, title) => {
+    const watch = launchWorkout(INTERVALS);
+    watch.pressButton('Next step');
+    watch.advanceClock(intervalS);
+    watch.pressButton('Next step');
+    expect(watch.getViewOfType('live').title).toBe(title);
+  });
+
   it('do not skip a step that began after the last view was drawn', () => {
     const watch = launchWorkout(INTERVALS);
-    watch.advanceClock(600);
+    watch.runFor(599, 390);
+    watch.advanceClock(1);
     watch.pressButton('Next step');
     expect(watch.getViewOfType('live').title).toBe('Run 1 of 4');
   });

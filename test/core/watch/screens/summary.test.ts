@@ -48,9 +48,17 @@ describe('the Summary', () => {
     expect(watch.listSentRuns()).toHaveLength(1);
   });
 
-  it('removes the run’s files when Discard is confirmed', () => {
+  it('does not take a double tap on Discard as the confirmation', () => {
     const watch = openSummary();
     ['Discard', 'Discard'].forEach(watch.pressButton);
+    expect(watch.getViewOfType('prompt').state).toBe('discardConfirmation');
+  });
+
+  it('removes the run’s files when Discard is confirmed', () => {
+    const watch = openSummary();
+    watch.pressButton('Discard');
+    watch.standFor(1);
+    watch.pressButton('Discard');
     expect([...watch.files.keys()]).toEqual(['document.json', 'history.json']);
   });
 
