@@ -13,6 +13,8 @@ export interface CueContext extends WorkoutPoint {
   measurement: DistanceSample;
   /** From GPS only: the pedometer's pace is too imprecise for drift cues. */
   paceSecondsPerKm: number | null;
+  /** The accuracy that the receiver reported with its latest fix. */
+  accuracyM: number;
 }
 
 export function getMeasurementAgeS({ elapsedS, measurement }: CueContext): number {

@@ -13,6 +13,8 @@ const NOISE_TOLERANCE_S = 3;
 const REPEAT_INTERVAL_S = 60;
 const RELAXED_REPEAT_INTERVAL_S = 300;
 const QUIET_STEP_END_S = 15;
+/** The error of a short distance, relative to the accuracy of the positions at its ends. */
+const DISTANCE_ERROR_RATIO = 0.75;
 
 type DriftDirection = 'slow' | 'fast';
 
@@ -36,6 +38,7 @@ interface PaceReading {
   elapsedS: number;
   measurement: DistanceSample;
   paceSecondsPerKm: number;
+  accuracyM: number;
   target: PaceRange;
 }
 
@@ -57,13 +60,14 @@ export function getDriftTarget(
 
 /** Returns the pace to compare with the step's target, or null when drift is not coached now. */
 export function getPaceReading(context: CueContext): PaceReading | null {
-  const { workout, elapsedS, measurement, paceSecondsPerKm, remainingAmount } = context;
+  const { workout, elapsedS, measurement, paceSecondsPerKm, accuracyM, remainingAmount } = context;
   const step = workout.steps.at(context.stepIndex);
   const target = step && getDriftTarget(workout, step, context.fiveKSeconds);
   if (!target || paceSecondsPerKm === null) return null;
   const remainingS =
     step.measure === 'time' ? remainingAmount : (remainingAmount * paceSecondsPerKm) / 1000;
-  return remainingS > QUIET_STEP_END_S ? { elapsedS, measurement, paceSecondsPerKm, target } : null;
+  if (remainingS <= QUIET_STEP_END_S) return null;
+  return { elapsedS, measurement, paceSecondsPerKm, accuracyM, target };
 }
 
 /** Compares the rounded pace, so that the result agrees with the number on the screen. */
@@ -103,16 +107,24 @@ export function getCorrectionTimeS({ excursion, nextCorrectionS }: DriftState): 
   return Math.max((excursion?.startS ?? Infinity) + DRIFT_DURATION_S, nextCorrectionS);
 }
 
-/** The pace comes from the receiver's speed, so the distance covered is independent evidence. */
-function isConfirmedByDistance(
+/**
+ * The pace comes from the receiver's speed, so the distance covered is independent evidence. It must
+ * show the same drift, and the two together more meters lost or gained than GPS error explains.
+ */
+function isConfirmed(
   { direction, startMeasurement }: Excursion,
-  { measurement, target }: PaceReading,
+  { measurement, paceSecondsPerKm, accuracyM, target }: PaceReading,
 ): boolean {
-  const averagePace = getAveragePace({
-    distanceM: measurement.distanceM - startMeasurement.distanceM,
-    durationS: measurement.elapsedS - startMeasurement.elapsedS,
-  });
-  return averagePace !== null && getDriftDirection(averagePace, target) === direction;
+  const distanceM = measurement.distanceM - startMeasurement.distanceM;
+  const durationS = measurement.elapsedS - startMeasurement.elapsedS;
+  const averagePace = getAveragePace({ distanceM, durationS });
+  if (averagePace === null || getDriftDirection(averagePace, target) !== direction) return false;
+
+  const nearestTargetPace = direction === 'slow' ? target.paceMax : target.paceMin;
+  const targetDistanceM = (1000 * durationS) / nearestTargetPace;
+  const paceDistanceM = (1000 * durationS) / paceSecondsPerKm;
+  const deviationM = Math.abs((distanceM + paceDistanceM) / 2 - targetDistanceM);
+  return deviationM > DISTANCE_ERROR_RATIO * accuracyM;
 }
 
 /** Returns the drift cue that is true now. It is never queued, so it cannot become stale. */
@@ -126,7 +138,7 @@ export function findDriftCue(state: DriftState, reading: PaceReading): DriftCue 
   const isDue =
     elapsedS >= getCorrectionTimeS(state) &&
     getDriftDirection(paceSecondsPerKm, target) === excursion.direction &&
-    isConfirmedByDistance(excursion, reading);
+    isConfirmed(excursion, reading);
   if (!isDue) return null;
   return { type: excursion.direction === 'slow' ? 'speedUp' : 'easeOff', paceSecondsPerKm };
 }

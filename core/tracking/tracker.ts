@@ -13,7 +13,7 @@ const MIN_SAMPLE_INTERVAL_S = 0.5;
 /** Without a speed, a position that stays the same for longer means that the runner stands. */
 const MAX_REPEAT_DURATION_S = 2;
 /** Assumed for a sample without an accuracy. */
-const TYPICAL_ACCURACY_M = 4;
+export const TYPICAL_ACCURACY_M = 4;
 
 export interface TimedPosition extends Position {
   elapsedS: number;

@@ -7,6 +7,7 @@ import {
   scheduleReply,
   scheduleSkippedStep,
 } from '@/core/cues/scheduleCues';
+import { TYPICAL_ACCURACY_M } from '@/core/tracking/tracker';
 import { type Haptic } from '@/core/watch/protocol/effects';
 import { type Announcement } from '@/core/watch/speech';
 import { getGpsPace } from '@/core/workout/odometer';
@@ -42,6 +43,7 @@ function getCueContext(run: ActiveRun): CueContext {
     elapsedS: totals.elapsedS,
     measurement: odometer.measurement,
     paceSecondsPerKm: getGpsPace(odometer, totals.elapsedS),
+    accuracyM: odometer.lastFix?.horizontalAccuracyM ?? TYPICAL_ACCURACY_M,
   };
 }
 

@@ -19,6 +19,19 @@ function listCorrectionTimesS(watch) {
     .cues.flatMap(({ text, elapsedS }) => (CORRECTIONS.test(text) ? elapsedS : []));
 }
 
+/** Runs at `pace` for `durationS` with a receiver that reports `locationOverrides`. */
+function runWithReceiver(durationS, pace, locationOverrides) {
+  const watch = launchWatch();
+  const runner = createSimulatedRunner({ seed: 1, noiseProfile: 'none' });
+  const rows = Array.from({ length: durationS }, () => {
+    const second = runner.advanceSecond(1000 / pace);
+    const location = { ...second.location!, ...locationOverrides };
+    return { ...second, location, deviceDistanceM: null, event: null };
+  });
+  watch.replayRecording(createTempoWorkout(), rows);
+  return watch;
+}
+
 describe('drift cues', () => {
   it.each([
     [336, 'Speed up. You’re at 5 minutes 36 seconds per kilometer.'],
@@ -134,16 +147,18 @@ describe('drift cues', () => {
   });
 
   it('is silent when the distance contradicts a speed channel that reads 5% low', () => {
-    const watch = launchWatch();
-    const runner = createSimulatedRunner({ seed: 1, noiseProfile: 'none' });
-    const speedMps = 1000 / ON_TARGET_PACE;
-    const rows = Array.from({ length: 90 }, () => {
-      const second = runner.advanceSecond(speedMps);
-      const location = { ...second.location!, speedMps: 0.95 * speedMps };
-      return { ...second, location, deviceDistanceM: null, event: null };
-    });
-    watch.replayRecording(createTempoWorkout(), rows);
+    const watch = runWithReceiver(90, ON_TARGET_PACE, { speedMps: 950 / ON_TARGET_PACE });
     expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+  });
+
+  it('waits longer before it corrects a small drift under poor reception', () => {
+    const [cueS] = listCorrectionTimesS(runWithReceiver(120, 340, { horizontalAccuracyM: 10 }));
+    expect(cueS).toBeGreaterThan(60);
+  });
+
+  it('corrects a large drift on time under poor reception', () => {
+    const [cueS] = listCorrectionTimesS(runWithReceiver(30, 390, { horizontalAccuracyM: 10 }));
+    expect(cueS).toBeLessThanOrEqual(22);
   });
 
   it('is not delayed by a split, which joins it instead', () => {
@@ -166,6 +181,7 @@ describe('trackDrift', () => {
       elapsedS,
       measurement: { elapsedS, distanceM: 0 },
       paceSecondsPerKm,
+      accuracyM: 1,
       target: TEMPO_TARGET,
     }));
     return readings.reduce(trackDrift, INITIAL_DRIFT_STATE).excursion?.startS;
