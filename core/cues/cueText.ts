@@ -4,7 +4,7 @@ import { type Units } from '@/core/format/units';
 import { type PaceRange } from '@/core/pace/paceZones';
 import { getStepName } from '@/core/workout/describeStep';
 import { type Workout } from '@/core/workout/schema';
-import { getStepTitle } from '@/core/workout/stepTitle';
+import { getRepeat, getStepTitle } from '@/core/workout/stepTitle';
 import { getStepTarget } from '@/core/workout/targets';
 import { translate } from '@/i18n';
 import { type Cue, STEP_WARNING_AMOUNTS } from './cue';
@@ -32,10 +32,12 @@ function describeTarget({ paceMin, paceMax }: PaceRange, units: Units): string {
 
 function describeStepChange(stepIndex: number, workout: Workout, units: Units): string {
   const step = workout.steps[stepIndex];
-  const title = getStepTitle(workout, stepIndex);
+  const name = getStepName(step, workout.kind);
+  const repeat = getRepeat(workout, stepIndex);
   const target = getStepTarget(step);
   return joinSentences(
-    translate('cues.stepChange', { title, amount: formatSpokenAmount(step, units) }),
+    repeat && translate('cues.repeat', repeat),
+    translate('cues.stepChange', { name, amount: formatSpokenAmount(step, units) }),
     target && describeTarget(target, units),
   );
 }
@@ -47,6 +49,12 @@ function describeStepWarning(endingStepIndex: number, workout: Workout, units: U
   return nextStep
     ? translate('cues.stepWarning', { name: getStepName(nextStep, workout.kind), amount })
     : translate('cues.lastStepWarning', { amount });
+}
+
+/** GPS usually measures a race as complete before its finish line. */
+function describeFinish({ kind, steps }: Workout): string {
+  const isRaceEnd = kind === 'race' && steps.at(-1)?.type === 'run';
+  return translate(isRaceEnd ? 'cues.raceFinish' : 'cues.finish');
 }
 
 function describeSplit(cue: Extract<Cue, { type: 'split' }>, units: Units): string {
@@ -90,6 +98,8 @@ export function getCueText(cue: Cue, workout: Workout, units: Units): string {
     case 'speedUp':
     case 'easeOff':
       return translate(`cues.${cue.type}`, { pace: formatSpokenPace(cue.paceSecondsPerKm, units) });
+    case 'finish':
+      return describeFinish(workout);
     default:
       return translate(`cues.${cue.type}`);
   }

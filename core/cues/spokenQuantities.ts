@@ -3,7 +3,7 @@ import { formatMeasuredDistanceValue } from '@/core/format/distance';
 import { splitDuration } from '@/core/format/duration';
 import { getSecondsPerUnit } from '@/core/format/pace';
 import { METERS_PER_UNIT, type Units } from '@/core/format/units';
-import { isTrackDistance } from '@/core/workout/describeStep';
+import { isCountedInSeconds, isTrackDistance } from '@/core/workout/describeStep';
 import { type StepDefinition } from '@/core/workout/schema';
 import { translate } from '@/i18n';
 
@@ -25,6 +25,9 @@ export function formatSpokenPace(paceSecondsPerKm: number, units: Units): string
 }
 
 export function formatSpokenMeasuredDistance(distanceM: number, units: Units): string {
+  if (units === 'km' && distanceM < METERS_PER_UNIT.km) {
+    return translate('cues.unit.meters', { count: Math.floor(distanceM) });
+  }
   const count = Number(formatMeasuredDistanceValue(distanceM, units));
   return translate(`cues.unit.${units}`, { count });
 }
@@ -41,5 +44,8 @@ export function formatSpokenAmount(
   { measure, amount }: Pick<StepDefinition, 'measure' | 'amount'>,
   units: Units,
 ): string {
-  return measure === 'time' ? formatSpokenDuration(amount) : formatSpokenDistance(amount, units);
+  if (measure === 'distance') return formatSpokenDistance(amount, units);
+  return isCountedInSeconds(amount)
+    ? translate('cues.unit.seconds', { count: Math.ceil(amount) })
+    : formatSpokenDuration(amount);
 }

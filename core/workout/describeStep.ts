@@ -22,9 +22,13 @@ export function isTrackDistance(distanceM: number): boolean {
   return distanceM < 2000;
 }
 
+/** Runners say "90 seconds", not "1 minute 30 seconds". */
+export function isCountedInSeconds(durationS: number): boolean {
+  return durationS > 60 && durationS < 120;
+}
+
 function formatStepDuration(durationS: number): string {
-  // Runners say "90 seconds", not "1 minute 30 seconds".
-  return durationS > 60 && durationS < 120
+  return isCountedInSeconds(durationS)
     ? formatQuantity({ value: String(durationS), unit: translate('format.unit.s') })
     : formatDurationWithUnits(durationS);
 }

@@ -6,11 +6,19 @@ function countRunSteps(steps: WorkoutStep[]): number {
   return steps.filter((step) => step.type === 'run').length;
 }
 
-/** Returns the step's name, with its repeat number where there are several: "Run 2 of 4". */
-export function getStepTitle({ kind, steps }: Workout, stepIndex: number): string {
-  const name = getStepName(steps[stepIndex], kind);
+/** Returns null unless the step is one of several running steps. */
+export function getRepeat(
+  { steps }: Workout,
+  stepIndex: number,
+): { number: number; total: number } | null {
   const total = countRunSteps(steps);
-  if (steps[stepIndex].type !== 'run' || total === 1) return name;
-  const number = countRunSteps(steps.slice(0, stepIndex + 1));
-  return translate('cues.stepTitle', { name, number, total });
+  if (steps[stepIndex].type !== 'run' || total === 1) return null;
+  return { number: countRunSteps(steps.slice(0, stepIndex + 1)), total };
+}
+
+/** Returns the step's name, with its repeat number where there are several: "Run 2 of 4". */
+export function getStepTitle(workout: Workout, stepIndex: number): string {
+  const name = getStepName(workout.steps[stepIndex], workout.kind);
+  const repeat = getRepeat(workout, stepIndex);
+  return repeat ? translate('cues.stepTitle', { name, ...repeat }) : name;
 }

@@ -4,9 +4,11 @@ import { getSampleCueText, listWorkoutCues } from '@/core/cues/previewCues';
 import {
   formatSpokenDistance,
   formatSpokenDuration,
+  formatSpokenMeasuredDistance,
   formatSpokenPace,
 } from '@/core/cues/spokenQuantities';
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
+import { createStep } from '@/test/support/launchWatch';
 
 const INTERVALS = createQuickStartWorkout('intervals', 1500);
 
@@ -32,6 +34,10 @@ describe('spoken quantities', () => {
     expect(formatSpokenDistance(distanceM, units)).toBe(expected);
   });
 
+  it('words a measured distance under a kilometer in meters', () => {
+    expect(formatSpokenMeasuredDistance(800.4, 'km')).toBe('800 meters');
+  });
+
   it('converts 5:30 /km to 8:51 /mi', () => {
     expect(formatSpokenPace(330, 'mi')).toBe('8 minutes 51 seconds per mile');
   });
@@ -40,19 +46,19 @@ describe('spoken quantities', () => {
 describe('getCueText', () => {
   it.each<[string, Cue]>([
     [
-      'Run 2 of 4, 800 meters. Aim for 4 minutes 51 seconds to 5 minutes 6 seconds per kilometer.',
+      'Repeat 2 of 4. Run for 800 meters. Aim for 4 minutes 51 seconds to 5 minutes 6 seconds per kilometer.',
       { type: 'stepChange', stepIndex: 3 },
     ],
-    ['Recover, 2 minutes.', { type: 'stepChange', stepIndex: 2 }],
+    ['Recover for 2 minutes.', { type: 'stepChange', stepIndex: 2 }],
     ['Run in 10 seconds.', { type: 'stepWarning', endingStepIndex: 0 }],
     ['Recover in 100 meters.', { type: 'stepWarning', endingStepIndex: 1 }],
     ['10 seconds to go.', { type: 'stepWarning', endingStepIndex: 8 }],
     [
-      '1 kilometer. Split pace 5 minutes 30 seconds per kilometer. Heart rate 152.',
+      'You’ve covered 1 kilometer. Split pace 5 minutes 30 seconds per kilometer. Heart rate 152.',
       { type: 'split', splitNumber: 1, durationS: 330.4, heartRateBpm: 152 },
     ],
     [
-      '2 kilometers. Split pace 5 minutes per kilometer.',
+      'You’ve covered 2 kilometers. Split pace 5 minutes per kilometer.',
       { type: 'split', splitNumber: 2, durationS: 299.5, heartRateBpm: null },
     ],
     [
@@ -60,7 +66,7 @@ describe('getCueText', () => {
       { type: 'easeOff', paceSecondsPerKm: 270 },
     ],
     [
-      'Run 1 of 4. Pace 4 minutes 58 seconds per kilometer. Distance 3.09 kilometers. Heart rate 168.',
+      'Current step: Run 1 of 4. Pace 4 minutes 58 seconds per kilometer. Distance 3.09 kilometers. Heart rate 168.',
       { type: 'stats', stepIndex: 1, paceSecondsPerKm: 298, distanceM: 3099, heartRateBpm: 168 },
     ],
     [
@@ -70,6 +76,20 @@ describe('getCueText', () => {
   ])('says "%s"', (expected, cue) => {
     expect(getCueText(cue, INTERVALS, 'km')).toBe(expected);
   });
+
+  it('words the break of a run and walk as a walk of 90 seconds', () => {
+    const steps = [createStep('time', 90, { type: 'recover' })];
+    expect(getCueText({ type: 'stepChange', stepIndex: 0 }, { kind: 'easy', steps }, 'km')).toBe(
+      'Walk for 90 seconds.',
+    );
+  });
+
+  it('sends a racer on to the finish line', () => {
+    const steps = [createStep('distance', 42_195)];
+    expect(getCueText({ type: 'finish' }, { kind: 'race', steps }, 'mi')).toBe(
+      'That’s the race distance. End your run after the finish line.',
+    );
+  });
 });
 
 describe('cue previews', () => {
@@ -77,12 +97,12 @@ describe('cue previews', () => {
     const cues = listWorkoutCues(createQuickStartWorkout('fartlek', 1500), 'km');
 
     expect(cues).toHaveLength(9);
-    expect(cues[3]).toEqual({ stepIndex: 3, text: 'Surge 2 of 4, 3 minutes.' });
+    expect(cues[3]).toEqual({ stepIndex: 3, text: 'Repeat 2 of 4. Surge for 3 minutes.' });
   });
 
   it('words the sample of a setting in the runner’s units', () => {
     expect(getSampleCueText('split', 'mi')).toBe(
-      '3 miles. Split pace 8 minutes 51 seconds per mile. Heart rate 152.',
+      'You’ve covered 3 miles. Split pace 8 minutes 51 seconds per mile. Heart rate 152.',
     );
   });
 });

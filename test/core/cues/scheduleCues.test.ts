@@ -52,7 +52,7 @@ describe('heads-up', () => {
     watch.runFor(25, 300);
     watch.runFor(32, 300, { location: null, pedometerDistanceM: null });
     watch.runFor(20, 300, { pedometerDistanceM: null });
-    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Run 2 of 2/);
+    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Repeat 2 of 2/);
   });
 
   it('is omitted for steps under 30 s or 200 m', () => {
@@ -87,7 +87,10 @@ describe('halfway', () => {
 describe('cues that collide', () => {
   it('joins a split to the heads-up that follows within 10 s', () => {
     expect(listCues([createStep('time', 315)], 330, /Split/)).toEqual([
-      { elapsedS: 305, text: expect.stringMatching(/^10 seconds to go\. 1 kilometer\./) },
+      {
+        elapsedS: 305,
+        text: expect.stringMatching(/^10 seconds to go\. You’ve covered 1 kilometer\./),
+      },
     ]);
   });
 
@@ -102,19 +105,19 @@ describe('cues that collide', () => {
 
   it('speaks a waiting split when the runner ends the run', () => {
     const [cue] = listCues([createStep('time', 297), createStep('time', 900)], 303, /Split/);
-    expect(cue.text).toMatch(/^Run paused\. 1 kilometer\./);
+    expect(cue.text).toMatch(/^Run paused\. You’ve covered 1 kilometer\./);
   });
 
   it('replies to a tap at once', () => {
     const watch = launchWorkout(createTempoWorkout());
     watch.pressButton('Speak stats');
-    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Run\. Distance 0 kilometers\./);
+    expect(watch.listSpokenTexts().at(-1)).toMatch(/^Current step: Run\. Distance 0 meters\./);
   });
 });
 
 describe('cue settings', () => {
   const CUE_PATTERNS = {
-    stepChange: /Run \d of 2|Workout complete/,
+    stepChange: /Repeat \d of 2|Workout complete/,
     stepWarning: /in 10 seconds|to go/,
     halfway: /halfway/,
     split: /Split pace/,

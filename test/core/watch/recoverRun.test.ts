@@ -70,8 +70,8 @@ describe('an app that is killed mid-run', () => {
     relaunchAfter(watch, 0);
     watch.runFor(30, 324);
     expect(watch.listSpokenTexts()).toEqual([
-      expect.stringMatching(/^Run,/),
-      expect.stringMatching(/^1 kilometer/),
+      expect.stringMatching(/^Run for/),
+      expect.stringMatching(/^You’ve covered 1 kilometer/),
     ]);
   });
 
