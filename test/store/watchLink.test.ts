@@ -1,3 +1,4 @@
+import { serializeMessage } from '@/core/watch/messages';
 import { selectLoadedRuns } from '@/store/runs/runsSlice';
 import { updateSettings } from '@/store/training/settingsThunks';
 import { selectWatchStatus } from '@/store/watch/selectWatchStatus';
@@ -19,7 +20,7 @@ beforeEach(async () => {
 });
 
 async function receiveFromWatch(message) {
-  services.watchLink.receiveMessage(JSON.stringify({ version: 1, ...message }));
+  services.watchLink.receiveMessage(serializeMessage({ version: 1, ...message }));
   await waitUntilIdle();
 }
 
