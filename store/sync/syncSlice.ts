@@ -31,7 +31,8 @@ export const syncSlice = createSlice({
       ...action.payload,
     }),
     syncStarted(state) {
-      state.status = 'syncing';
+      // Otherwise a cloud that never answers would appear to be syncing most of the time.
+      if (state.status !== 'retrying') state.status = 'syncing';
     },
     syncEnded(state, { payload }: PayloadAction<{ outcome: SyncOutcome; now: Timestamp }>) {
       // iCloud can reject a write that it had accepted before the attempt has ended.

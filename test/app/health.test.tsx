@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { injectFault } from '@/test/faults/injectFault';
 import { createTestServices } from '@/test/support/createTestServices';
 import { createDailyRuns } from '@/test/support/history';
 import { openTab, pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
@@ -34,6 +35,15 @@ describe('the Health banner', () => {
     await pressButton(/Tap to try again/);
     expect(screen.queryByText('Not saving to Health')).toBeNull();
     expect(services.healthStore.workouts).toHaveLength(1);
+  });
+
+  it('does not report a failure from while the phone was locked', async () => {
+    const services = createTestServices();
+    injectFault(services.healthStore, 'saveWorkout', 'fails');
+    await openRunsWithOneRun('granted', services);
+    injectFault(services.healthStore, 'saveWorkout', 'hangs');
+    await runAndSettle(services.system.enterForeground);
+    expect(screen.queryByText('Not saving to Health')).toBeNull();
   });
 });
 

@@ -54,14 +54,23 @@ describe('shareFile', () => {
     expect(shareAsync).toHaveBeenCalledWith('file:///Caches/..-7-30.gpx', expect.anything());
   });
 
-  it('closes the file and shares nothing when a write fails', async () => {
+  it('removes the file and shares nothing when a write fails', async () => {
     handle.writeBytes.mockImplementation(() => {
       throw new Error('No space left');
     });
     const sharing = nativeFiles.shareFile({ name: 'Run', type: 'gpx', chunks: ['a'] });
     await expect(sharing).rejects.toThrow('No space left');
     expect(handle.close).toHaveBeenCalled();
+    expect(deleteFile).toHaveBeenCalled();
     expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  it('does not wait for a share sheet that never closes', async () => {
+    jest.useFakeTimers();
+    jest.mocked(shareAsync).mockReturnValue(new Promise(() => {}));
+    const sharing = nativeFiles.shareFile({ name: 'Run', type: 'gpx', chunks: [] });
+    await jest.advanceTimersByTimeAsync(1000);
+    await expect(sharing).resolves.toBeUndefined();
   });
 });
 

@@ -1,13 +1,13 @@
 import { createDatabase } from '@/services/database/createDatabase';
 import { migrateDatabase } from '@/store/storage/migrations';
+import { injectFault } from '@/test/faults/injectFault';
+import { elapseTimeouts } from '@/test/faults/phoneEvents';
 import { openMemoryConnection } from '@/test/support/openMemoryConnection';
 
 async function createNotesDatabase() {
-  const database = createDatabase(openMemoryConnection);
-  await database.runTransaction((transaction) =>
-    transaction.executeScript('CREATE TABLE notes (text)'),
-  );
-  return database;
+  const connection = await openMemoryConnection();
+  await connection.executeScript('CREATE TABLE notes (text)');
+  return { connection, database: createDatabase(async () => connection) };
 }
 
 function insertNote(transaction, text) {
@@ -20,7 +20,7 @@ function listNotes(database) {
 
 describe('runTransaction', () => {
   it('rolls back only the failed one of two concurrent transactions', async () => {
-    const database = await createNotesDatabase();
+    const { database } = await createNotesDatabase();
     await Promise.allSettled([
       database.runTransaction(async (transaction) => {
         await insertNote(transaction, 'rolled back');
@@ -32,7 +32,7 @@ describe('runTransaction', () => {
   });
 
   it('skips the commit callbacks of a failed transaction', async () => {
-    const database = await createNotesDatabase();
+    const { database } = await createNotesDatabase();
     const callback = jest.fn();
     await Promise.allSettled([
       database.runTransaction(async (transaction) => {
@@ -44,12 +44,52 @@ describe('runTransaction', () => {
   });
 
   it('reports the original error when SQLite has already rolled back', async () => {
-    const database = await createNotesDatabase();
+    const { database } = await createNotesDatabase();
     const result = database.runTransaction(async (transaction) => {
       await transaction.executeScript('ROLLBACK');
       throw new Error('database or disk is full');
     });
     await expect(result).rejects.toThrow('database or disk is full');
+  });
+
+  it('commits the next transaction after a ROLLBACK that failed', async () => {
+    const { connection, database } = await createNotesDatabase();
+    await Promise.allSettled([
+      database.runTransaction(async (transaction) => {
+        await insertNote(transaction, 'rolled back');
+        jest.spyOn(connection, 'executeScript').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+        throw new Error('failure');
+      }),
+      database.runTransaction((transaction) => insertNote(transaction, 'committed')),
+    ]);
+    expect(await listNotes(database)).toEqual([{ text: 'committed' }]);
+  });
+});
+
+describe('a hung statement', () => {
+  async function timeOutTwoTransactions() {
+    jest.useFakeTimers();
+    const { connection, database } = await createNotesDatabase();
+    const fault = injectFault(connection, 'runStatement', 'hangs');
+    const results = Promise.allSettled(
+      ['hung', 'queued'].map((text) =>
+        database.runTransaction((transaction) => insertNote(transaction, text)),
+      ),
+    );
+    await elapseTimeouts();
+    return { database, fault, results: await results };
+  }
+
+  it('rejects its transaction and the queued one', async () => {
+    const { results } = await timeOutTwoTransactions();
+    expect(results).toMatchObject([{ status: 'rejected' }, { status: 'rejected' }]);
+  });
+
+  it('commits neither when it finishes after the timeout', async () => {
+    const { database, fault } = await timeOutTwoTransactions();
+    fault.restoreMethod();
+    fault.resumeHungCalls();
+    expect(await listNotes(database)).toEqual([]);
   });
 });
 

@@ -85,3 +85,9 @@ it('recovers from a failed call on the next return to the foreground', async () 
   jest.spyOn(services.notifier, 'scheduleReminder').mockRejectedValueOnce(new Error('UNError 1'));
   expect(await listRemindersAfter(services.system.enterForeground)).toHaveLength(60);
 });
+
+it('keeps the pending reminders when a launch cannot schedule any', async () => {
+  await listRemindersAfter();
+  jest.spyOn(services.notifier, 'scheduleReminder').mockRejectedValue(new Error('UNError 1'));
+  expect(await listRemindersAfter()).toHaveLength(60);
+});

@@ -5,7 +5,9 @@ import { deleteRun, loadRunRecord, saveRun } from '@/store/runs/runThunks';
 import { selectRunMonths } from '@/store/runs/selectRunMonths';
 import { createPlanEdit } from '@/store/training/createPlanEdit';
 import { selectSessionById } from '@/store/training/planSelectors';
+import { updateFiveKTime } from '@/store/training/settingsThunks';
 import { commitTrainingEdit } from '@/store/training/trainingStorage';
+import { createTestServices } from '@/test/support/createTestServices';
 import {
   createDailyRuns,
   createRunOn,
@@ -53,6 +55,13 @@ describe('saveRun', () => {
     expect(getSession(store)).toMatchObject({ status: 'done', runId: sessionRun.id });
   });
 
+  it('completes a session whose plan arrives after the run', async () => {
+    const { store } = await launchSeededStore({ runs: [sessionRun] });
+    await store.dispatch(commitTrainingEdit((training) => ({ ...training, program })));
+    await waitUntilIdle();
+    expect(getSession(store)).toMatchObject({ status: 'done', runId: sessionRun.id });
+  });
+
   it('stores nothing when the session cannot be written', async () => {
     const { store, services } = await launchSeededStore({ program });
     await executeSql(services, 'DROP TABLE documents');
@@ -83,6 +92,14 @@ describe('deleteRun', () => {
     const { store } = await launchSeededStore({ program, runs: [sessionRun] });
     await store.dispatch(deleteRun(sessionRun.id));
     expect(getSession(store)).toMatchObject({ status: 'planned', runId: null });
+  });
+
+  it('gives today’s reopened session the current paces', async () => {
+    const services = createTestServices({ now: sessionRun.start });
+    const { store } = await launchSeededStore({ program, runs: [sessionRun] }, services);
+    await store.dispatch(updateFiveKTime({ fiveKSeconds: 1200, source: 'typed' }));
+    await store.dispatch(deleteRun(sessionRun.id));
+    expect(getSession(store)?.steps[0]).toMatchObject({ paceMin: 300, paceMax: 324 });
   });
 
   it('keeps the run deleted when the watch sends it again', async () => {

@@ -40,6 +40,15 @@ describe('the watch status', () => {
     await receiveFromWatch({ type: 'contextAcknowledged', revision });
     expect(selectWatchStatus(store.getState())).toBe('pending');
   });
+
+  it('is pending again after the watch app is reinstalled', async () => {
+    await receiveFromWatch({ type: 'contextAcknowledged', revision: deliveries.at(-1).revision });
+    for (const pairing of ['notInstalled', 'installed']) {
+      services.watchLink.setPairing(pairing);
+      await waitUntilIdle();
+    }
+    expect(selectWatchStatus(store.getState())).toBe('pending');
+  });
 });
 
 describe('a run from the watch', () => {
@@ -61,6 +70,21 @@ describe('a run from the watch', () => {
     jest.spyOn(services.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
     await receiveFromWatch({ type: 'run', run });
     expect(deliveries).not.toContainEqual(acknowledgement);
+  });
+
+  it('is stored although an earlier run cannot be acknowledged', async () => {
+    jest.spyOn(services.watchLink, 'sendMessage').mockRejectedValue(new Error('WCError 7004'));
+    await receiveFromWatch({ type: 'run', run: createRun() });
+    await receiveFromWatch({ type: 'run', run });
+    expect(selectLoadedRuns(store.getState())).toHaveLength(2);
+  });
+
+  it('is acknowledged once the link is activated, without a return to the foreground', async () => {
+    jest.spyOn(services.watchLink, 'sendMessage').mockRejectedValueOnce(new Error('WCError 7004'));
+    await receiveFromWatch({ type: 'run', run });
+    services.watchLink.setPairing('installed');
+    await waitUntilIdle();
+    expect(deliveries).toContainEqual(acknowledgement);
   });
 
   it('stays in the inbox when it comes from a newer release', async () => {

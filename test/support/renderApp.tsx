@@ -41,7 +41,10 @@ export async function renderSeededApp(data = {}, services = createTestServices()
 
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
-  await runAndSettle(() => fireEvent.press(control));
+  // `press` returns the handler's promise, which stays pending for as long as a service hangs.
+  await runAndSettle(() => {
+    fireEvent.press(control);
+  });
 }
 
 export async function pressButton(name) {

@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -52,6 +53,11 @@ it('schedules a calendar trigger in local time under the session id', async () =
 it('returns denied when notifications are denied', async () => {
   setAuthorization('DENIED');
   expect(await scheduleReminder()).toBe('denied');
+});
+
+it('lists the session id of each pending reminder', async () => {
+  library.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'session-1' }]);
+  expect(await createNativeNotifier().listReminderIds()).toEqual(['session-1']);
 });
 
 it('reports the tap that launched the app', () => {

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '@/test/support/createTestServices';
+import { createRunOn } from '@/test/support/history';
+import { createProgram } from '@/test/support/plans';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  renderSeededApp,
+  runAndSettle,
+} from '@/test/support/renderApp';
+import { FAULTS, injectFault } from './injectFault';
+import { elapseTimeouts } from './phoneEvents';
+
+const program = createProgram({ startDate: '2027-01-11', daysToRace: 28 });
+const storedRun = createRunOn('2027-01-10', 200);
+const healthRun = { ...createRunOn('2027-01-09', 200), healthId: 'workout-1' };
+
+function expectText(text) {
+  expect(screen.getByText(text, { exact: false })).toBeOnTheScreen();
+}
+
+describe.each(FAULTS)('the app explains a call that %s', (fault) => {
+  it.each([
+    ['healthStore', 'getPermission', 'Runs', [], 'Not saving to Health'],
+    ['healthStore', 'saveWorkout', 'Runs', [], 'Health didn’t take them all'],
+    ['healthStore', 'listAddedRuns', 'Runs', [], 'Some runs may be missing'],
+    ['healthStore', 'readRun', 'Runs', [], 'Some runs may be missing'],
+    ['healthStore', 'listRuns', 'Settings', [/5K time/], 'Health isn’t answering'],
+    ['notifier', 'getPermission', 'Settings', [], 'Notifications are off'],
+    ['notifier', 'scheduleReminder', 'Today', [], 'reminders couldn’t be updated'],
+    ['planSync', 'pullPlan', 'Settings', [], 'Can’t reach iCloud'],
+    ['speech', 'speakText', 'Settings', ['Hear a sample: Splits'], 'The voice couldn’t play'],
+    ['watchLink', 'updateContext', 'Today', [], 'Sending to watch'],
+    ['watchLink', 'listInboxMessages', 'Today', [], 'couldn’t sync with your watch'],
+    ['watchLink', 'sendMessage', 'Today', ['Start on watch'], 'That didn’t reach your watch'],
+  ])('for %s.%s', async (serviceName, methodName, tabName, buttonNames, expectedText) => {
+    const services = createTestServices();
+    services.healthStore.workouts.push(healthRun);
+    injectFault(services[serviceName], methodName, fault);
+    await renderSeededApp({ program, runs: [storedRun] }, services);
+
+    await openTab(tabName);
+    for (const name of buttonNames) await pressButton(name);
+    await runAndSettle(elapseTimeouts);
+
+    expectText(expectedText);
+  });
+});
+
+// These calls wait for the runner, so they have no timeout.
+describe('the app explains a system screen that fails to open', () => {
+  it.each([
+    ['files', 'shareFile', 'granted', [/Export all runs/], 'The export didn’t finish'],
+    ['healthStore', 'requestPermission', 'undetermined', [/^Health/], 'couldn’t ask for access'],
+    ['system', 'openHealthApp', 'denied', [/^Health/, 'Open Health'], 'Health couldn’t be opened'],
+    ['system', 'openAppSettings', 'denied', ['Open Settings'], 'That didn’t open'],
+  ] as const)(
+    'for %s.%s',
+    async (serviceName, methodName, permission, buttonNames, expectedText) => {
+      const services = createTestServices();
+      services.healthStore.setPermission(permission);
+      services.notifier.setPermission(permission);
+      injectFault(services[serviceName], methodName, 'fails');
+      await renderSeededApp({ runs: [storedRun] }, services);
+
+      await openTab('Settings');
+      for (const name of buttonNames) await pressButton(name);
+
+      expectText(expectedText);
+    },
+  );
+});
+
+it('lets the runner skip a permission request that hangs', async () => {
+  const services = createTestServices();
+  injectFault(services.healthStore, 'requestPermission', 'hangs');
+  await renderApp(services);
+  await pressButton('Get started');
+  await pressButton('Allow Health access');
+
+  await pressButton('Not now');
+
+  expect(screen.getByRole('button', { name: 'Turn on reminders' })).toBeEnabled();
+});
