@@ -35,10 +35,12 @@ function describeStepChange(stepIndex: number, workout: Workout, units: Units): 
   const name = getStepName(step, workout.kind);
   const repeat = getRepeat(workout, stepIndex);
   const target = getStepTarget(step);
+  const isTrial = workout.kind === 'trial' && step.type === 'run';
   return joinSentences(
     repeat && translate('cues.repeat', repeat),
     translate('cues.stepChange', { name, amount: formatSpokenAmount(step, units) }),
     target && describeTarget(target, units),
+    isTrial ? translate('cues.trialAdvice') : null,
   );
 }
 

@@ -84,6 +84,13 @@ describe('getCueText', () => {
     );
   });
 
+  it('allows walking in a time trial, which may be a first run', () => {
+    const steps = [createStep('distance', 5000)];
+    expect(getCueText({ type: 'stepChange', stepIndex: 0 }, { kind: 'trial', steps }, 'km')).toBe(
+      'Run for 5 kilometers. Keep your effort even, and walk if you need to.',
+    );
+  });
+
   it('sends a racer on to the finish line', () => {
     const steps = [createStep('distance', 42_195)];
     expect(getCueText({ type: 'finish' }, { kind: 'race', steps }, 'mi')).toBe(
