@@ -1,5 +1,6 @@
 import { getAveragePace } from '@/core/pace/averagePace';
 import { type DistanceSample } from '@/core/runs/schema';
+import { type Position } from '@/core/tracking/geodesy';
 import {
   createTrackerState,
   GPS_GAP_S,
@@ -7,6 +8,9 @@ import {
   type TrackerState,
   updateTracker,
 } from '@/core/tracking/tracker';
+
+/** A receiver that reports this accuracy has finished searching for its position. */
+export const SETTLED_FIX_ACCURACY_M = 20;
 
 const PEDOMETER_PACE_WINDOW_S = 15;
 
@@ -87,6 +91,15 @@ export function addPedometerDistance(
 
 function getPedometerWindow({ pedometerWindow }: Odometer, elapsedS: number): DistanceSample[] {
   return pedometerWindow.filter((sample) => elapsedS - sample.elapsedS <= PEDOMETER_PACE_WINDOW_S);
+}
+
+/** Returns the position at the latest measurement, or null if GPS does not supply one. */
+export function getPosition(odometer: Odometer): Position | null {
+  const { measurement, tracker, lastFix } = odometer;
+  if (!hasGps(odometer, measurement.elapsedS)) return null;
+  // The tracker has no position until the runner moves, and that wait must not read as a GPS gap.
+  const isSettled = (lastFix?.horizontalAccuracyM ?? Infinity) <= SETTLED_FIX_ACCURACY_M;
+  return tracker.position ?? (isSettled ? lastFix : null);
 }
 
 /** Returns seconds per kilometer, or null while the runner stands or GPS is lost. */

@@ -1,6 +1,6 @@
 import round from 'lodash/round';
 import { type LoggedSample, type RunSeries } from '@/core/watch/storage/runLog';
-import { hasGps } from '@/core/workout/odometer';
+import { getPosition } from '@/core/workout/odometer';
 import { type StepUpdate } from '@/core/workout/stepProgress';
 import { type ActiveRun, getHeartRateBpm } from './activeRun';
 import { MAX_FIX_ACCURACY_M } from './sensorReadings';
@@ -46,11 +46,12 @@ export function recordSample(
 
 /** Records the odometer's latest distance and, while there is GPS, its position. */
 export function recordPosition(run: ActiveRun): ActiveRun {
-  const { measurement, tracker, lastFix } = run.odometer;
+  const { measurement, lastFix } = run.odometer;
   const sampledRun = recordSample({ ...run, lastPositionS: measurement.elapsedS }, measurement);
-  if (!tracker.position || !hasGps(run.odometer, measurement.elapsedS)) return sampledRun;
-  const lat = round(tracker.position.lat, COORDINATE_DECIMAL_COUNT);
-  const lon = round(tracker.position.lon, COORDINATE_DECIMAL_COUNT);
+  const position = getPosition(run.odometer);
+  if (!position) return sampledRun;
+  const lat = round(position.lat, COORDINATE_DECIMAL_COUNT);
+  const lon = round(position.lon, COORDINATE_DECIMAL_COUNT);
   const horizontalAccuracyM = Math.ceil(lastFix?.horizontalAccuracyM ?? MAX_FIX_ACCURACY_M);
   const point = { lat, lon, t: measurement.elapsedS, horizontalAccuracyM };
   return recordItems(sampledRun, 'route', [point]);

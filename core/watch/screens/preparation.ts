@@ -13,13 +13,13 @@ import {
 import { DELETE_JOURNAL } from '@/core/watch/storage/checkpoint';
 import { hasTimedOut } from '@/core/watch/timeout';
 import { chainTransitions, keepState, showScreen, type Transition } from '@/core/watch/transition';
+import { SETTLED_FIX_ACCURACY_M } from '@/core/workout/odometer';
 import { beginRun } from './running';
 
 export const COUNTDOWN_S = 3;
 
 /** Ticks are not aligned with the start of the countdown, so an early one is not counted. */
 const MIN_FIRST_COUNT_MS = 500;
-const STARTING_FIX_ACCURACY_M = 20;
 /** Keeps a forgotten search from draining the battery. */
 const GPS_SEARCH_TIMEOUT_MS = 10 * 60_000;
 
@@ -100,7 +100,7 @@ export function reduceFindingGps(
   // The first fix can be a cached one from another location.
   const isGpsReady =
     event.type === 'location' &&
-    isFixAccurate(event, STARTING_FIX_ACCURACY_M) &&
+    isFixAccurate(event, SETTLED_FIX_ACCURACY_M) &&
     event.epochMs - event.fixEpochMs <= GPS_GAP_S * 1000;
   return action === 'skip' || isGpsReady
     ? startCountdown(state, screen, event.epochMs)

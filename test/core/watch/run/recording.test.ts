@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import chunk from 'lodash/chunk';
+import { getDurationWithoutGpsS } from '@/core/runs/analysis/continuousSegments';
 import { translatePosition } from '@/dev/simulation/offset';
 import { createStep, launchWatch, launchWorkout } from '@/test/support/launchWatch';
 
@@ -102,6 +103,13 @@ describe('a GPS gap', () => {
     watch.runFor(30, 324, NO_GPS);
     watch.runFor(30, 324, { locationAgeMs });
     expect(watch.getViewOfType('live').state).toBe('onPace');
+  });
+
+  it('is not recorded for a runner who stands still after the start', () => {
+    const watch = launchWorkout();
+    watch.standFor(30);
+    watch.runFor(30, 324);
+    expect(getDurationWithoutGpsS(watch.finishRun())).toBe(0);
   });
 
   it('still ends a distance step', () => {
