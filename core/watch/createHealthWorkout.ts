@@ -3,15 +3,30 @@ import { getEpochMs } from '@/core/calendar/timestamp';
 import { convertToEpochMs } from '@/core/runs/clockTime';
 import { RUN_START } from '@/core/runs/computeSplits';
 import { createHealthMetadata } from '@/core/runs/healthMetadata';
+import { type DistanceSample } from '@/core/runs/schema';
 import { type HealthWorkout } from './protocol/effects';
 import { type AssembledRun } from './storage/assembleRun';
 
 /** Millimeters, in which a mile is exact. */
 const DISTANCE_DECIMAL_COUNT = 3;
 
+/** Runs of up to two hours keep all their samples. The limit bounds the memory of a longer one. */
+const MAX_DISTANCE_SAMPLE_COUNT = 2500;
+
+/** Keeps the last sample, and the one at each pause so that no interval spans a pause. */
+function downsampleDistances({ samples, pauses }: AssembledRun): DistanceSample[] {
+  const stride = Math.ceil(samples.length / MAX_DISTANCE_SAMPLE_COUNT);
+  const pauseTimesS = new Set(pauses.map(({ elapsedS }) => elapsedS));
+  return samples.filter(
+    ({ elapsedS }, index) =>
+      index % stride === 0 || index === samples.length - 1 || pauseTimesS.has(elapsedS),
+  );
+}
+
 /** Converts a run, whose times exclude pauses, to the wall-clock times that Health stores. */
 export function createHealthWorkout(record: AssembledRun): HealthWorkout {
-  const { samples, route, pauses } = record;
+  const { route, pauses } = record;
+  const samples = downsampleDistances(record);
   const distanceSamples = samples.map((after, index) => {
     const before = samples[index - 1] ?? RUN_START;
     const endEpochMs = convertToEpochMs(record, after.elapsedS);

@@ -4,7 +4,7 @@ import { routePointSchema, runRecordSchema, runSampleSchema } from '@/core/runs/
 import { parseVersionedJson, type VersionedResult } from '@/core/sync/parseVersionedJson';
 import { syncDocumentSchema } from '@/core/sync/syncDocument';
 import { workoutSchema } from '@/core/workout/schema';
-import { createRowsSchema, packRows } from './rows';
+import { createColumnsSchema, packColumns } from './columns';
 
 // The messages between phone and watch. Native code carries them as opaque JSON text.
 
@@ -33,8 +33,8 @@ const phoneMessageSchema = z.discriminatedUnion('type', [
 ]);
 
 const packedRunSchema = z.extend(runRecordSchema, {
-  samples: createRowsSchema(runSampleSchema),
-  route: createRowsSchema(routePointSchema),
+  samples: createColumnsSchema(runSampleSchema),
+  route: createColumnsSchema(routePointSchema),
 });
 
 const watchMessageSchema = z.discriminatedUnion('type', [
@@ -50,8 +50,8 @@ export type WatchMessage = z.infer<typeof watchMessageSchema>;
 
 export function serializeMessage(message: PhoneMessage | WatchMessage): string {
   if (message.type !== 'run') return JSON.stringify(message);
-  const samples = packRows(runSampleSchema, message.run.samples);
-  const route = packRows(routePointSchema, message.run.route);
+  const samples = packColumns(runSampleSchema, message.run.samples);
+  const route = packColumns(routePointSchema, message.run.route);
   return JSON.stringify({ ...message, run: { ...message.run, samples, route } });
 }
 

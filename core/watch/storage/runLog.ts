@@ -7,8 +7,8 @@ import {
   spokenCueSchema,
   stepResultSchema,
 } from '@/core/runs/schema';
+import { createColumnsSchema, packColumns } from '@/core/watch/columns';
 import { type Effect } from '@/core/watch/protocol/effects';
-import { createRowsSchema, packRows } from '@/core/watch/rows';
 import { getRunLogFileName } from './fileNames';
 import { formatJsonLine, parseJsonLines } from './jsonLines';
 
@@ -33,8 +33,8 @@ const loggedSampleSchema = z.extend(runSampleSchema, {
 const loggedRoutePointSchema = z.extend(routePointSchema, { horizontalAccuracyM: z.number() });
 
 const seriesSchema = z.object({
-  samples: createRowsSchema(loggedSampleSchema),
-  route: createRowsSchema(loggedRoutePointSchema),
+  samples: createColumnsSchema(loggedSampleSchema),
+  route: createColumnsSchema(loggedRoutePointSchema),
   pauses: z.array(pauseSchema),
   stepResults: z.array(stepResultSchema),
   cues: z.array(spokenCueSchema),
@@ -71,8 +71,8 @@ function appendLine(runId: string, line: object): Effect {
 export function appendBatch(runId: string, { index, ...series }: RunBatch): Effect {
   const entries = Object.entries({
     ...series,
-    samples: packRows(loggedSampleSchema, series.samples),
-    route: packRows(loggedRoutePointSchema, series.route),
+    samples: packColumns(loggedSampleSchema, series.samples),
+    route: packColumns(loggedRoutePointSchema, series.route),
   }).filter(([, items]) => items.length > 0);
   return appendLine(runId, { index, ...Object.fromEntries(entries) });
 }

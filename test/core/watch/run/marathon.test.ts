@@ -1,4 +1,4 @@
-import { max, pairs } from 'd3-array';
+import { max, pairs, sum } from 'd3-array';
 import { formatSpokenDuration } from '@/core/cues/spokenQuantities';
 import { METERS_PER_UNIT } from '@/core/format/units';
 import { listContinuousSegments } from '@/core/runs/analysis/continuousSegments';
@@ -26,11 +26,12 @@ function runMarathon() {
   watch.runFor(60, PACE, GPS_ONLY);
   watch.runFor(30, PACE, NO_SENSORS);
   watch.runFor(150, PACE, GPS_ONLY);
-  return watch.finishRun();
+  const run = watch.finishRun();
+  return { run, workout: watch.listEffects('saveHealthWorkout')[0].workout };
 }
 
 describe('a marathon in miles', () => {
-  const run = runMarathon();
+  const { run, workout } = runMarathon();
 
   it('speaks the 26 splits that it stores', () => {
     const spoken = run.cues.flatMap(
@@ -56,5 +57,19 @@ describe('a marathon in miles', () => {
 
   it('has a route that breaks only at the pause and the GPS gap', () => {
     expect(listContinuousSegments(run)).toHaveLength(3);
+  });
+
+  it('gives Health its whole distance in fewer samples', () => {
+    const { distanceSamples } = workout;
+    expect(distanceSamples.length).toBeLessThan(0.6 * run.samples.length);
+    expect(sum(distanceSamples, ({ distanceM }) => distanceM)).toBeCloseTo(run.distanceM);
+  });
+
+  it('gives Health no distance during the pause', () => {
+    const [pause] = workout.pauses;
+    const overlapping = workout.distanceSamples.filter(
+      (sample) => sample.endEpochMs > pause.startEpochMs && sample.startEpochMs < pause.endEpochMs,
+    );
+    expect(overlapping).toEqual([]);
   });
 });
