@@ -1,9 +1,8 @@
 import maxBy from 'lodash/maxBy';
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
 import { getLocalDate } from '@/core/calendar/timestamp';
+import { RECENT_DAY_COUNT } from '@/core/plan/runLimits';
 import { type RunSummary } from './schema';
-
-const RECENT_DAY_COUNT = 30;
 
 export function findLongestRecentRun<Run extends Pick<RunSummary, 'start' | 'distanceM'>>(
   runs: Run[],

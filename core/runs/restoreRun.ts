@@ -1,7 +1,8 @@
-import { bisector, cumsum, pairs, sum } from 'd3-array';
+import { cumsum, pairs, sum } from 'd3-array';
 import clamp from 'lodash/clamp';
 import uniqBy from 'lodash/uniqBy';
 import { getDistanceM } from '@/core/tracking/geodesy';
+import { findNearestInTime } from './analysis/timeline';
 import { RUN_START } from './computeSplits';
 import { createRunRecord } from './createRunRecord';
 import { type RunMetadata } from './healthMetadata';
@@ -11,7 +12,6 @@ import { type DistanceSample, type RoutePoint, type RunRecord } from './schema';
 const MIN_SAMPLED_FRACTION = 0.99;
 /** A faster leg of a route is a jump across a pause that Health has no record of. */
 const MAX_SPEED_MPS = 12;
-const MAX_HEART_RATE_OFFSET_S = 15;
 
 export interface ClockInterval {
   startEpochMs: number;
@@ -28,13 +28,6 @@ export interface HealthRecording extends ClockInterval {
   heartRates: { epochMs: number; heartRateBpm: number }[];
   route: { epochMs: number; lat: number; lon: number }[];
 }
-
-interface HeartRateSample {
-  elapsedS: number;
-  heartRateBpm: number;
-}
-
-const heartRateBisector = bisector((sample: HeartRateSample) => sample.elapsedS);
 
 function convertToElapsedS(recording: HealthRecording, epochMs: number): number {
   const { startEpochMs, endEpochMs, pauses } = recording;
@@ -85,12 +78,6 @@ function restoreDistanceSeries(recording: HealthRecording, route: RoutePoint[]):
   return [...uniqBy(earlierSamples, (sample) => sample.elapsedS), end];
 }
 
-function findHeartRateBpm(heartRates: HeartRateSample[], elapsedS: number): number | null {
-  const nearest = heartRates.at(heartRateBisector.center(heartRates, elapsedS));
-  const isNear = nearest && Math.abs(nearest.elapsedS - elapsedS) <= MAX_HEART_RATE_OFFSET_S;
-  return isNear ? Math.round(nearest.heartRateBpm) : null;
-}
-
 /** Rebuilds a run from Health, which has neither its step results nor its cues. */
 export function restoreRun(recording: HealthRecording): RunRecord {
   const route = recording.route.map(({ lat, lon, epochMs }) => ({
@@ -100,7 +87,7 @@ export function restoreRun(recording: HealthRecording): RunRecord {
   }));
   const heartRates = recording.heartRates.map(({ epochMs, heartRateBpm }) => ({
     elapsedS: convertToElapsedS(recording, epochMs),
-    heartRateBpm,
+    heartRateBpm: Math.round(heartRateBpm),
   }));
   return createRunRecord({
     ...recording.metadata,
@@ -108,7 +95,7 @@ export function restoreRun(recording: HealthRecording): RunRecord {
     route,
     samples: restoreDistanceSeries(recording, route).map((sample) => ({
       ...sample,
-      heartRateBpm: findHeartRateBpm(heartRates, sample.elapsedS),
+      heartRateBpm: findNearestInTime(heartRates, sample.elapsedS)?.heartRateBpm ?? null,
     })),
     pauses: recording.pauses.map(({ startEpochMs, endEpochMs }) => ({
       elapsedS: convertToElapsedS(recording, startEpochMs),
