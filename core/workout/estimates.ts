@@ -1,7 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import { getMiddlePace, getPaceRange } from '@/core/pace/paceZones';
+import { predictRaceDurationS } from '@/core/pace/racePace';
 import { type Workout, type WorkoutStep } from './schema';
 import { getStepTarget } from './targets';
+import { isComfortableTrial } from './timeTrial';
 
 export interface Estimate {
   distanceM: number;
@@ -16,8 +18,19 @@ export function estimateStep(step: WorkoutStep, fiveKSeconds: number | null): Es
     : { distanceM: step.amount, durationS: (step.amount * paceSecondsPerKm) / 1000 };
 }
 
-export function estimateWorkout({ steps }: Workout, fiveKSeconds: number | null): Estimate {
-  const estimates = steps.map((step) => estimateStep(step, fiveKSeconds));
+/** A trial has no target, but is run at race pace unless it is a new runner's first 5K. */
+export function estimateSteps(workout: Workout, fiveKSeconds: number | null): Estimate[] {
+  const isFirstFiveK = isComfortableTrial(workout) && fiveKSeconds === null;
+  const isAtRacePace = workout.kind === 'trial' && !isFirstFiveK;
+  return workout.steps.map((step) =>
+    isAtRacePace && step.type === 'run' && step.measure === 'distance'
+      ? { distanceM: step.amount, durationS: predictRaceDurationS(step.amount, fiveKSeconds) }
+      : estimateStep(step, fiveKSeconds),
+  );
+}
+
+export function estimateWorkout(workout: Workout, fiveKSeconds: number | null): Estimate {
+  const estimates = estimateSteps(workout, fiveKSeconds);
   return {
     distanceM: sumBy(estimates, (estimate) => estimate.distanceM),
     durationS: sumBy(estimates, (estimate) => estimate.durationS),

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { estimateStep } from './estimates';
+import { estimateSteps } from './estimates';
 import { type Workout, type WorkoutKind } from './schema';
 
 /** One bar of the diagram that the phone, the watch and the widget draw for a workout. */
@@ -26,8 +26,9 @@ const RUN_STEP_INTENSITY: Record<WorkoutKind, number> = {
 const OTHER_STEP_INTENSITY = { warmup: 0.36, recover: 0.22, cooldown: 0.36 };
 
 export function getIntensityProfile(workout: Workout, fiveKSeconds: number | null): ProfileBar[] {
-  return workout.steps.map((step) => ({
-    durationS: Math.ceil(estimateStep(step, fiveKSeconds).durationS),
+  const estimates = estimateSteps(workout, fiveKSeconds);
+  return workout.steps.map((step, index) => ({
+    durationS: Math.ceil(estimates[index].durationS),
     intensity:
       step.type === 'run' ? RUN_STEP_INTENSITY[workout.kind] : OTHER_STEP_INTENSITY[step.type],
     isRunStep: step.type === 'run',

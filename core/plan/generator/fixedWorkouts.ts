@@ -1,6 +1,7 @@
 import { RACE_DISTANCES_M } from '@/core/pace/racePace';
 import { type RaceType } from '@/core/plan/schema';
-import { createDistanceStep, createTimeStep } from '@/core/workout/steps';
+import { createDistanceStep } from '@/core/workout/steps';
+import { COMFORTABLE_TRIAL, TIME_TRIAL } from '@/core/workout/timeTrial';
 import { MIN_LEVELS } from './experience';
 import { type Runner } from './runner';
 import { addDistance, createSizedWorkout, type SizedWorkout } from './sizedWorkout';
@@ -8,12 +9,8 @@ import { findDoneFirstTrial } from './timeline';
 import { type WeekContext } from './weekContext';
 import { type WeekOutline } from './weekOutline';
 
-const TRIAL_STEP = createDistanceStep('run', RACE_DISTANCES_M['5k']);
-const TRIAL_WARMUP = createTimeStep('warmup', 10 * 60);
-const TRIAL_COOLDOWN = createTimeStep('cooldown', 5 * 60);
-
 /** A runner who is not ready for hard running takes the trial as a run and walk. */
-export function isComfortableTrial({ experienceLevel }: WeekOutline): boolean {
+export function needsComfortableTrial({ experienceLevel }: WeekOutline): boolean {
   return experienceLevel < MIN_LEVELS.fartlek;
 }
 
@@ -22,10 +19,7 @@ export function createTrialWorkout({ runner, timeline, week }: WeekContext): Siz
   const doneTrial = week.weekIndex === 0 && findDoneFirstTrial(timeline);
   if (doneTrial) return addDistance(runner, doneTrial);
 
-  const steps = isComfortableTrial(week)
-    ? [TRIAL_STEP]
-    : [TRIAL_WARMUP, TRIAL_STEP, TRIAL_COOLDOWN];
-  return createSizedWorkout(runner, { kind: 'trial', steps });
+  return createSizedWorkout(runner, needsComfortableTrial(week) ? COMFORTABLE_TRIAL : TIME_TRIAL);
 }
 
 export function createRaceWorkout(runner: Runner, raceType: RaceType): SizedWorkout {

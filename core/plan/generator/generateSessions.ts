@@ -4,7 +4,7 @@ import { type Session } from '@/core/plan/schema';
 import { getPurposeKey, translatePurpose } from '@/core/plan/sessionPurpose';
 import { createSessionSteps } from '@/core/plan/sessionSteps';
 import { type TranslationKey } from '@/i18n';
-import { isComfortableTrial } from './fixedWorkouts';
+import { needsComfortableTrial } from './fixedWorkouts';
 import { type Runner } from './runner';
 import { type ScheduledWorkout } from './sizedWorkout';
 import { isOpenDay, type Timeline } from './timeline';
@@ -35,7 +35,7 @@ export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout
 
 function getPlannedPurposeKey(workout: PlannedWorkout): TranslationKey {
   const { kind, week } = workout;
-  if (kind === 'trial' && isComfortableTrial(week)) return 'purpose.comfortableTrial';
+  if (kind === 'trial' && needsComfortableTrial(week)) return 'purpose.comfortableTrial';
   if (kind === 'trial' && week.weekIndex === 0) return 'purpose.firstTrial';
   if (week.load.type === 'cutback' && (kind === 'easy' || kind === 'long')) {
     return `purpose.${kind}.cutback`;
