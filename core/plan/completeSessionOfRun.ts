@@ -1,0 +1,30 @@
+import { type CalendarDate } from '@/core/calendar/calendarDate';
+import { getLocalDate } from '@/core/calendar/timestamp';
+import { type RunSummary } from '@/core/runs/schema';
+import { completeSession } from './editSession';
+import { getMoveOption, moveSession } from './moveSession';
+import { type Plan, type Program } from './schema';
+import { needsRecovery } from './sessionKinds';
+
+/** Applies the move that the runner could have made on `runDate`, unless it costs a recovery day. */
+function moveToRunDate(program: Program, sessionId: string, runDate: CalendarDate): Plan {
+  const option = getMoveOption(program, sessionId, runDate, runDate);
+  const isUnsafeSwap =
+    option.type === 'swap' && option.hasAdjacentHardDays && needsRecovery(option.otherSession);
+  return isUnsafeSwap ? program.plan : moveSession(program, sessionId, runDate, runDate);
+}
+
+/**
+ * Marks the session of `run` as done, on the date of the run. Returns `program` itself when the run
+ * has no open session or already completes one.
+ */
+export function completeSessionOfRun(
+  program: Program,
+  run: Pick<RunSummary, 'id' | 'sessionId' | 'start'>,
+): Program {
+  const { id, sessionId, start } = run;
+  if (sessionId === null || program.plan.sessions.some(({ runId }) => runId === id)) return program;
+  const movedPlan = moveToRunDate(program, sessionId, getLocalDate(start));
+  const plan = completeSession(movedPlan, sessionId, id);
+  return plan === program.plan ? program : { ...program, plan };
+}

@@ -1,0 +1,57 @@
+import { completeSessionOfRun } from '@/core/plan/completeSessionOfRun';
+import { createIdGenerator } from '@/test/support/ids';
+import { createProgram, findSessionOfKind, findSessionOn } from '@/test/support/plans';
+
+const program = createProgram();
+const runId = createIdGenerator(1)();
+const hardSession = findSessionOn(program, '2027-01-12');
+const easySession = findSessionOn(program, '2027-01-15');
+const longSession = findSessionOn(program, '2027-01-17');
+
+function runSessionOn(date, { id }, subject = program) {
+  return completeSessionOfRun(subject, {
+    id: runId,
+    sessionId: id,
+    start: `${date}T21:00:00-05:00`,
+  });
+}
+
+describe('completeSessionOfRun', () => {
+  it.each([
+    ['on its day', '2027-01-17'],
+    ['a day early', '2027-01-16'],
+    ['a day late', '2027-01-18'],
+  ])('records a session that was run %s on the date of the run', (_name, date) => {
+    const expected = { id: longSession.id, status: 'done', runId };
+    expect(findSessionOn(runSessionOn(date, longSession), date)).toMatchObject(expected);
+  });
+
+  it('gives the freed date to the session that an early run replaced', () => {
+    const result = runSessionOn(easySession.date, longSession);
+    const expected = { id: easySession.id, status: 'planned' };
+    expect(findSessionOn(result, longSession.date)).toMatchObject(expected);
+  });
+
+  it('keeps the date of a missed session that was run on another session’s day', () => {
+    const result = runSessionOn(easySession.date, hardSession);
+    const expected = { id: hardSession.id, status: 'done' };
+    expect(findSessionOn(result, hardSession.date)).toMatchObject(expected);
+  });
+
+  it('does not swap a hard session to the day before the long run', () => {
+    const fiveDayProgram = createProgram({ goal: { daysPerWeek: 5 } });
+    const saturdaySession = findSessionOn(fiveDayProgram, '2027-01-16');
+    const result = runSessionOn('2027-01-12', saturdaySession, fiveDayProgram);
+    expect(findSessionOn(result, '2027-01-12').kind).toBe('fartlek');
+  });
+
+  it('keeps the race on race day', () => {
+    const race = findSessionOfKind(program, 'race');
+    expect(findSessionOn(runSessionOn('2027-03-16', race), race.date).status).toBe('done');
+  });
+
+  it('changes nothing for a run that already completes a session', () => {
+    const completed = runSessionOn(longSession.date, longSession);
+    expect(runSessionOn('2027-01-16', easySession, completed)).toBe(completed);
+  });
+});
