@@ -8,7 +8,7 @@ export const goalSetup = {
       mi: { '5k': '5K', '10k': '10K', half: '13.1', marathon: '26.2' },
     },
     detail: {
-      '5k': 'Short and fast · best with %{weekCount}+ weeks',
+      '5k': 'Short and fast · %{weekCount}+ weeks',
       '10k': 'Speed meets stamina · %{weekCount}+ weeks',
       half: 'A real test of endurance · %{weekCount}+ weeks',
       marathon: 'The big one · %{weekCount}+ weeks',
@@ -21,7 +21,7 @@ export const goalSetup = {
     unset: 'Pick your race day',
     recommended: 'A %{goal} is best with %{weekCount} weeks or more',
     weeksToTrain: '%{weekCount} weeks to train',
-    plenty: 'Plenty of time for a strong %{goal}',
+    plenty: 'A good length for a %{goal} plan',
   },
   week: {
     title: 'Shape your week',
@@ -33,7 +33,7 @@ export const goalSetup = {
   },
   longestRun: {
     title: 'Your longest run in the last month?',
-    subtitle: 'Your plan starts there and builds gently.',
+    subtitle: 'Your plan builds gently from there.',
     decrease: 'Shorter',
     increase: 'Longer',
     presets: 'Common distances',

@@ -24,8 +24,8 @@ export const onboarding = {
     title: 'Never miss a run',
     message: 'Get one reminder on training days, at a time you choose.',
     action: 'Turn on reminders',
-    firstBenefit: { title: 'Know what’s on today', detail: 'Each reminder names your run' },
-    secondBenefit: { title: 'Quiet on rest days', detail: 'And never anything but your plan' },
+    firstBenefit: { title: 'Know what to run', detail: 'Each reminder names your run' },
+    secondBenefit: { title: 'Quiet on rest days', detail: 'No run, no reminder' },
   },
   planFound: {
     cloud: {

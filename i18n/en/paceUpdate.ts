@@ -13,10 +13,10 @@ export const paceUpdate = {
   zoneLabel: '%{zone}: from %{oldRange} to %{newRange}',
   effect: {
     upcoming: {
-      one: 'Your 1 upcoming run gets the new paces.\nPast runs stay as they were.',
+      one: 'Your last planned run gets the new paces.\nPast runs stay as they were.',
       other: 'Your %{count} upcoming runs get the new paces.\nPast runs stay as they were.',
     },
-    rebuild: 'The rest of your plan is fitted to this time.\nPast runs stay as they were.',
+    rebuild: 'We’ll fit the rest of your plan to this time.\nPast runs stay as they were.',
     noPlan: 'Quick Start and your next plan will use these paces.',
     unchanged: 'Your paces still fit, so they stay as they are.',
   },

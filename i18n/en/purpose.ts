@@ -23,7 +23,7 @@ export const purpose = {
       'Tempo running raises the pace you can hold without tiring. Aim for comfortably hard, never all out.',
     peak: 'Holding a strong, even effort as you tire is just what your %{goal} will ask of you.',
     taper:
-      'A short spell at tempo keeps your rhythm sharp for the %{goal} and leaves your legs fresh.',
+      'A short stretch at tempo keeps your rhythm sharp for the %{goal} and leaves your legs fresh.',
   },
   intervals: {
     base: 'A few short repeats wake up your stride. Run them smooth, and take every recovery slowly.',
@@ -33,7 +33,7 @@ export const purpose = {
     taper: 'A few quick repeats remind your legs how fast feels. Finish knowing you could do more.',
   },
   fartlek: {
-    base: 'Playful surges add a little speed with no pace to hit. Pick it up by feel, then jog until you’re ready.',
+    base: 'Playful surges add a little speed with no pace to hit. Pick it up by feel, and jog in between.',
     build: 'Changing gears by feel keeps your legs quick without the strain of a full workout.',
     peak: 'Surging and settling again prepares you for the hills and pace changes of your %{goal}.',
     taper:
@@ -53,9 +53,9 @@ export const purpose = {
   firstTrial:
     'This 5K sets every pace in your plan. Run it hard but evenly, and save a little for the end.',
   comfortableTrial:
-    'Run and walk at a comfortable effort so we can find your paces. It’s fine to stop before 5K.',
+    'Run and walk at a comfortable effort. Finishing sets your paces, but it’s fine to stop early.',
   rest: {
-    base: 'Your body adapts between runs. A day off is how the habit of running lasts.',
+    base: 'Your body adapts between runs, so a day off is part of the training.',
     build: 'Training is growing, and rest is when it turns into fitness. Take the day off.',
     peak: 'Your biggest weeks need real rest. Eat well, sleep well and leave the shoes by the door.',
     taper: 'Rest is the training now. Every quiet day stores energy for your %{goal}.',

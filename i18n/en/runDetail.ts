@@ -76,7 +76,7 @@ export const runDetail = {
   deletion: {
     title: 'Delete this run?',
     message:
-      'It leaves Pacenote on all your devices and stops counting toward your plan. A workout saved in Health stays there.',
+      'It’s removed from all your devices and stops counting toward your plan. A workout saved in Health stays there.',
     confirm: 'Delete',
   },
   deleted: { title: 'Run deleted', message: 'This run is no longer in Pacenote.' },

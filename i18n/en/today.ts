@@ -14,6 +14,16 @@ export const today = {
     pace: 'Avg pace',
     openRun: 'See your run',
   },
+  unplannedRun: {
+    title: 'You ran %{distance} today',
+    withSession: 'If that was today’s training, count it and rest up.',
+    withoutSession: 'It wasn’t in your plan, so take your next run gently.',
+    count: 'Count as today’s run',
+  },
+  estimatedPaces: {
+    title: 'Your paces are an estimate',
+    message: 'Go by feel for now. Add a 5K time or run a time trial when you’re ready.',
+  },
   missed: { title: 'You missed %{weekday}’s run' },
   longBreak: {
     title: 'Welcome back',

@@ -13,7 +13,7 @@ export const workoutDetail = {
     recover: '%{amount} jogs',
     walk: '%{amount} walks',
     cooldown: '%{amount} cool-down',
-    single: '%{amount} from start to finish',
+    single: '%{amount} at a steady effort',
   },
   repeat: 'Repeat %{count} times',
   stepHint: {
@@ -21,7 +21,7 @@ export const workoutDetail = {
     run: 'By feel',
     surge: 'Quick and relaxed, by feel',
     recover: 'Jog or walk between repeats',
-    walk: 'Brisk, between the runs',
+    walk: 'Catch your breath, but keep moving',
     cooldown: 'Easy jog',
   },
   actions: {
@@ -56,7 +56,7 @@ export const workoutDetail = {
     message: 'Choose a day to see its steps and paces here.',
   },
   notFound: {
-    title: 'This run has left your plan',
-    message: 'Your plan has changed since. Go back to see what’s coming up.',
+    title: 'This run is no longer planned',
+    message: 'Your plan has changed. Go back to see what’s coming up.',
   },
 };

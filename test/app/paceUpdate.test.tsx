@@ -9,7 +9,7 @@ const program = createProgram();
 
 it.each([
   ['a best time', { program }, 1440, 'New 5K best'],
-  ['a first trial', { program, fiveKSeconds: null }, 1800, /rest of your plan is fitted/],
+  ['a first trial', { program, fiveKSeconds: null }, 1800, /fit the rest of your plan/],
   ['a slower trial', { program }, 1560, 'Slower this time'],
   ['an equal trial', { program }, 1500, /Your paces still fit/],
   ['a trial over 60:00', { program }, 3720, /Paces start from a 60:00 5K/],
