@@ -1,12 +1,10 @@
 import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { RACE_DISTANCES_M } from '@/core/pace/racePace';
 import { type FiveKTime } from '@/core/pace/schema';
+import { isContinuousFiveK } from './generator/experience';
 import { rebuildPlan } from './rebuildPlan';
 import { getLongestRecentRunM } from './recentTraining';
 import { type Program } from './schema';
-
-/** A 5K at this time or faster was run without walking breaks. */
-const MAX_CONTINUOUS_FIVE_K_S = 30 * 60;
 
 interface FirstFiveKTimeRequest {
   program: Program;
@@ -18,7 +16,7 @@ interface FirstFiveKTimeRequest {
 /** A typed time, or one picked from Health, can be months old and proves no distance. */
 function getProvenDistanceM({ fiveKSeconds, source }: FiveKTime): number {
   const isMeasured = source === 'trial' || source === 'run';
-  return isMeasured && fiveKSeconds <= MAX_CONTINUOUS_FIVE_K_S ? RACE_DISTANCES_M['5k'] : 0;
+  return isMeasured && isContinuousFiveK(fiveKSeconds) ? RACE_DISTANCES_M['5k'] : 0;
 }
 
 /** Plans the remaining sessions again, as they were sized for the estimated 5K time. */

@@ -1,10 +1,19 @@
 import { type CalendarDate, countDaysBetween, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
+import { BREAK_DAY_COUNT } from './recentTraining';
 import { type Plan, type Session } from './schema';
 import { getSessionStatus } from './sessionStatus';
 
+/** A run is not worth making up after a long break, or when only the race is left. */
+function canMakeUpRun({ sessions, startDate }: Plan, today: CalendarDate): boolean {
+  const lastActiveDate = sessions.findLast(({ status }) => status === 'done')?.date ?? startDate;
+  const nextSession = sessions.find((session) => getSessionStatus(session, today) === 'planned');
+  return countDaysBetween(lastActiveDate, today) < BREAK_DAY_COUNT && nextSession?.kind !== 'race';
+}
+
 /** Returns the latest session if it was missed less than a week ago and nothing was done since. */
-export function findRecentMiss({ sessions }: Plan, today: CalendarDate): Session | null {
-  const latestSession = sessions.findLast(
+export function findRecentMiss(plan: Plan, today: CalendarDate): Session | null {
+  if (!canMakeUpRun(plan, today)) return null;
+  const latestSession = plan.sessions.findLast(
     (session) => session.date <= today && getSessionStatus(session, today) !== 'planned',
   );
   if (!latestSession || getSessionStatus(latestSession, today) !== 'missed') return null;

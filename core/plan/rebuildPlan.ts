@@ -1,13 +1,19 @@
 import sortBy from 'lodash/sortBy';
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
+import { isRunWalk } from '@/core/workout/steps';
+import { getWorkoutLevel, isContinuousFiveK } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
-import { createRunner } from './generator/runner';
+import { createRunner, type Runner } from './generator/runner';
 import { addRestart, createTimeline } from './generator/timeline';
 import { validateRunner } from './planRequest';
 import { BREAK_DAY_COUNT, listFullWeekDistancesM } from './recentTraining';
-import { type Plan, type Program } from './schema';
+import { type Goal, type Plan, type Program, type Session } from './schema';
+import { isTrainingRun } from './sessionKinds';
 import { getSessionStatus } from './sessionStatus';
 import { getPlanEndDate } from './weekCalendar';
+
+/** After a break, training resumes from this share of the longest run before it. */
+const RESUMED_DISTANCE_SHARE = 0.65;
 
 interface RebuildRequest {
   program: Program;
@@ -25,6 +31,25 @@ interface RebuildOfferInput {
   lastRunDate: CalendarDate | null;
   /** When the runner last rebuilt the plan or dismissed the offer. */
   lastAnswerDate: CalendarDate | null;
+}
+
+function createRebuildRunner(
+  goal: Goal,
+  fiveKSeconds: number | null,
+  keptSessions: Session[],
+): Runner {
+  const runner = createRunner(goal, fiveKSeconds);
+  const lastSession = keptSessions
+    .filter(isTrainingRun)
+    .findLast(({ status }) => status === 'done');
+  // A distance that was covered with walking breaks does not show that it can be run without them.
+  const needsWalks = lastSession && isRunWalk(lastSession) && !isContinuousFiveK(fiveKSeconds);
+  const maxLevel = needsWalks ? getWorkoutLevel(lastSession) : Infinity;
+  return {
+    ...runner,
+    earlierWeekDistancesM: listFullWeekDistancesM(goal, keptSessions, fiveKSeconds),
+    experienceLevel: Math.min(runner.experienceLevel, maxLevel),
+  };
 }
 
 /**
@@ -45,14 +70,17 @@ export function rebuildPlan(request: RebuildRequest): Program {
   const calendar = { goal, startDate: plan.startDate };
   const endDate = getPlanEndDate(calendar, today > plan.endDate ? today : plan.endDate);
   const timeline = addRestart(createTimeline(calendar, today, endDate), keptSessions);
-  const runner = {
-    ...createRunner(goal, fiveKSeconds),
-    earlierWeekDistancesM: listFullWeekDistancesM(goal, keptSessions, fiveKSeconds),
-  };
+  const runner = createRebuildRunner(goal, fiveKSeconds, keptSessions);
   const newSessions = generateSessions(runner, timeline, id, () => createId());
 
   const sessions = sortBy([...keptSessions, ...newSessions], ({ date }) => date);
   return { goal, plan: { ...plan, id, endDate, sessions } };
+}
+
+/** Rebuilds from a shorter run than `longestRecentRunM`, which precedes the break. */
+export function rebuildPlanAfterBreak(request: RebuildRequest): Program {
+  const longestRecentRunM = Math.round(request.longestRecentRunM * RESUMED_DISTANCE_SHARE);
+  return rebuildPlan({ ...request, longestRecentRunM });
 }
 
 /** True after 14 days without a run or an answer to the offer, while training sessions remain. */

@@ -56,7 +56,7 @@ export const purpose = {
     'Run and walk at a comfortable effort. Finishing sets your paces, but it’s fine to stop early.',
   rest: {
     base: 'Your body adapts between runs, so a day off is part of the training.',
-    build: 'Training is growing, and rest is when it turns into fitness. Take the day off.',
+    build: 'Rest is when training turns into fitness. Save your legs for the next run.',
     peak: 'Your biggest weeks need real rest. Eat well, sleep well and leave the shoes by the door.',
     taper: 'Rest is the training now. Every quiet day stores energy for your %{goal}.',
     afterLong: 'Your legs are rebuilding after yesterday’s long run. A walk is plenty today.',

@@ -28,7 +28,7 @@ export const today = {
   longBreak: {
     title: 'Welcome back',
     message:
-      'It’s been two weeks or more since your last run. We can rebuild the remaining weeks from where you are now.',
+      'It’s been two weeks or more since your last run. We can ease you back in with shorter runs and build from there.',
     rebuild: 'Rebuild my plan',
     keep: 'Keep my plan',
   },

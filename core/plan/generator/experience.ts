@@ -26,10 +26,20 @@ const INITIAL_LEVELS = [
   { minLongestRunM: 2000, level: 1, slowLevel: 1 },
 ];
 
+/** A 5K at this time or faster was run without walking breaks. */
+const MAX_CONTINUOUS_FIVE_K_S = 30 * 60;
+
+/** A runner with such a time and no recent distance is returning, and needs two weeks of walks. */
+const RETURNING_LEVEL = CONTINUOUS_LEVEL - 2;
+
+export function isContinuousFiveK(fiveKSeconds: number | null): boolean {
+  return fiveKSeconds !== null && fiveKSeconds <= MAX_CONTINUOUS_FIVE_K_S;
+}
+
 export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number | null): number {
   const row = INITIAL_LEVELS.find(({ minLongestRunM }) => longestRecentRunM >= minLongestRunM);
-  if (!row) return 0;
-  return isEasyZoneNearWalking(fiveKSeconds) ? row.slowLevel : row.level;
+  const level = (isEasyZoneNearWalking(fiveKSeconds) ? row?.slowLevel : row?.level) ?? 0;
+  return isContinuousFiveK(fiveKSeconds) ? Math.max(level, RETURNING_LEVEL) : level;
 }
 
 /** Returns the lowest level at which `workout` is planned. */

@@ -2,10 +2,15 @@ import fc from 'fast-check';
 import { addDays } from '@/core/calendar/calendarDate';
 import { completeSession } from '@/core/plan/editSession';
 import { moveSession } from '@/core/plan/moveSession';
-import { rebuildPlan, shouldOfferRebuild } from '@/core/plan/rebuildPlan';
+import { rebuildPlan, rebuildPlanAfterBreak, shouldOfferRebuild } from '@/core/plan/rebuildPlan';
 import { programSchema } from '@/core/plan/schema';
 import { createIdGenerator } from '@/test/support/ids';
-import { completeSessionsBefore, createProgram, PLAN_START_DATE } from '@/test/support/plans';
+import {
+  completeSessionsBefore,
+  createProgram,
+  findSessionOn,
+  PLAN_START_DATE,
+} from '@/test/support/plans';
 import * as checks from './invariantChecks';
 import { measureProgram } from './measureProgram';
 import { createOptionsArbitrary, longestRunArbitrary } from './planArbitraries';
@@ -119,6 +124,17 @@ describe('rebuildPlan', () => {
     );
   });
 
+  it('keeps the walking breaks of a runner who covered the longest run with them', () => {
+    const options = { fiveKSeconds: 2160, goal: { longestRecentRunM: 0 } };
+    const original = completeSessionsBefore(createProgram(options), '2027-01-25');
+    const result = rebuildOn(original, '2027-01-25', {
+      fiveKSeconds: 2160,
+      longestRecentRunM: 4500,
+    });
+    const [expectedStep] = findSessionOn(original, '2027-01-24').steps;
+    expect(findSessionOn(result, '2027-01-26').steps[0].amount).toBe(expectedStep.amount);
+  });
+
   it('adds nothing after the race', () => {
     expect(rebuildOn(program, '2027-04-01').plan.sessions).toHaveLength(40);
   });
@@ -165,6 +181,19 @@ describe('rebuildPlan', () => {
         },
       ),
     );
+  });
+});
+
+describe('rebuildPlanAfterBreak', () => {
+  it('resumes with a long run well below the last one before the break', () => {
+    const result = rebuildPlanAfterBreak({
+      program: createProgram({ goal: { type: 'half', longestRecentRunM: 14_000 }, daysToRace: 84 }),
+      today: '2027-02-02',
+      createId: createIdGenerator(1),
+      fiveKSeconds: 1500,
+      longestRecentRunM: 14_000,
+    });
+    expect(findSessionOn(result, '2027-02-07').steps).toMatchObject([{ amount: 10_000 }]);
   });
 });
 
