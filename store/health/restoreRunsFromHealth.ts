@@ -87,9 +87,8 @@ export function restoreRunsFromHealth(): AppThunk<Promise<void>> {
       healthStore.listAddedRuns(stored?.weekStart === weekStart ? stored.anchor : null),
     );
     if (runIds.length === 0) return;
-    await processEachItem([importLateRoutes(runIds), importMissingRuns(runIds)], (thunk) =>
-      dispatch(thunk),
-    );
+    const importThunks = [importLateRoutes(runIds), importMissingRuns(runIds)];
+    await processEachItem(importThunks, (thunk) => dispatch(thunk));
     await database.runTransaction((transaction) =>
       writeDocument(transaction, ANCHOR_DOCUMENT, { anchor, weekStart }),
     );

@@ -30,11 +30,13 @@ export function startReminderSync(context: ListenerContext): Unsubscribe[] {
 
   async function updateReminders(): Promise<void> {
     const state = store.getState();
+    const permission = selectNotificationPermission(state);
+    if (permission === null) return;
     const expected = listReminders(selectTraining(state), clock.getNow());
     const changed = differenceWith(expected, scheduled, isEqual);
     scheduled = [];
     await cancelUnexpectedReminders(notifier, expected);
-    if (selectNotificationPermission(state) !== 'granted') return;
+    if (permission !== 'granted') return;
     for (const { sessionId, date, time, title } of changed) {
       const result = await withTimeout(notifier.scheduleReminder(sessionId, date, time, title));
       if (result === 'denied') return;

@@ -34,6 +34,7 @@ describe.each(FAULTS)('the app explains a call that %s', (fault) => {
     ['watchLink', 'updateContext', 'Today', [], 'Sending to watch'],
     ['watchLink', 'listInboxMessages', 'Today', [], 'couldn’t sync with your watch'],
     ['watchLink', 'sendMessage', 'Today', ['Start on watch'], 'That didn’t reach your watch'],
+    ['watchLink', 'launchWatchApp', 'Today', ['Start on watch'], 'It’s on your watch'],
   ])('for %s.%s', async (serviceName, methodName, tabName, buttonNames, expectedText) => {
     const services = createTestServices();
     services.healthStore.workouts.push(healthRun);
@@ -45,6 +46,19 @@ describe.each(FAULTS)('the app explains a call that %s', (fault) => {
     await runAndSettle(elapseTimeouts);
 
     expectText(expectedText);
+  });
+
+  it('for the text of an opened file', async () => {
+    const services = createTestServices();
+    const subscribeToFiles = jest.spyOn(services.files, 'subscribeToOpenedFiles');
+    const file = { name: '10K', sizeBytes: 1, readText: jest.fn(), deleteCopy: async () => {} };
+    injectFault(file, 'readText', fault);
+    await renderSeededApp({}, services);
+
+    subscribeToFiles.mock.lastCall[0](file);
+    await runAndSettle(elapseTimeouts);
+
+    expectText('This plan file can’t be read');
   });
 });
 

@@ -91,3 +91,15 @@ it('keeps the pending reminders when a launch cannot schedule any', async () => 
   jest.spyOn(services.notifier, 'scheduleReminder').mockRejectedValue(new Error('UNError 1'));
   expect(await listRemindersAfter()).toHaveLength(60);
 });
+
+it('cancels all on the next return to the foreground after a failed call', async () => {
+  const reminders = await listRemindersAfter(async () => {
+    jest
+      .spyOn(services.notifier, 'cancelAllReminders')
+      .mockRejectedValueOnce(new Error('UNError 1'));
+    await store.dispatch(deletePlan());
+    await waitUntilIdle();
+    services.system.enterForeground();
+  });
+  expect(reminders).toEqual([]);
+});

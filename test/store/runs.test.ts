@@ -102,6 +102,14 @@ describe('deleteRun', () => {
     expect(getSession(store)?.steps[0]).toMatchObject({ paceMin: 300, paceMax: 324 });
   });
 
+  it('gives the session to another run that was recorded for it', async () => {
+    const secondRun = createRunOn(missedSession.date, 3000, { sessionId: missedSession.id });
+    const { store } = await launchSeededStore({ program, runs: [sessionRun, secondRun] });
+    await store.dispatch(deleteRun(sessionRun.id));
+    await waitUntilIdle();
+    expect(getSession(store)).toMatchObject({ status: 'done', runId: secondRun.id });
+  });
+
   it('keeps the run deleted when the watch sends it again', async () => {
     const { store } = await launchSeededStore({ runs: [sessionRun] });
     await store.dispatch(deleteRun(sessionRun.id));
