@@ -10,6 +10,7 @@ import { nativeHaptics } from '@/services/haptics/nativeHaptics';
 import { nativeHealthStore } from '@/services/healthStore/nativeHealthStore';
 import { createNativeNotifier } from '@/services/notifier/nativeNotifier';
 import { createNativePlanSync } from '@/services/planSync/nativePlanSync';
+import { nativeScreenReader } from '@/services/screenReader/nativeScreenReader';
 import { type Services } from '@/services/Services';
 import { nativeSiri } from '@/services/siri/nativeSiri';
 import { nativeSpeech } from '@/services/speech/nativeSpeech';
@@ -25,6 +26,7 @@ const services: Services = {
   healthStore: nativeHealthStore,
   notifier: createNativeNotifier(),
   planSync: createNativePlanSync(),
+  screenReader: nativeScreenReader,
   siri: nativeSiri,
   speech: nativeSpeech,
   system: createNativeSystem(),

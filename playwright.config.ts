@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -44,7 +45,7 @@ export default defineConfig({
       // `expo serve` would listen on every network interface.
       `npx esbuild --servedir=dist --serve=${serverAddress} --log-level=error`,
     ].join(' && '),
-    cwd: 'dev',
+    cwd: resolve(__dirname, 'dev'),
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     url: `http://${serverAddress}`,
     timeout: 600_000,

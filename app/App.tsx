@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
+import { MoveFocusContext } from '@/components/overlay/OverlayTitle';
 import { ServicesContext } from '@/hooks/useServices';
 import { type Services } from '@/services/Services';
 import { createStore } from '@/store/createStore';
@@ -26,9 +27,11 @@ export function App({ services }: { services: Services }): ReactElement {
               <FailureScreen failure="crash" onRetry={resetErrorBoundary} />
             )}
           >
-            <PortalProvider>
-              <Startup />
-            </PortalProvider>
+            <MoveFocusContext value={services.screenReader.moveFocus}>
+              <PortalProvider>
+                <Startup />
+              </PortalProvider>
+            </MoveFocusContext>
             <ToastHost />
           </ErrorBoundary>
         </Provider>

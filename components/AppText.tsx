@@ -1,9 +1,10 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors } from '@/theme/colors';
 import { maxFontScales, type TextVariant, typography } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: string;
   isCentered?: boolean;

@@ -1,28 +1,37 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors } from '@/theme/colors';
-import { motion } from '@/theme/motion';
 import { radius } from '@/theme/spacing';
+import { useAnimatedNumber } from './useAnimatedNumber';
 
-/** `fraction` is from 0 to 1. The bar is decorative: the text beside it states the progress. */
-export function ProgressBar({ fraction }: { fraction: number }): ReactElement {
-  const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${fraction * 100}%`, { duration: motion.progressMs }),
-  }));
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color?: string;
+  height?: number;
+}
+
+/** The bar is decorative: the text beside it states the progress. */
+export function ProgressBar({
+  fraction,
+  color = colors.accent,
+  height = 8,
+}: ProgressBarProps): ReactElement {
+  const percent = useAnimatedNumber(fraction * 100);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }));
   return (
-    <View style={styles.track} aria-hidden>
-      <Animated.View style={[styles.fill, fillStyle]} />
+    <View style={[styles.track, { height }]} aria-hidden>
+      <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: {
-    height: 8,
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
     overflow: 'hidden',
   },
-  fill: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.accent },
+  fill: { flex: 1, borderRadius: radius.pill },
 });

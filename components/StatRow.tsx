@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { AppText } from './AppText';
+import { QuantityText } from './QuantityText';
 
 export interface Stat {
   label: string;
@@ -15,12 +16,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
     <View style={styles.row}>
       {stats.map(({ label, value, unit }) => (
         <View key={label} accessible style={styles.stat}>
-          <AppText variant="heading">
-            {value}
-            {unit !== undefined && (
-              <AppText variant="unit" color={colors.textSecondary}>{` ${unit}`}</AppText>
-            )}
-          </AppText>
+          <QuantityText variant="heading" value={value} unit={unit} />
           <AppText variant="caption" color={colors.textMuted}>
             {label}
           </AppText>

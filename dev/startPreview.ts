@@ -3,6 +3,7 @@ import { timeOfDaySchema } from '@/core/calendar/timestamp';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { getErrorMessage } from 'react-error-boundary';
 import * as z from 'zod/mini';
+import { injectFaults } from './phone/injectFaults';
 import { HEALTH_DATABASE_NAME } from './phone/loadHealthStore';
 import {
   APP_DATABASE_NAME,
@@ -29,6 +30,13 @@ export interface Preview {
   services: PhoneServices;
   watch: SimulatedWatch;
   foreground: Observable<Foreground>;
+}
+
+declare global {
+  interface Window {
+    /** Shared with the phone's iframe, which has the same origin, and with Playwright. */
+    preview: Preview;
+  }
 }
 
 export type PreviewStartup =
@@ -67,7 +75,7 @@ async function loadPreview(): Promise<Preview> {
   const watch = startSimulatedWatch(scenario, clock, services);
   // Without the parameters, a reload continues this visit instead of starting over.
   history.replaceState(null, '', location.pathname);
-  return { scenario, clock, services, watch, foreground };
+  return { scenario, clock, services: injectFaults(services, scenario.fault), watch, foreground };
 }
 
 export function startPreview(): Observable<PreviewStartup> {
@@ -75,7 +83,7 @@ export function startPreview(): Observable<PreviewStartup> {
   acquireTabLock(() => startup.setValue({ status: 'blocked' }))
     .then(loadPreview)
     .then((preview) => {
-      window.previewServices = preview.services;
+      window.preview = preview;
       startup.setValue({ status: 'ready', preview });
     })
     .catch((error) =>

@@ -5,6 +5,7 @@ import { type Haptics } from './haptics/Haptics';
 import { type HealthStore } from './healthStore/HealthStore';
 import { type Notifier } from './notifier/Notifier';
 import { type PlanSync } from './planSync/PlanSync';
+import { type ScreenReader } from './screenReader/ScreenReader';
 import { type Siri } from './siri/Siri';
 import { type Speech } from './speech/Speech';
 import { type System } from './system/System';
@@ -20,6 +21,7 @@ export interface Services {
   healthStore: HealthStore;
   notifier: Notifier;
   planSync: PlanSync;
+  screenReader: ScreenReader;
   siri: Siri;
   speech: Speech;
   system: System;

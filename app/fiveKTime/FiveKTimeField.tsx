@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { QuantityText } from '@/components/QuantityText';
 import { ZoneLabel } from '@/components/workout/ZoneLabel';
 import { formatMinutesAndSeconds } from '@/core/format/duration';
 import { getPaceQuantity, getPaceRangeQuantity } from '@/core/format/pace';
@@ -60,16 +61,13 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
       )}
       <View style={styles.zones}>
         {PACE_ZONES.map((zone) => {
-          const { value, unit } = result.success
+          const pace = result.success
             ? getPaceRangeQuantity(getPaceRange(zone, result.fiveKSeconds), units)
             : getPaceQuantity(null, units);
           return (
             <View key={zone} accessible style={styles.zone}>
               <ZoneLabel zone={zone} isCaption />
-              <AppText variant="label" isTabular>
-                {value}
-                <AppText variant="unit" color={colors.textSecondary}>{` ${unit}`}</AppText>
-              </AppText>
+              <QuantityText variant="label" isTabular {...pace} />
             </View>
           );
         })}

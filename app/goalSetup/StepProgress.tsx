@@ -1,9 +1,7 @@
-import times from 'lodash/times';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SegmentedBar } from '@/components/SegmentedBar';
 import { translate } from '@/i18n';
-import { colors } from '@/theme/colors';
-import { radius } from '@/theme/spacing';
 
 export function StepProgress({
   stepIndex,
@@ -17,17 +15,13 @@ export function StepProgress({
       accessible
       role="progressbar"
       aria-label={translate('goalSetup.progress', { stepNumber: stepIndex + 1, stepCount })}
-      style={styles.row}
+      style={styles.container}
     >
-      {times(stepCount, (index) => (
-        <View key={index} style={[styles.segment, index <= stepIndex && styles.reached]} />
-      ))}
+      <SegmentedBar filledCount={stepIndex + 1} segmentCount={stepCount} height={5} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', gap: 6 },
-  segment: { flex: 1, height: 5, borderRadius: radius.pill, backgroundColor: colors.raised },
-  reached: { backgroundColor: colors.accent },
+  container: { flex: 1 },
 });

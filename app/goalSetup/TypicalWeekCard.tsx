@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { TitledCard } from '@/components/TitledCard';
 import { KindTile } from '@/components/workout/KindTile';
 import { WEEKDAYS } from '@/core/calendar/calendarDate';
 import { formatWeekday, formatWeekdayInitial } from '@/core/format/date';
@@ -16,8 +16,7 @@ import { spacing } from '@/theme/spacing';
 export function TypicalWeekCard(props: Pick<Goal, 'daysPerWeek' | 'longRunDay'>): ReactElement {
   const kindsByWeekday = getTypicalWeek(props);
   return (
-    <Card>
-      <AppText variant="label">{translate('goalSetup.week.typicalWeek')}</AppText>
+    <TitledCard title={translate('goalSetup.week.typicalWeek')}>
       <View style={styles.days}>
         {WEEKDAYS.map((weekday) => {
           const kind = kindsByWeekday[weekday];
@@ -42,7 +41,7 @@ export function TypicalWeekCard(props: Pick<Goal, 'daysPerWeek' | 'longRunDay'>)
           );
         })}
       </View>
-    </Card>
+    </TitledCard>
   );
 }
 

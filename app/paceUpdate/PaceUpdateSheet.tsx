@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { OverlayTitle } from '@/components/overlay/OverlayTitle';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Pill } from '@/components/Pill';
 import { KindPill } from '@/components/workout/KindPill';
@@ -70,9 +71,7 @@ export function PaceUpdateSheet({ update }: { update: PaceUpdate }): ReactElemen
       header={
         <>
           <Badge update={update} isFaster={outcome === 'faster'} />
-          <AppText variant="title" role="heading" isCentered>
-            {title}
-          </AppText>
+          <OverlayTitle title={title} variant="title" />
         </>
       }
       footer={

@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/list/ListGroup';
+import { QuantityText } from '@/components/QuantityText';
 import { SpacedRow } from '@/components/SpacedRow';
 import { ZoneLabel } from '@/components/workout/ZoneLabel';
 import { getPaceRangeQuantity } from '@/core/format/pace';
@@ -47,10 +48,7 @@ export function ZoneComparison({
               {oldRange.value}
             </AppText>
           )}
-          <AppText variant="button" isTabular>
-            {newRange.value}
-            <AppText variant="unit" color={colors.textSecondary}>{` ${newRange.unit}`}</AppText>
-          </AppText>
+          <QuantityText variant="button" isTabular {...newRange} />
         </View>
       </SpacedRow>
     );

@@ -1,8 +1,6 @@
 import { type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { VolumeChart } from '@/components/plan/VolumeChart';
-import { SpacedRow } from '@/components/SpacedRow';
+import { TitledCard } from '@/components/TitledCard';
 import { getPlanProgress } from '@/core/plan/planProgress';
 import { type Program } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -10,7 +8,6 @@ import { translate } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectPlanWeeks } from '@/store/training/planSelectors';
 import { selectUnits } from '@/store/training/trainingSlice';
-import { colors } from '@/theme/colors';
 
 interface PlanProgressCardProps {
   program: Program;
@@ -26,14 +23,11 @@ export function PlanProgressCard({ program, ...chartProps }: PlanProgressCardPro
     useAppSelector(selectToday),
   );
   return (
-    <Card>
-      <SpacedRow>
-        <AppText variant="label">{translate('plan.progress', { doneCount, sessionCount })}</AppText>
-        <AppText variant="detail" color={colors.textSecondary}>
-          {translate('plan.weeksToGo', { count: remainingWeekCount })}
-        </AppText>
-      </SpacedRow>
+    <TitledCard
+      title={translate('plan.progress', { doneCount, sessionCount })}
+      detail={translate('plan.weeksToGo', { count: remainingWeekCount })}
+    >
       <VolumeChart weeks={weeks} units={units} {...chartProps} />
-    </Card>
+    </TitledCard>
   );
 }

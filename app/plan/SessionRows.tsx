@@ -27,12 +27,7 @@ export interface SessionSelection {
 
 function renderStatusPill(status: SessionStatus, isToday: boolean): ReactElement | null {
   if (status !== 'planned') {
-    return (
-      <Pill
-        label={translate(`common.status.${status}`)}
-        color={sessionStatusStyles[status].color}
-      />
-    );
+    return <Pill label={translate(`common.status.${status}`)} {...sessionStatusStyles[status]} />;
   }
   return isToday ? <Pill label={translate('format.today')} color={colors.text} /> : null;
 }

@@ -1,13 +1,13 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { TitledCard } from '@/components/TitledCard';
 import { formatDuration } from '@/core/format/duration';
 import { type SpokenCue } from '@/core/runs/schema';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { ExpandableList } from './ExpandableList';
-import { TitledCard } from './TitledCard';
 
 export function CuesCard({ cues }: { cues: SpokenCue[] }): ReactElement {
   return (

@@ -1,15 +1,12 @@
-import times from 'lodash/times';
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { QuantityText } from '@/components/QuantityText';
+import { SegmentedBar } from '@/components/SegmentedBar';
+import { TitledCard } from '@/components/TitledCard';
 import { joinDetails } from '@/core/format/joinDetails';
 import { getEffortLevel } from '@/core/runs/effortLevel';
 import { MAX_EFFORT } from '@/core/runs/schema';
 import { translate } from '@/i18n';
-import { colors } from '@/theme/colors';
 import { effortColors } from '@/theme/runColors';
-import { radius, spacing } from '@/theme/spacing';
-import { TitledCard } from './TitledCard';
 
 export function EffortCard({ effort }: { effort: number }): ReactElement {
   const level = getEffortLevel(effort);
@@ -20,26 +17,9 @@ export function EffortCard({ effort }: { effort: number }): ReactElement {
   return (
     <TitledCard
       title={translate('runDetail.effort.title')}
-      accessory={
-        <AppText variant="button">
-          {effort}
-          <AppText variant="unit" color={colors.textSecondary}>{` ${description}`}</AppText>
-        </AppText>
-      }
+      accessory={<QuantityText variant="button" value={String(effort)} unit={description} />}
     >
-      <View style={styles.meter}>
-        {times(MAX_EFFORT, (index) => (
-          <View
-            key={index}
-            style={[styles.segment, index < effort && { backgroundColor: effortColors[level] }]}
-          />
-        ))}
-      </View>
+      <SegmentedBar filledCount={effort} segmentCount={MAX_EFFORT} color={effortColors[level]} />
     </TitledCard>
   );
 }
-
-const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.inactive },
-});

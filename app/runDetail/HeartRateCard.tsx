@@ -2,13 +2,13 @@ import { max } from 'd3-array';
 import { type ReactElement } from 'react';
 import { LineChart } from '@/components/charts/LineChart';
 import { type CursorReadout } from '@/components/charts/LineChartCursor';
+import { TitledCard } from '@/components/TitledCard';
 import { createHeartRateChart } from '@/core/runs/analysis/charts';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { type SeriesCardProps } from './cardProps';
 import { formatDistanceAndTime } from './formatDistanceAndTime';
 import { MissingDataNotice } from './MissingDataNotice';
-import { TitledCard } from './TitledCard';
 
 export function HeartRateCard({ run, series, units }: SeriesCardProps): ReactElement | null {
   if (run.avgHr === null) return <MissingDataNotice type="heartRate" />;

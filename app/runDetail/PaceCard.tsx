@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 import { LineChart } from '@/components/charts/LineChart';
 import { type CursorReadout } from '@/components/charts/LineChartCursor';
 import { Pill } from '@/components/Pill';
+import { TitledCard } from '@/components/TitledCard';
 import { formatSpokenPace } from '@/core/cues/spokenQuantities';
 import { formatPace } from '@/core/format/pace';
 import { createPaceChart } from '@/core/runs/analysis/charts';
@@ -11,7 +12,6 @@ import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { type SeriesCardProps } from './cardProps';
 import { formatDistanceAndTime } from './formatDistanceAndTime';
-import { TitledCard } from './TitledCard';
 
 const MIN_HIGHLIGHTED_FRACTION = 0.5;
 

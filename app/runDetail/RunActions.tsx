@@ -39,7 +39,7 @@ export function RunActions({ run, onDeleted }: RunActionsProps): ReactElement {
           )}
           actions={[
             {
-              icon: 'share-outline',
+              icon: 'share',
               title: translate('runDetail.actions.export'),
               subtitle: translate('runDetail.actions.exportDetail'),
               onPress: () => dispatch(exportRun(run.id)),

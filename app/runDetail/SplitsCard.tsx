@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { TitledCard } from '@/components/TitledCard';
 import { formatSpokenMeasuredDistance, formatSpokenPace } from '@/core/cues/spokenQuantities';
 import { formatMeasuredDistanceValue } from '@/core/format/distance';
 import { joinDetails } from '@/core/format/joinDetails';
@@ -13,7 +14,6 @@ import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
 import { maxFontScales } from '@/theme/typography';
 import { type RunCardProps } from './cardProps';
-import { TitledCard } from './TitledCard';
 
 /** At the default text size. The columns grow with the text, and the bars take what is left. */
 const COLUMN_WIDTHS = { number: 38, pace: 56, heartRate: 34 };

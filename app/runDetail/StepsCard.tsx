@@ -2,6 +2,8 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SpacedRow } from '@/components/SpacedRow';
+import { TitledCard } from '@/components/TitledCard';
+import { StepStripe } from '@/components/workout/StepStripe';
 import { joinDetails } from '@/core/format/joinDetails';
 import { formatPace, getPaceRangeQuantity } from '@/core/format/pace';
 import { type Units } from '@/core/format/units';
@@ -11,12 +13,10 @@ import { type StepResult } from '@/core/runs/schema';
 import { getStepTarget } from '@/core/workout/targets';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
-import { radius, spacing } from '@/theme/spacing';
-import { workoutKindStyles } from '@/theme/workoutKinds';
+import { spacing } from '@/theme/spacing';
 import { type RunCardProps } from './cardProps';
 import { ExpandableList } from './ExpandableList';
 import { formatDeviation, formatStepName, formatStepTotals } from './stepText';
-import { TitledCard } from './TitledCard';
 
 interface StepResultProps {
   result: StepResult;
@@ -48,11 +48,10 @@ function TargetComparison({ result, units }: StepResultProps): ReactElement | nu
 function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number }): ReactElement {
   const result = run.stepResults[stepIndex];
   const pace = getAveragePace(result);
-  const stripeColor =
-    result.step.type === 'run' ? workoutKindStyles[run.kind].color : colors.inactive;
+
   return (
     <View style={styles.step}>
-      <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
+      <StepStripe step={result.step} kind={run.kind} />
       <View style={styles.text}>
         <SpacedRow>
           <AppText variant="label">{formatStepName(run, stepIndex)}</AppText>
@@ -88,6 +87,5 @@ export function StepsCard({ run, units }: RunCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: spacing.md },
-  stripe: { width: 4, borderRadius: radius.pill },
   text: { flex: 1, gap: 2 },
 });

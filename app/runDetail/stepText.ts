@@ -1,10 +1,10 @@
+import { formatMeasuredDistance } from '@/core/format/distance';
 import { formatDuration, formatDurationWithUnits } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
-import { type Units } from '@/core/format/units';
+import { METERS_PER_UNIT, type Units } from '@/core/format/units';
 import { type RunRecord, type StepResult } from '@/core/runs/schema';
 import { formatStepAmount, getStepName } from '@/core/workout/describeStep';
 import { translate } from '@/i18n';
-import { formatDistanceAndTime } from './formatDistanceAndTime';
 
 /** Numbers a repeat as "Run 2", without a total: a run that ended early lacks its later steps. */
 export function formatStepName({ kind, stepResults }: RunRecord, stepIndex: number): string {
@@ -16,12 +16,20 @@ export function formatStepName({ kind, stepResults }: RunRecord, stepIndex: numb
     : name;
 }
 
-/** A completed distance step keeps its planned wording: "400 m", not "0.24 mi". */
+/** A completed distance step keeps its planned wording, and a short step is counted in meters. */
+function formatStepDistance(
+  { step, distanceM, isComplete }: StepResult,
+  units: Units,
+): string | null {
+  if (isComplete && step.measure === 'distance') return formatStepAmount(step, units);
+  if (distanceM === 0) return null;
+  return distanceM < METERS_PER_UNIT.km
+    ? formatStepAmount({ ...step, measure: 'distance', amount: Math.round(distanceM) }, units)
+    : formatMeasuredDistance(distanceM, units);
+}
+
 export function formatStepTotals(result: StepResult, units: Units): string {
-  const { step, distanceM, durationS, isComplete } = result;
-  return isComplete && step.measure === 'distance'
-    ? joinDetails(formatStepAmount(step, units), formatDuration(durationS))
-    : formatDistanceAndTime({ distanceM, elapsedS: durationS }, units);
+  return joinDetails(formatStepDistance(result, units), formatDuration(result.durationS));
 }
 
 export function formatDeviation(deviationS: number): string {

@@ -1,23 +1,17 @@
-import { type ReactElement, useTransition } from 'react';
+import { type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useRunExport } from '@/hooks/useRunExport';
 import { translate } from '@/i18n';
-import { exportAllRuns } from '@/store/export/exportThunks';
 
 export function ExportButton(): ReactElement {
-  const dispatch = useAppDispatch();
-  const [isExporting, startTransition] = useTransition();
-
-  async function exportRuns(): Promise<void> {
-    await dispatch(exportAllRuns());
-  }
+  const { isExporting, startExport } = useRunExport();
 
   return (
     <IconButton
       icon={isExporting ? 'hourglass-outline' : 'share-outline'}
       label={translate('runs.exportAll')}
       isDisabled={isExporting}
-      onPress={() => startTransition(exportRuns)}
+      onPress={startExport}
     />
   );
 }

@@ -1,7 +1,7 @@
-import { scaleLinear } from 'd3-scale';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { ChartBar } from '@/components/charts/ChartBar';
 import { SpacedRow } from '@/components/SpacedRow';
 import { formatDate } from '@/core/format/date';
 import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
@@ -9,9 +9,9 @@ import { type Units } from '@/core/format/units';
 import { translate } from '@/i18n';
 import { type WeekDistance } from '@/store/runs/runStatistics';
 import { colors } from '@/theme/colors';
-import { radius, spacing } from '@/theme/spacing';
+import { spacing } from '@/theme/spacing';
 
-const BAR_HEIGHT_RANGE = [4, 52];
+const MAX_BAR_HEIGHT = 52;
 /** Keeps a first short run from filling the whole chart. */
 const MIN_AXIS_DISTANCE_M = 10_000;
 
@@ -23,10 +23,7 @@ interface WeeklyDistanceChartProps {
 
 export function WeeklyDistanceChart({ weeks, units }: WeeklyDistanceChartProps): ReactElement {
   const distancesM = weeks.map((week) => week.distanceM);
-  const getHeight = scaleLinear(
-    [0, Math.max(MIN_AXIS_DISTANCE_M, ...distancesM)],
-    BAR_HEIGHT_RANGE,
-  );
+  const maxDistanceM = Math.max(MIN_AXIS_DISTANCE_M, ...distancesM);
   const label = translate('runs.chartLabel', {
     weekCount: weeks.length,
     distances: distancesM.map((distanceM) => formatDistance(distanceM, units, 0)).join(', '),
@@ -35,15 +32,15 @@ export function WeeklyDistanceChart({ weeks, units }: WeeklyDistanceChartProps):
   function renderColumn({ startDate, distanceM }: WeekDistance, index: number): ReactElement {
     const isCurrent = index === weeks.length - 1;
     const pastColor = distanceM > 0 ? colors.accentDimmed : colors.inactive;
-    const backgroundColor = isCurrent ? colors.accent : pastColor;
+
     return (
       <View key={startDate} style={styles.column}>
-        {distanceM > 0 && (
-          <AppText variant="axis" color={colors.textMuted} allowFontScaling={false} isCentered>
-            {getDistanceQuantity(distanceM, units, 0).value}
-          </AppText>
-        )}
-        <View style={[styles.bar, { height: getHeight(distanceM), backgroundColor }]} />
+        <ChartBar
+          fraction={distanceM / maxDistanceM}
+          maxHeight={MAX_BAR_HEIGHT}
+          color={isCurrent ? colors.accent : pastColor}
+          label={distanceM > 0 ? getDistanceQuantity(distanceM, units, 0).value : null}
+        />
       </View>
     );
   }
@@ -65,7 +62,6 @@ export function WeeklyDistanceChart({ weeks, units }: WeeklyDistanceChartProps):
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
-  columns: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -2 },
-  column: { flex: 1, gap: 2 },
-  bar: { marginHorizontal: 2, borderRadius: radius.bar },
+  columns: { flexDirection: 'row', marginHorizontal: -2 },
+  column: { flex: 1 },
 });

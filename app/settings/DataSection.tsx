@@ -1,20 +1,14 @@
-import { type ReactElement, useTransition } from 'react';
+import { type ReactElement } from 'react';
 import { useRootNavigation } from '@/app/navigation/routes';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useRunExport } from '@/hooks/useRunExport';
 import { translate } from '@/i18n';
-import { exportAllRuns } from '@/store/export/exportThunks';
 import { SettingsSection } from './SettingsSection';
 
 export function DataSection(): ReactElement {
   const navigation = useRootNavigation();
-  const dispatch = useAppDispatch();
-  const [isExporting, startExport] = useTransition();
-
-  async function exportRuns(): Promise<void> {
-    await dispatch(exportAllRuns());
-  }
+  const { isExporting, startExport } = useRunExport();
 
   return (
     <SettingsSection title={translate('settings.data.title')}>
@@ -22,7 +16,7 @@ export function DataSection(): ReactElement {
         leading={<IconTile icon="download" />}
         title={translate('settings.data.export')}
         subtitle={translate(`settings.data.${isExporting ? 'exporting' : 'exportDetail'}`)}
-        onPress={isExporting ? undefined : () => startExport(exportRuns)}
+        onPress={isExporting ? undefined : startExport}
       />
       <ListRow
         leading={<IconTile icon="lock-closed" />}

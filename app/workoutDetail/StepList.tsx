@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
+import { StepStripe } from '@/components/workout/StepStripe';
 import { type StepCueText } from '@/core/cues/previewCues';
 import { joinDetails } from '@/core/format/joinDetails';
 import { formatPaceRange } from '@/core/format/pace';
@@ -15,7 +16,7 @@ import { type Workout, type WorkoutKind, type WorkoutStep } from '@/core/workout
 import { getStepTarget } from '@/core/workout/targets';
 import { translate } from '@/i18n';
 import { colors, withOpacity } from '@/theme/colors';
-import { radius, spacing } from '@/theme/spacing';
+import { spacing } from '@/theme/spacing';
 import { workoutKindStyles } from '@/theme/workoutKinds';
 
 function describeEffort(step: WorkoutStep, kind: WorkoutKind, units: Units): string {
@@ -49,12 +50,10 @@ export function StepList({
       const cue =
         isGroupSpoken && spokenOffset % pattern.length === patternIndex ? spokenCue : null;
       return (
-        <View key={patternIndex} style={cue && styles.spoken}>
+        <View key={patternIndex} style={[patternIndex > 0 && styles.divided, cue && styles.spoken]}>
           <ListRow
             accessible
-            leading={
-              <View style={[styles.marker, step.type === 'run' && { backgroundColor: color }]} />
-            }
+            leading={<StepStripe step={step} kind={kind} />}
             title={getStepName(step, kind)}
             subtitle={
               cue
@@ -91,12 +90,7 @@ export function StepList({
 }
 
 const styles = StyleSheet.create({
-  marker: {
-    width: 4,
-    alignSelf: 'stretch',
-    borderRadius: radius.pill,
-    backgroundColor: colors.placeholder,
-  },
+  divided: { borderTopWidth: 1, borderColor: colors.hairline },
   spoken: { backgroundColor: withOpacity(colors.accent, 0.07) },
   repeatHeader: {
     flexDirection: 'row',

@@ -5,7 +5,6 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { type ChartData } from '@/core/runs/analysis/charts';
 import { type Size } from '@/core/runs/analysis/routeGeometry';
 import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/spacing';
 import { ChartAxes } from './ChartAxes';
 import { type CursorReadout, LineChartCursor } from './LineChartCursor';
 import { MeasuredImage } from './MeasuredImage';
@@ -77,6 +76,5 @@ export function LineChart({ summary, ...props }: PlotProps & { summary: string }
 }
 
 const styles = StyleSheet.create({
-  // The plot's own top margin already separates it from the title.
-  frame: { height: 160, marginTop: -spacing.xs },
+  frame: { height: 144 },
 });

@@ -91,7 +91,8 @@ export function LineChartCursor(props: LineChartCursorProps): ReactElement {
 
 const styles = StyleSheet.create({
   line: { position: 'absolute', width: 1, marginLeft: -0.5, backgroundColor: colors.textSecondary },
-  readoutRow: { flexDirection: 'row' },
+  // The readout uses the gap below the card's title, so the chart reserves no row for it.
+  readoutRow: { flexDirection: 'row', marginTop: -spacing.md + 1 },
   readout: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,8 +2,8 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { type ChartData } from '@/core/runs/analysis/charts';
 import { type Size } from '@/core/runs/analysis/routeGeometry';
 
-/** Room for the cursor's values above the plot, and for the axis labels beside and below it. */
-const MARGIN = { top: 28, right: 2, bottom: 22, left: 38 };
+/** Room for the axis labels around the plot. */
+const MARGIN = { top: 10, right: 2, bottom: 22, left: 38 };
 
 export interface PlotLayout {
   left: number;

@@ -9,6 +9,7 @@ import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 interface ConfirmationDialogProps {
   icon: IconName;
@@ -36,9 +37,7 @@ export function ConfirmationDialog({
       <Animated.View entering={FadeInDown} exiting={FadeOut} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <IconTile icon={icon} color={isDestructive ? colors.danger : colors.accent} />
-          <AppText variant="heading" role="heading" isCentered>
-            {title}
-          </AppText>
+          <OverlayTitle title={title} />
           <AppText color={colors.textSecondary} isCentered>
             {message}
           </AppText>

@@ -10,11 +10,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { AppText } from '@/components/AppText';
 import { colors } from '@/theme/colors';
 import { motion } from '@/theme/motion';
 import { radius, sizes, spacing } from '@/theme/spacing';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 /** A drag dismisses the sheet when it would end this far down after coasting. */
 const DISMISS_OFFSET = 140;
@@ -62,11 +62,7 @@ export function Sheet({ title, header, footer, onDismiss, children }: SheetProps
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              {header ?? (
-                <AppText variant="heading" role="heading" isCentered>
-                  {title}
-                </AppText>
-              )}
+              {header ?? <OverlayTitle title={title} />}
             </View>
           </GestureDetector>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -7,8 +7,8 @@ import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
-/** A phase that is narrower than this has no room for its name. */
-const MIN_LABELLED_WIDTH = 30;
+/** The name of a shorter phase takes this width from its neighbors. */
+const MIN_LABEL_WIDTH = 33;
 
 interface PhaseSpan {
   phase: Phase;
@@ -25,33 +25,37 @@ function listPhaseSpans(weeks: PlanWeek[]): PhaseSpan[] {
   return spans;
 }
 
-interface PhaseAxisProps {
-  weeks: PlanWeek[];
-  columnWidth: number;
-}
-
-export function PhaseAxis({ weeks, columnWidth }: PhaseAxisProps): ReactElement {
+export function PhaseAxis({ weeks }: { weeks: PlanWeek[] }): ReactElement {
+  const spans = listPhaseSpans(weeks);
   return (
     <View style={styles.axis} aria-hidden>
-      {listPhaseSpans(weeks).map(({ phase, weekCount }, index) => (
-        <View key={index} style={{ flex: weekCount }}>
-          <View style={styles.line} />
-          <View
-            style={[styles.label, weekCount * columnWidth < MIN_LABELLED_WIDTH && styles.hidden]}
-          >
-            <AppText variant="axis" color={colors.textMuted} isCentered>
-              {translate(`common.phase.${phase}`)}
-            </AppText>
+      <View style={styles.row}>
+        {spans.map(({ weekCount }, index) => (
+          <View key={index} style={{ flex: weekCount }}>
+            <View style={styles.line} />
           </View>
-        </View>
-      ))}
+        ))}
+      </View>
+      <View style={styles.row}>
+        {spans.map(({ phase, weekCount }, index) => (
+          <AppText
+            key={index}
+            variant="axis"
+            color={colors.textMuted}
+            allowFontScaling={false}
+            isCentered
+            style={{ flex: weekCount, minWidth: MIN_LABEL_WIDTH }}
+          >
+            {translate(`common.phase.${phase}`)}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', marginTop: 6 },
+  axis: { gap: spacing.xs, marginTop: 6 },
+  row: { flexDirection: 'row' },
   line: { height: 2, marginHorizontal: 2, borderRadius: 1, backgroundColor: colors.inactive },
-  label: { width: 48, alignSelf: 'center', marginTop: spacing.xs },
-  hidden: { opacity: 0 },
 });

@@ -1,17 +1,16 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { ChartBar } from '@/components/charts/ChartBar';
 import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
 import { type Units } from '@/core/format/units';
 import { type PlanWeek } from '@/core/plan/planWeeks';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
-import { radius } from '@/theme/spacing';
 import { PhaseAxis } from './PhaseAxis';
 
 const MAX_BAR_HEIGHT = 62;
 /** A chart that can be tapped scrolls instead of making its columns narrower than this. */
-const MIN_PRESSABLE_COLUMN_WIDTH = 30;
+const MIN_PRESSABLE_COLUMN_WIDTH = 25;
 const MIN_LABELLED_COLUMN_WIDTH = 17;
 
 interface VolumeChartProps {
@@ -38,7 +37,7 @@ export function VolumeChart({
   const [visibleWidth, setVisibleWidth] = useState(0);
   const minWidth = onSelectWeek ? weeks.length * MIN_PRESSABLE_COLUMN_WIDTH : 0;
   const columnWidth = Math.max(visibleWidth, minWidth) / weeks.length;
-  const maxDistanceM = Math.max(...weeks.map((week) => week.distanceM));
+  const maxDistanceM = Math.max(1, ...weeks.map((week) => week.distanceM));
   const currentColumnIndex = weeks.findIndex((week) => week.weekIndex === currentWeekIndex);
   const centeredOffset = Math.max(0, currentColumnIndex * columnWidth - visibleWidth / 2);
 
@@ -47,10 +46,7 @@ export function VolumeChart({
   }, [centeredOffset]);
 
   function renderColumn({ weekIndex, distanceM }: PlanWeek): ReactElement {
-    const barStyle = {
-      height: (MAX_BAR_HEIGHT * distanceM) / maxDistanceM,
-      backgroundColor: getBarColor(weekIndex, currentWeekIndex),
-    };
+    const { value } = getDistanceQuantity(distanceM, units, 0);
     return (
       <Pressable
         key={weekIndex}
@@ -62,12 +58,12 @@ export function VolumeChart({
         onPress={onSelectWeek && (() => onSelectWeek(weekIndex))}
         style={({ pressed }) => [styles.column, pressed && onSelectWeek && styles.pressed]}
       >
-        <AppText variant="axis" color={colors.textMuted} allowFontScaling={false}>
-          {columnWidth < MIN_LABELLED_COLUMN_WIDTH
-            ? ' '
-            : getDistanceQuantity(distanceM, units, 0).value}
-        </AppText>
-        <View style={[styles.bar, barStyle]} />
+        <ChartBar
+          fraction={distanceM / maxDistanceM}
+          maxHeight={MAX_BAR_HEIGHT}
+          color={getBarColor(weekIndex, currentWeekIndex)}
+          label={columnWidth < MIN_LABELLED_COLUMN_WIDTH ? null : value}
+        />
       </Pressable>
     );
   }
@@ -82,7 +78,7 @@ export function VolumeChart({
       contentContainerStyle={[styles.content, { minWidth }]}
     >
       <View style={styles.columns}>{weeks.map(renderColumn)}</View>
-      <PhaseAxis weeks={weeks} columnWidth={columnWidth} />
+      <PhaseAxis weeks={weeks} />
     </ScrollView>
   );
 }
@@ -90,7 +86,6 @@ export function VolumeChart({
 const styles = StyleSheet.create({
   content: { width: '100%', flexDirection: 'column', overflow: 'hidden' },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  column: { flex: 1 },
   pressed: { opacity: 0.6 },
-  bar: { width: '86%', minHeight: 3, borderRadius: radius.bar },
 });

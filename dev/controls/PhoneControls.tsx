@@ -5,6 +5,7 @@ import { DateRow } from './DateRow';
 import { ControlGroup } from './inputs/ControlGroup';
 import { FileRow } from './inputs/FileRow';
 import { SelectRow } from './inputs/SelectRow';
+import { SwitchRow } from './inputs/SwitchRow';
 import { SiriRow } from './SiriRow';
 
 const DEVICE_CHOICES = [
@@ -18,6 +19,16 @@ const CLOUD_CHOICES = [
   { value: 'offline', title: 'Offline' },
   { value: 'signedOut', title: 'Signed out' },
   { value: 'quotaExceeded', title: 'Full' },
+] as const;
+
+const FAULT_CHOICES = [
+  { value: 'none', title: 'None' },
+  { value: 'storageError', title: 'Storage fails' },
+  { value: 'slowStorage', title: 'Slow storage' },
+  { value: 'slowHealth', title: 'Slow Health' },
+  { value: 'slowWatch', title: 'Slow watch' },
+  { value: 'slowCloud', title: 'Slow iCloud' },
+  { value: 'crash', title: 'Settings crash' },
 ] as const;
 
 export function PhoneControls(): ReactElement {
@@ -36,6 +47,8 @@ export function PhoneControls(): ReactElement {
       )}
       <DateRow />
       <SelectRow label="iCloud" setting={scenario.cloud} choices={CLOUD_CHOICES} />
+      <SelectRow label="Fault" setting={scenario.fault} choices={FAULT_CHOICES} />
+      <SwitchRow label="Large text" setting={scenario.largeText} />
       <FileRow label="Open a plan file" onOpen={openPlanFile} />
       <SiriRow />
     </ControlGroup>

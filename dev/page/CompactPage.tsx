@@ -24,7 +24,7 @@ function SimulatorScreen(): ReactElement {
 
 /** The app fills the window. A button in its status bar switches to the watch and the controls. */
 export function CompactPage(): ReactElement {
-  const { services, foreground } = usePreview();
+  const { scenario, services, foreground } = usePreview();
   const isSimulatorOpen = useObservable(foreground) === 'simulator';
   const isWorkoutOpen = useIsWorkoutOpen();
 
@@ -35,9 +35,10 @@ export function CompactPage(): ReactElement {
   return (
     <View style={styles.page}>
       <DeviceScreen overlay={isSimulatorOpen && <SimulatorScreen />}>
-        <PhoneApp services={services} />
+        <PhoneApp services={services} largeText={scenario.largeText} />
       </DeviceScreen>
       <SpringPressable
+        testID="simulator-switch"
         onPress={() => foreground.setValue(isSimulatorOpen ? 'app' : 'simulator')}
         style={styles.switchButton}
       >

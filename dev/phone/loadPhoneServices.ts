@@ -73,6 +73,7 @@ export async function loadPhoneServices(
     healthStore: connectPermission(healthStore, scenario.health),
     notifier: connectPermission(createPreviewNotifier(), scenario.notifications),
     planSync: createPlanSync(scenario),
+    screenReader: { moveFocus: noop },
     siri: createFakeSiri(),
     speech: browserSpeech,
     system: createSystem(scenario, openSettings),

@@ -16,6 +16,22 @@
         flex-direction: column;
         height: 100dvh;
       }
+      #phone-app {
+        display: contents;
+      }
+
+      /* As in Yoga, text has no minimum width and shrinks only when its style says so. */
+      :where(#phone-app [dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
+
+      .scaled-text {
+        font-size: var(--font-size) !important;
+        line-height: var(--line-height) !important;
+      }
+
       #loading {
         margin: auto;
         padding: 32px;

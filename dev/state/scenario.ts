@@ -11,6 +11,15 @@ export const RUNNER_PACE_RANGE = { paceMin: 180, paceMax: 600 };
 
 const permissionSchema = z.enum(['undetermined', 'granted', 'denied']);
 const deviceSchema = z.enum(['phone', 'tablet', 'window']);
+const faultSchema = z.enum([
+  'none',
+  'storageError',
+  'slowStorage',
+  'slowHealth',
+  'slowWatch',
+  'slowCloud',
+  'crash',
+]);
 const pairingSchema = z.enum(['installed', 'notInstalled', 'notPaired', 'unsupported']);
 const cloudSchema = z.enum(['online', 'offline', 'signedOut', 'quotaExceeded']);
 // These accept both the text of a URL parameter and the JSON value that is stored.
@@ -19,6 +28,8 @@ const speedSchema = z.pipe(z.coerce.number(), z.literal(PLAYBACK_SPEEDS));
 const paceSchema = z.coerce
   .number()
   .check(z.gte(RUNNER_PACE_RANGE.paceMin), z.lte(RUNNER_PACE_RANGE.paceMax));
+
+export type Fault = z.infer<typeof faultSchema>;
 
 /** The conditions around the app. Each has a control, and a URL parameter of the same name. */
 export interface Scenario {
@@ -30,6 +41,8 @@ export interface Scenario {
   location: Observable<Permission>;
   watch: Observable<WatchPairing>;
   cloud: Observable<CloudCondition>;
+  fault: Observable<Fault>;
+  largeText: Observable<boolean>;
   flightMode: Observable<boolean>;
   gps: Observable<boolean>;
   alwaysOn: Observable<boolean>;
@@ -59,6 +72,8 @@ export function createScenario(query: URLSearchParams): Scenario {
     location: createSetting('location', permissionSchema, 'undetermined'),
     watch: createSetting('watch', pairingSchema, 'installed'),
     cloud: createSetting('cloud', cloudSchema, 'online'),
+    fault: createSetting('fault', faultSchema, 'none'),
+    largeText: createSetting('largeText', booleanSchema, false),
     flightMode: createSetting('flightMode', booleanSchema, false),
     gps: createSetting('gps', booleanSchema, true),
     alwaysOn: createSetting('alwaysOn', booleanSchema, false),

@@ -41,6 +41,7 @@ export function createTestServices({ now = '2027-01-11T06:00:00-05:00' } = {}) {
     healthStore: createFakeHealthStore(),
     notifier: createFakeNotifier(),
     planSync: createFakePlanSync(),
+    screenReader: { moveFocus() {} },
     siri: createFakeSiri(),
     speech: createFakeSpeech(),
     system: createFakeSystem(),

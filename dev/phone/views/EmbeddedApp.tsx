@@ -1,4 +1,3 @@
-import { type Services } from '@/services/Services';
 import { type ReactElement, useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { BrowserTimePicker } from '@/dev/fakes/BrowserTimePicker';
@@ -6,17 +5,11 @@ import { PhoneApp } from './PhoneApp';
 
 export const APP_FRAME_NAME = 'pacenote-app';
 
-declare global {
-  interface Window {
-    /** The page owns the services, and its iframe has the same origin and uses them directly. */
-    previewServices: Services;
-  }
-}
-
 /** The root of the iframe, which gives the app a window of the device's size. */
 export function EmbeddedApp(): ReactElement | null {
+  const { preview } = window.parent;
   // A component can run only in the copy of React that this window has loaded.
-  const [services] = useState({ ...window.parent.previewServices, TimePicker: BrowserTimePicker });
+  const [services] = useState({ ...preview.services, TimePicker: BrowserTimePicker });
   const [isAttached, setIsAttached] = useState(true);
 
   useEffect(() => {
@@ -28,5 +21,7 @@ export function EmbeddedApp(): ReactElement | null {
     return () => window.removeEventListener('pagehide', unmountApp);
   }, []);
 
-  return isAttached ? <PhoneApp services={services} /> : null;
+  return isAttached ? (
+    <PhoneApp services={services} largeText={preview.scenario.largeText} />
+  ) : null;
 }

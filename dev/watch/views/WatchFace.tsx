@@ -2,7 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SpacedRow } from '@/components/SpacedRow';
 import { colors } from '@/theme/colors';
-import { radius } from '@/theme/spacing';
+import { radius, spacing } from '@/theme/spacing';
 import { type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useClockText, usePreview, useToday } from '@/dev/page/usePreview';
@@ -11,7 +11,7 @@ import { WATCH_COLORS, WATCH_ICONS, WATCH_MARGIN } from './appearance';
 import { WatchCard } from './WatchCard';
 import { WatchText } from './WatchText';
 
-/** The inline and circular complications and the Smart Stack widget, from today's snapshot. */
+/** The corner, inline and circular complications and the Smart Stack widget of today. */
 export function WatchFace({ onOpenApp }: { onOpenApp(): void }): ReactElement | null {
   const clockText = useClockText();
   const today = useToday();
@@ -27,6 +27,12 @@ export function WatchFace({ onOpenApp }: { onOpenApp(): void }): ReactElement | 
       onPress={onOpenApp}
       style={styles.face}
     >
+      <View style={styles.corner}>
+        <Icon name={WATCH_ICONS[entry.icon]} color={color} />
+        <WatchText size={14} weight="bold">
+          {entry.cornerText}
+        </WatchText>
+      </View>
       <WatchText color={color} numberOfLines={1} isCentered>
         {entry.inlineText}
       </WatchText>
@@ -60,6 +66,7 @@ export function WatchFace({ onOpenApp }: { onOpenApp(): void }): ReactElement | 
 
 const styles = StyleSheet.create({
   face: { flex: 1, justifyContent: 'space-around', padding: WATCH_MARGIN },
+  corner: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.md },
   circular: {
     width: 58,
     height: 58,

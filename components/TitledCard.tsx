@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { SpacedRow } from '@/components/SpacedRow';
 import { colors } from '@/theme/colors';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { SpacedRow } from './SpacedRow';
 
 interface TitledCardProps {
   title: string;
