@@ -3,6 +3,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors } from '@/theme/colors';
 import { maxFontScales, type TextVariant, typography } from '@/theme/typography';
 
+const SPACE_BEFORE_UNIT = /(\d\+?) (?=[a-z/×])/g;
+const NO_BREAK_SPACE = '\u00A0';
+
 interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
   variant?: TextVariant;
@@ -12,16 +15,19 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** A line never breaks between a number and its unit, and rarely before a last single word. */
 export function AppText({
   variant = 'body',
   color = colors.text,
   isCentered = false,
   isTabular = false,
   style,
+  children,
   ...props
 }: AppTextProps): ReactElement {
   return (
     <Text
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         typography[variant],
@@ -31,7 +37,11 @@ export function AppText({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string'
+        ? children.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`)
+        : children}
+    </Text>
   );
 }
 

@@ -41,7 +41,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: background }, style]}
+      style={[
+        styles.button,
+        variant === 'plain' && styles.plain,
+        { backgroundColor: background },
+        style,
+      ]}
     >
       {isBusy && <ActivityIndicator color={content} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={content} />}
@@ -63,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
+  plain: { minHeight: sizes.touchTarget },
   title: { flexShrink: 1 },
 });

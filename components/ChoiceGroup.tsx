@@ -46,7 +46,7 @@ export function ChoiceGroup<Value extends string | number>({
             <AppText
               variant="button"
               color={isSelected ? colors.onAccent : colors.text}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
               isCentered
             >
               {choice.title}

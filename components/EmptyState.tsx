@@ -41,11 +41,11 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 328,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
   },
   message: { marginBottom: spacing.md },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, withOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { Card } from './Card';
 import { type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -29,10 +30,11 @@ export function Notice({
   onPress,
   children,
 }: NoticeProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
     <Card style={[styles.card, isWarning && styles.warning]}>
       <ListRow
-        leading={<IconTile icon={icon} color={color} />}
+        leading={!hasLargeText && <IconTile icon={icon} color={color} />}
         title={title}
         subtitle={message}
         onPress={onPress}

@@ -2,6 +2,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { AppText } from './AppText';
 import { QuantityText } from './QuantityText';
 
@@ -12,10 +13,11 @@ export interface Stat {
 }
 
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, unit }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={label} accessible style={[styles.stat, hasLargeText && styles.fullLine]}>
           <QuantityText variant="heading" value={value} unit={unit} />
           <AppText variant="caption" color={colors.textMuted}>
             {label}
@@ -29,4 +31,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
   stat: { flexGrow: 1, justifyContent: 'space-between' },
+  fullLine: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-
-const MIN_WIDE_LAYOUT_WIDTH = 700;
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 interface DetailSelection {
   /** Whether the window has room for the detail beside the list. */
@@ -12,9 +10,8 @@ interface DetailSelection {
 
 /** Holds a list's selection across rotations. A narrow window also calls `openDetailScreen`. */
 export function useDetailSelection(openDetailScreen: (id: string) => void): DetailSelection {
-  const { width, height } = useWindowDimensions();
+  const { isWide } = useWindowLayout();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const isWide = width >= MIN_WIDE_LAYOUT_WIDTH && width > height;
 
   function selectItem(id: string): void {
     setSelectedId(id);

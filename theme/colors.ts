@@ -7,6 +7,8 @@ export const colors = {
   /** Chart bars and tracks that carry no highlight. */
   inactive: '#48484A',
   hairline: '#FFFFFF0F',
+  /** Matches `card` on the background, and `raised` on a card. */
+  fill: '#F5F5FF16',
   highlight: '#FFFFFF0D',
   backdrop: '#000000A6',
 

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { QuantityText } from '@/components/QuantityText';
+import { useChangeAnnouncement } from '@/components/useChangeAnnouncement';
 import { ZoneLabel } from '@/components/workout/ZoneLabel';
 import { formatMinutesAndSeconds } from '@/core/format/duration';
 import { getPaceQuantity, getPaceRangeQuantity } from '@/core/format/pace';
@@ -27,7 +28,9 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
   const result = parseFiveKTime(text);
   const placeholder = translate('fiveKTime.placeholder');
   const isIncomplete = text === '' || (isFocused && text.length < placeholder.length);
-  const error = result.success || isIncomplete ? null : result.error;
+  const errorText =
+    result.success || isIncomplete ? null : translate(`fiveKTime.error.${result.error}`);
+  useChangeAnnouncement(errorText);
 
   function finishEditing(): void {
     setIsFocused(false);
@@ -37,7 +40,7 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
   }
 
   return (
-    <Card isSelected={isFocused || result.success} style={error && styles.invalid}>
+    <Card isSelected={isFocused || result.success} style={errorText !== null && styles.invalid}>
       <TextInput
         aria-label={translate('fiveKTime.fieldLabel')}
         value={text}
@@ -54,9 +57,9 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
         maxFontSizeMultiplier={maxFontScales.numeral}
         style={styles.input}
       />
-      {error && (
+      {errorText !== null && (
         <AppText role="alert" variant="detail" color={colors.warning} isCentered>
-          {translate(`fiveKTime.error.${error}`)}
+          {errorText}
         </AppText>
       )}
       <View style={styles.zones}>
@@ -67,7 +70,7 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
           return (
             <View key={zone} accessible style={styles.zone}>
               <ZoneLabel zone={zone} isCaption />
-              <QuantityText variant="label" isTabular {...pace} />
+              <QuantityText variant="label" {...pace} />
             </View>
           );
         })}

@@ -44,7 +44,7 @@ export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): R
       };
 
   return (
-    <Screen>
+    <Screen isCompact>
       <NavigationBar onExit={navigation.goBack} />
       <ScreenContent
         footer={

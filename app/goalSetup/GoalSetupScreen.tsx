@@ -47,7 +47,7 @@ export function GoalSetupScreen({ navigation }: RootScreenProps<'GoalSetup'>): R
   }
 
   return (
-    <Screen>
+    <Screen isCompact>
       <NavigationBar onExit={navigation.goBack}>
         <StepProgress stepIndex={visibleIndex} stepCount={steps.length} />
       </NavigationBar>

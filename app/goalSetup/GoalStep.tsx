@@ -16,6 +16,7 @@ import { translate } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { type StepProps } from './goalDraft';
 
 function describeGoalType(type: GoalType): string {
@@ -41,18 +42,23 @@ function GoalBadge({ type }: { type: GoalType }): ReactElement {
 export function GoalStep({ draft, onChange, onContinue }: StepProps): ReactElement {
   const navigation = useRootNavigation();
   const { haptics } = useServices();
+  const { isShort } = useWindowLayout();
 
   function selectType(type: GoalType): void {
     haptics.playHaptic('selection');
     onChange({ type });
   }
 
+  const skipButton = (
+    <Button title={translate('common.notNow')} variant="plain" onPress={navigation.goBack} />
+  );
+
   return (
     <ScreenContent
       footer={
         <>
           <Button title={translate('common.continue')} onPress={onContinue} />
-          <Button title={translate('common.notNow')} variant="plain" onPress={navigation.goBack} />
+          {!isShort && skipButton}
         </>
       }
     >
@@ -81,6 +87,7 @@ export function GoalStep({ draft, onChange, onContinue }: StepProps): ReactEleme
           />
         </Card>
       ))}
+      {isShort && skipButton}
     </ScreenContent>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { FormHeader } from '@/components/screen/FormHeader';
 import { ScreenContent } from '@/components/screen/ScreenContent';
+import { useChangeAnnouncement } from '@/components/useChangeAnnouncement';
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { formatDate } from '@/core/format/date';
 import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
@@ -16,18 +17,21 @@ import { METERS_PER_UNIT } from '@/core/format/units';
 import { findLongestRecentRun } from '@/core/runs/findLongestRecentRun';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useHealthRuns } from '@/hooks/useHealthRuns';
+import { useServices } from '@/hooks/useServices';
 import { translate } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectLoadedRuns } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
+import { maxFontScales } from '@/theme/typography';
 import { resolveGoalDraft, type StepProps } from './goalDraft';
 
 const PRESET_DISTANCES = { km: [0, 3, 5, 10, 16], mi: [0, 2, 4, 6, 10] };
 const MAX_DISTANCES = { km: 42, mi: 26 };
 
 export function LongestRunStep({ draft, onChange, onContinue }: StepProps): ReactElement {
+  const { haptics } = useServices();
   const today = useAppSelector(selectToday);
   const units = useAppSelector(selectUnits);
   const ownRuns = useAppSelector(selectLoadedRuns);
@@ -39,8 +43,10 @@ export function LongestRunStep({ draft, onChange, onContinue }: StepProps): Reac
     resolveGoalDraft(draft).answers.longestRecentRunM;
   const { value, unit } = getDistanceQuantity(distanceM, units, 0);
   const distance = Number(value);
+  useChangeAnnouncement(formatDistance(distanceM, units, 0));
 
   function setDistance(nextDistance: number): void {
+    haptics.playHaptic('selection');
     onChange({
       longestRecentRunM: clamp(nextDistance, 0, MAX_DISTANCES[units]) * METERS_PER_UNIT[units],
     });
@@ -66,11 +72,12 @@ export function LongestRunStep({ draft, onChange, onContinue }: StepProps): Reac
           isDisabled={distance <= 0}
           onPress={() => setDistance(distance - 1)}
         />
-        <AppText variant="numeral" aria-live="polite" isTabular>
+        <AppText variant="numeral" isTabular>
           {value}
           <AppText
             variant="unit"
             color={colors.textSecondary}
+            maxFontSizeMultiplier={maxFontScales.numeral}
             style={styles.unit}
           >{` ${unit}`}</AppText>
         </AppText>

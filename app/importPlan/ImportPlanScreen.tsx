@@ -22,7 +22,7 @@ export function ImportPlanScreen({
   }
 
   return (
-    <Screen>
+    <Screen isCompact>
       <NavigationBar exitType="close" onExit={navigation.goBack} />
       {result.success ? (
         <ImportPreview

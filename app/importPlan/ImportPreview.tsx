@@ -16,6 +16,7 @@ import { selectToday } from '@/store/calendar/calendarSlice';
 import { importPlan } from '@/store/planFile/planFileThunks';
 import { selectLongestRecentRunM } from '@/store/training/planSelectors';
 import { selectTraining } from '@/store/training/trainingSlice';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { DateNotice } from './DateNotice';
 import { FirstWeekWarning } from './FirstWeekWarning';
 import { ImportEffects } from './ImportEffects';
@@ -38,6 +39,7 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
+  const { isShort } = useWindowLayout();
   const today = useAppSelector(selectToday);
   const currentTraining = useAppSelector(selectTraining);
   const longestRecentRunM = useAppSelector(selectLongestRecentRunM);
@@ -80,7 +82,9 @@ export function ImportPreview({
             isBusy={replacedTraining !== null}
             onPress={confirmImport}
           />
-          <Button title={translate('common.cancel')} variant="plain" onPress={onCancel} />
+          {!isShort && (
+            <Button title={translate('common.cancel')} variant="plain" onPress={onCancel} />
+          )}
         </>
       }
     >

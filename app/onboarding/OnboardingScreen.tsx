@@ -43,7 +43,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   }
 
   return (
-    <Screen>
+    <Screen isCompact>
       <StepTransition key={step}>{renderStep()}</StepTransition>
     </Screen>
   );

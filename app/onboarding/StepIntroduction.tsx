@@ -38,6 +38,6 @@ export function StepIntroduction({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.lg },
-  text: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.lg },
+  text: { gap: spacing.sm, marginBottom: spacing.sm, maxWidth: 340, alignSelf: 'center' },
 });

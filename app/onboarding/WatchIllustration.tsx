@@ -11,6 +11,7 @@ import { translate } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { workoutKindStyles } from '@/theme/workoutKinds';
 
 const SAMPLE_PACE_SECONDS_PER_KM = 324;
@@ -28,6 +29,7 @@ function CueBubble({ text, style }: { text: string; style: ViewStyle }): ReactEl
 
 export function WatchIllustration(): ReactElement {
   const units = useAppSelector(selectUnits);
+  const { isShort } = useWindowLayout();
   const pace = getPaceQuantity(SAMPLE_PACE_SECONDS_PER_KM, units);
   return (
     <View style={styles.container} aria-hidden>
@@ -40,7 +42,9 @@ export function WatchIllustration(): ReactElement {
         </Defs>
         <Circle r={1} fill="url(#watchGlow)" />
       </Svg>
-      <CueBubble text={translate('onboarding.welcome.firstCue')} style={styles.firstBubble} />
+      {!isShort && (
+        <CueBubble text={translate('onboarding.welcome.firstCue')} style={styles.firstBubble} />
+      )}
       <View style={styles.watch}>
         <AppText variant="overline" color={workoutKindStyles.tempo.color} allowFontScaling={false}>
           {translate('workout.kind.tempo')}
@@ -56,7 +60,9 @@ export function WatchIllustration(): ReactElement {
         </AppText>
         <View style={styles.crown} />
       </View>
-      <CueBubble text={translate('onboarding.welcome.secondCue')} style={styles.secondBubble} />
+      {!isShort && (
+        <CueBubble text={translate('onboarding.welcome.secondCue')} style={styles.secondBubble} />
+      )}
     </View>
   );
 }

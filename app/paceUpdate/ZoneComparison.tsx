@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/list/ListGroup';
 import { QuantityText } from '@/components/QuantityText';
@@ -11,9 +11,7 @@ import { getPaceRange, PACE_ZONES, type PaceZone } from '@/core/pace/paceZones';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
-
-/** A narrower window, or larger text, puts the old range above the new one. */
-const MIN_INLINE_WIDTH = 375;
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 interface ZoneComparisonProps {
   /** Null stands for the estimated paces. */
@@ -28,8 +26,7 @@ export function ZoneComparison({
   newSeconds,
   units,
 }: ZoneComparisonProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const { isNarrow } = useWindowLayout();
 
   function renderZone(zone: PaceZone): ReactElement {
     const oldRange = getPaceRangeQuantity(getPaceRange(zone, oldSeconds), units);
@@ -42,7 +39,7 @@ export function ZoneComparison({
     return (
       <SpacedRow key={zone} accessible role="group" aria-label={label} style={styles.row}>
         <ZoneLabel zone={zone} />
-        <View style={isStacked ? styles.stackedRanges : styles.inlineRanges}>
+        <View style={isNarrow ? styles.stackedRanges : styles.inlineRanges}>
           {oldSeconds !== newSeconds && (
             <AppText variant="caption" color={colors.textMuted} isTabular>
               {oldRange.value}
@@ -65,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   inlineRanges: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  stackedRanges: { alignItems: 'flex-end' },
+  stackedRanges: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -10,15 +10,19 @@ import { SplitLayout } from '@/components/screen/SplitLayout';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
 import { translate } from '@/i18n';
+import { selectUpcomingSessionId } from '@/store/training/planSelectors';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { WeekList } from './WeekList';
 
 export function PlanScreen(): ReactElement {
   const navigation = useRootNavigation();
   const program = useAppSelector(selectProgram);
+  const upcomingSessionId = useAppSelector(selectUpcomingSessionId);
   const { isWide, selectedId, selectItem } = useDetailSelection((sessionId) =>
     navigation.navigate('WorkoutDetail', { sessionId }),
   );
+
+  const paneSessionId = selectedId ?? upcomingSessionId;
 
   if (program === null) {
     return (
@@ -44,11 +48,11 @@ export function PlanScreen(): ReactElement {
   }
   return (
     <Screen hasTabBar>
-      <SplitLayout isWide={isWide} detail={<WorkoutDetailPane sessionId={selectedId} />}>
+      <SplitLayout isWide={isWide} detail={<WorkoutDetailPane sessionId={paneSessionId} />}>
         <WeekList
           key={program.plan.id}
           program={program}
-          selectedSessionId={isWide ? selectedId : null}
+          selectedSessionId={isWide ? paneSessionId : null}
           onSelectSession={selectItem}
         />
       </SplitLayout>

@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { Pill } from '@/components/Pill';
@@ -18,6 +19,7 @@ import { selectRunById } from '@/store/runs/runsSlice';
 import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { sessionStatusStyles } from '@/theme/sessionStatuses';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 export interface SessionSelection {
   /** The session that is open beside the list. Without one, today's session is highlighted. */
@@ -25,11 +27,16 @@ export interface SessionSelection {
   onSelectSession(sessionId: string): void;
 }
 
-function renderStatusPill(status: SessionStatus, isToday: boolean): ReactElement | null {
-  if (status !== 'planned') {
-    return <Pill label={translate(`common.status.${status}`)} {...sessionStatusStyles[status]} />;
-  }
-  return isToday ? <Pill label={translate('format.today')} color={colors.text} /> : null;
+/** A planned session has a badge only on its own day. */
+function StatusBadge({ status }: { status: SessionStatus }): ReactElement {
+  const { isNarrow } = useWindowLayout();
+  if (status === 'planned') return <Pill label={translate('format.today')} color={colors.text} />;
+  const { icon, color } = sessionStatusStyles[status];
+  return isNarrow ? (
+    <Icon name={icon} color={color} />
+  ) : (
+    <Pill label={translate(`common.status.${status}`)} icon={icon} color={color} />
+  );
 }
 
 function SessionRow({
@@ -76,7 +83,7 @@ function SessionRow({
       }
       title={name}
       subtitle={totals}
-      trailing={renderStatusPill(status, date === today)}
+      trailing={(status !== 'planned' || date === today) && <StatusBadge status={status} />}
       isHighlighted={selectedSessionId === null ? date === today : selectedSessionId === session.id}
       onPress={() => onSelectSession(session.id)}
     />

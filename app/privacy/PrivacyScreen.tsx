@@ -16,7 +16,7 @@ const DATA_LOCATIONS = [
 
 export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): ReactElement {
   return (
-    <Screen>
+    <Screen isCompact>
       <NavigationBar onExit={navigation.goBack} />
       <ScreenContent>
         <FormHeader

@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { REQUEST_COLORS } from '@/app/workoutDetail/requestColors';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
+import { useChangeAnnouncement } from '@/components/useChangeAnnouncement';
 import { WorkoutCard } from '@/components/workout/WorkoutCard';
 import { formatEstimatedDuration } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
@@ -16,13 +16,7 @@ import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice'
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
 import { colors } from '@/theme/colors';
-
-const REQUEST_ICONS = {
-  sending: 'sync',
-  sent: 'checkmark',
-  queued: 'time',
-  failed: 'alert-circle',
-} as const;
+import { requestStatusStyles } from '@/theme/requestStatuses';
 
 export function QuickStartCard({
   kind,
@@ -34,7 +28,8 @@ export function QuickStartCard({
   const dispatch = useAppDispatch();
   const fiveKSeconds = useAppSelector(selectFiveKSeconds);
   const units = useAppSelector(selectUnits);
-  const status = useAppSelector((state) => selectRequestStatus(state, kind));
+  const status = useAppSelector((state) => (canSend ? selectRequestStatus(state, kind) : null));
+  useChangeAnnouncement(status && translate(`watchLink.request.${status}.message`));
   const workout = createQuickStartWorkout(kind, fiveKSeconds);
   const target = getWorkoutTarget(workout, fiveKSeconds);
 
@@ -51,8 +46,7 @@ export function QuickStartCard({
         status ? (
           <Pill
             label={translate(`watchLink.request.${status}.pill`)}
-            color={REQUEST_COLORS[status]}
-            icon={REQUEST_ICONS[status]}
+            {...requestStatusStyles[status]}
           />
         ) : (
           canSend && <Icon name="watch-outline" color={colors.textMuted} />

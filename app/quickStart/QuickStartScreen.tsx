@@ -18,7 +18,7 @@ export function QuickStartScreen({ navigation }: RootScreenProps<'QuickStart'>):
   const noWatchReason = useAppSelector(selectNoWatchReason);
   const fiveKSeconds = useAppSelector(selectFiveKSeconds);
   return (
-    <Screen>
+    <Screen isCompact>
       <NavigationBar onExit={navigation.goBack} />
       <ScreenContent>
         <ScreenHeader

@@ -1,4 +1,5 @@
 import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
@@ -6,6 +7,8 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useServices } from '@/hooks/useServices';
 import { translate } from '@/i18n';
 import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { ConnectionsSection } from './ConnectionsSection';
 import { CuesSection } from './CuesSection';
 import { DataSection } from './DataSection';
@@ -14,6 +17,7 @@ import { TrainingSection } from './TrainingSection';
 
 export function SettingsScreen(): ReactElement {
   const { system } = useServices();
+  const { isWide } = useWindowLayout();
   return (
     <Screen hasTabBar>
       <ScreenContent>
@@ -21,11 +25,27 @@ export function SettingsScreen(): ReactElement {
           overline={translate('common.appName')}
           title={translate('common.tab.Settings')}
         />
-        <TrainingSection />
-        <RemindersSection />
-        <CuesSection />
-        <ConnectionsSection />
-        <DataSection />
+        {isWide ? (
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              <TrainingSection />
+              <RemindersSection />
+              <ConnectionsSection />
+            </View>
+            <View style={styles.column}>
+              <CuesSection />
+              <DataSection />
+            </View>
+          </View>
+        ) : (
+          <>
+            <TrainingSection />
+            <RemindersSection />
+            <CuesSection />
+            <ConnectionsSection />
+            <DataSection />
+          </>
+        )}
         <AppText variant="caption" color={colors.textMuted} isCentered>
           {translate('settings.data.version', { version: system.appVersion })}
         </AppText>
@@ -33,3 +53,8 @@ export function SettingsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1, gap: spacing.md },
+});

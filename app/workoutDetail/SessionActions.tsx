@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { type IconName } from '@/components/Icon';
@@ -10,8 +10,6 @@ import { selectToday } from '@/store/calendar/calendarSlice';
 import { markSessionSkipped, undoSessionSkip } from '@/store/training/sessionThunks';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { spacing } from '@/theme/spacing';
-import { MoveSheet } from './MoveSheet';
-import { StartSessionButton } from './StartSessionButton';
 
 const ACTION_ICONS = {
   move: 'calendar-outline',
@@ -44,6 +42,9 @@ interface SessionActionsProps {
   isListening: boolean;
   onListen(): void;
   onStopListening(): void;
+  onMove(): void;
+  /** The Start button. */
+  children?: ReactNode;
 }
 
 export function SessionActions({
@@ -51,23 +52,21 @@ export function SessionActions({
   isListening,
   onListen,
   onStopListening,
+  onMove,
+  children,
 }: SessionActionsProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const program = useAppSelector(selectProgram);
   const today = useAppSelector(selectToday);
-  const [isMoving, setIsMoving] = useState(false);
   if (program === null) return null;
 
   const { minDate, maxDate } = getMoveDateRange(program, today);
   const isEditable = canMoveSession(session);
   const isSkipped = session.status === 'skipped';
-  const canStart = session.status !== 'done' && (session.kind !== 'race' || session.date <= today);
 
   return (
     <View style={styles.row}>
-      {isEditable && minDate <= maxDate && (
-        <ActionButton action="move" onPress={() => setIsMoving(true)} />
-      )}
+      {isEditable && minDate <= maxDate && <ActionButton action="move" onPress={onMove} />}
       {isEditable && (
         <ActionButton
           action={isSkipped ? 'undo' : 'skip'}
@@ -80,14 +79,7 @@ export function SessionActions({
         action={isListening ? 'stop' : 'listen'}
         onPress={isListening ? onStopListening : onListen}
       />
-      {canStart && (
-        <View style={styles.start}>
-          <StartSessionButton session={session} />
-        </View>
-      )}
-      {isMoving && (
-        <MoveSheet program={program} session={session} onDismiss={() => setIsMoving(false)} />
-      )}
+      {children ? <View style={styles.start}>{children}</View> : null}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { useChangeAnnouncement } from '@/components/useChangeAnnouncement';
 import { type Session } from '@/core/plan/schema';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n';
@@ -10,13 +11,15 @@ import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
 import { colors } from '@/theme/colors';
+import { requestStatusStyles } from '@/theme/requestStatuses';
 import { sizes, spacing } from '@/theme/spacing';
-import { REQUEST_COLORS } from './requestColors';
 
 export function StartSessionButton({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();
   const noWatchReason = useAppSelector(selectNoWatchReason);
   const requestStatus = useAppSelector((state) => selectRequestStatus(state, session.id));
+  const requestMessage = requestStatus && translate(`watchLink.request.${requestStatus}.message`);
+  useChangeAnnouncement(requestMessage);
 
   if (noWatchReason === 'unsupported') {
     return (
@@ -43,8 +46,13 @@ export function StartSessionButton({ session }: { session: Session }): ReactElem
         </AppText>
       )}
       {requestStatus && !noWatchReason && (
-        <AppText variant="caption" role="status" color={REQUEST_COLORS[requestStatus]} isCentered>
-          {translate(`watchLink.request.${requestStatus}.message`)}
+        <AppText
+          variant="caption"
+          role="status"
+          color={requestStatusStyles[requestStatus].color}
+          isCentered
+        >
+          {requestMessage}
         </AppText>
       )}
     </View>
@@ -54,7 +62,7 @@ export function StartSessionButton({ session }: { session: Session }): ReactElem
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   instruction: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',

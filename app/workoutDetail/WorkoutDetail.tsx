@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/Card';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -12,10 +12,14 @@ import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSpeechPlayback } from '@/hooks/useSpeechPlayback';
 import { translate } from '@/i18n';
-import { selectUnits } from '@/store/training/trainingSlice';
+import { selectToday } from '@/store/calendar/calendarSlice';
+import { selectProgram, selectUnits } from '@/store/training/trainingSlice';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { MarkDoneButton } from './MarkDoneButton';
+import { MoveSheet } from './MoveSheet';
 import { SessionActions } from './SessionActions';
 import { SessionStatusNotice } from './SessionStatusNotice';
+import { StartSessionButton } from './StartSessionButton';
 import { StepList } from './StepList';
 import { WorkoutOverview } from './WorkoutOverview';
 
@@ -26,21 +30,31 @@ interface WorkoutDetailProps {
 
 export function WorkoutDetail({ session, chartHeight }: WorkoutDetailProps): ReactElement {
   const units = useAppSelector(selectUnits);
+  const { isShort } = useWindowLayout();
+  const today = useAppSelector(selectToday);
+  const program = useAppSelector(selectProgram);
+  const [isMoving, setIsMoving] = useState(false);
   const { activeIndex, startPlayback, stopPlayback } = useSpeechPlayback();
   const cues = listWorkoutCues(session, units);
   const spokenCue = activeIndex === null ? null : cues[activeIndex];
 
-  return (
-    <ScreenContent
-      footer={
-        <SessionActions
-          session={session}
-          isListening={spokenCue !== null}
-          onListen={() => startPlayback(cues.map((cue) => cue.text))}
-          onStopListening={stopPlayback}
-        />
-      }
+  const canStart = session.status !== 'done' && (session.kind !== 'race' || session.date <= today);
+  const startButton = canStart && <StartSessionButton session={session} />;
+  const actions = (
+    <SessionActions
+      session={session}
+      isListening={spokenCue !== null}
+      onListen={() => startPlayback(cues.map((cue) => cue.text))}
+      onStopListening={stopPlayback}
+      onMove={() => setIsMoving(true)}
     >
+      {!isShort && startButton}
+    </SessionActions>
+  );
+
+  // A short window keeps only Start in view, so that the steps have room.
+  return (
+    <ScreenContent footer={isShort ? startButton : actions}>
       <ScreenHeader
         overline={joinDetails(
           formatDate(session.date, 'weekdayShortMonthDay'),
@@ -56,11 +70,15 @@ export function WorkoutDetail({ session, chartHeight }: WorkoutDetailProps): Rea
         <Purpose title={translate('workoutDetail.purposeTitle')} text={session.purpose} />
       </Card>
       <StepList workout={session} units={units} spokenCue={spokenCue} />
+      {isShort && actions}
       {session.status !== 'done' && (
         <MarkDoneButton
           sessionId={session.id}
           title={translate('workoutDetail.actions.markDone')}
         />
+      )}
+      {isMoving && program && (
+        <MoveSheet program={program} session={session} onDismiss={() => setIsMoving(false)} />
       )}
     </ScreenContent>
   );

@@ -3,6 +3,7 @@ import { type RootScreenProps } from '@/app/navigation/routes';
 import { EmptyState } from '@/components/EmptyState';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n';
 import { selectSessionById } from '@/store/training/planSelectors';
@@ -19,11 +20,13 @@ export function WorkoutDetailScreen({
       {session ? (
         <WorkoutDetail key={session.id} session={session} chartHeight={50} />
       ) : (
-        <EmptyState
-          icon="calendar"
-          title={translate('workoutDetail.notFound.title')}
-          message={translate('workoutDetail.notFound.message')}
-        />
+        <ScreenContent>
+          <EmptyState
+            icon="calendar"
+            title={translate('workoutDetail.notFound.title')}
+            message={translate('workoutDetail.notFound.message')}
+          />
+        </ScreenContent>
       )}
     </Screen>
   );

@@ -38,8 +38,9 @@ export function CalendarDay({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.day, isSelected && styles.selected]}
+      style={styles.day}
     >
+      {isSelected && <View style={styles.selection} />}
       <AppText
         variant="label"
         color={isSelected ? colors.onAccent : textColor}
@@ -63,8 +64,13 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.pill,
   },
-  selected: { backgroundColor: colors.accent },
+  selection: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
   dot: { position: 'absolute', bottom: spacing.xs / 2 },
 });

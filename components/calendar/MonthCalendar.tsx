@@ -35,6 +35,7 @@ function WeekdayHeader(): ReactElement {
         <AppText
           key={weekday}
           variant="caption"
+          maxFontSizeMultiplier={1.3}
           color={colors.textMuted}
           isCentered
           style={styles.fill}

@@ -36,5 +36,5 @@ export function ChartBar({ fraction, maxHeight, color, label }: ChartBarProps): 
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', justifyContent: 'flex-end', gap: LABEL_GAP },
-  bar: { width: '86%', borderRadius: radius.bar },
+  bar: { width: '86%', maxWidth: 64, borderRadius: radius.bar },
 });

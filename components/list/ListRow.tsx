@@ -1,10 +1,20 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { type AccessibilityProps, Pressable, StyleSheet, View } from 'react-native';
+import {
+  type AccessibilityProps,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SpacedRow } from '@/components/SpacedRow';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
+import { maxFontScales } from '@/theme/typography';
+
+/** `trailing` moves to its own line when less than this is left for text of the default size. */
+const MIN_TEXT_WIDTH = 80;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -29,11 +39,17 @@ export function ListRow({
   isHighlighted = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <SpacedRow style={styles.body}>
-        <View style={styles.text}>
+        <View
+          style={[
+            styles.text,
+            { flexBasis: MIN_TEXT_WIDTH * Math.min(fontScale, maxFontScales.label) },
+          ]}
+        >
           <AppText variant="label" color={titleColor}>
             {title}
           </AppText>
@@ -78,6 +94,5 @@ const styles = StyleSheet.create({
   },
   highlighted: { backgroundColor: colors.highlight },
   body: { flex: 1 },
-  // `trailing` moves to its own line when less than this width is left for the text.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors } from '@/theme/colors';
 import { motion } from '@/theme/motion';
 import { radius, sizes, spacing } from '@/theme/spacing';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 
@@ -30,9 +31,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
+/** A bottom sheet that is open for as long as it is mounted. A tablet centers it. */
 export function Sheet({ title, header, footer, onDismiss, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isTablet } = useWindowLayout();
+  const paddingBottom = isTablet ? spacing.lg : Math.max(insets.bottom, spacing.lg);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -49,7 +52,7 @@ export function Sheet({ title, header, footer, onDismiss, children }: SheetProps
     <Overlay
       label={title}
       onDismiss={onDismiss}
-      style={[styles.overlay, { paddingTop: insets.top }]}
+      style={[styles.overlay, isTablet && styles.centered, { paddingTop: insets.top }]}
     >
       <Animated.View
         entering={SlideInDown.duration(motion.transitionMs)}
@@ -57,7 +60,7 @@ export function Sheet({ title, header, footer, onDismiss, children }: SheetProps
         style={styles.container}
       >
         <Animated.View
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, dragStyle]}
+          style={[styles.sheet, { paddingBottom }, isTablet && styles.floatingSheet, dragStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
@@ -77,6 +80,7 @@ export function Sheet({ title, header, footer, onDismiss, children }: SheetProps
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', alignItems: 'center' },
+  centered: { justifyContent: 'center' },
   container: { width: '100%', maxWidth: sizes.maxOverlayWidth, flexShrink: 1 },
   sheet: {
     flexShrink: 1,
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },
+  floatingSheet: { borderRadius: radius.sheet },
   header: { alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { width: 38, height: 5, borderRadius: radius.pill, backgroundColor: colors.inactive },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

@@ -6,11 +6,17 @@ import { colors } from '@/theme/colors';
 interface ScreenProps {
   /** Set inside the tab navigator, where the tab bar covers the bottom inset. */
   hasTabBar?: boolean;
+  /** Keeps a form or a short list close to its phone size on a tablet. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 /** The root of every screen. It keeps content clear of the system bars and the keyboard. */
-export function Screen({ hasTabBar = false, children }: ScreenProps): ReactElement {
+export function Screen({
+  hasTabBar = false,
+  isCompact = false,
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
     paddingTop: insets.top,
@@ -25,11 +31,13 @@ export function Screen({ hasTabBar = false, children }: ScreenProps): ReactEleme
       keyboardVerticalOffset={-safeAreaStyle.paddingBottom}
       style={styles.screen}
     >
-      <View style={[styles.screen, safeAreaStyle]}>{children}</View>
+      <View style={[styles.content, isCompact && styles.compact, safeAreaStyle]}>{children}</View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+  content: { flex: 1 },
+  compact: { width: '100%', maxWidth: 520, maxHeight: 980, alignSelf: 'center' },
 });

@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
 
 interface ScreenContentProps {
@@ -9,16 +10,26 @@ interface ScreenContentProps {
 }
 
 export function ScreenContent({ children, footer }: ScreenContentProps): ReactElement {
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isClipped = contentHeight - styles.content.paddingBottom > visibleHeight;
   return (
     <>
       <ScrollView
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[contentColumnStyle, styles.content]}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[contentColumnStyle, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[contentColumnStyle, styles.footer, isClipped && styles.dividedFooter]}>
+          {footer}
+        </View>
+      ) : null}
     </>
   );
 }
@@ -33,5 +44,11 @@ export const contentColumnStyle = {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  dividedFooter: { borderColor: colors.raised },
 });

@@ -10,6 +10,9 @@ const MAX_GAP = 3;
 /** The gaps of a workout with many steps share this width, so that its bars stay visible. */
 const MAX_TOTAL_GAP = 60;
 
+/** A lone bar has nothing to be compared with, so it needs little height. */
+const MAX_SINGLE_BAR_HEIGHT = 36;
+
 interface IntensityChartProps {
   kind: WorkoutKind;
   bars: ProfileBar[];
@@ -26,6 +29,7 @@ export function IntensityChart({
   maxHeight,
   label,
 }: IntensityChartProps): ReactElement {
+  const fullHeight = bars.length === 1 ? Math.min(maxHeight, MAX_SINGLE_BAR_HEIGHT) : maxHeight;
   const gap = Math.min(MAX_GAP, MAX_TOTAL_GAP / bars.length);
   return (
     <View
@@ -40,7 +44,7 @@ export function IntensityChart({
           key={index}
           style={{
             flex: bar.durationS,
-            height: bar.intensity * maxHeight,
+            height: bar.intensity * fullHeight,
             borderRadius: radius.bar,
             backgroundColor: bar.isRunStep ? workoutKindStyles[kind].color : colors.inactive,
           }}

@@ -18,6 +18,7 @@ export function ZoneLabel({ zone, isCaption = false }: ZoneLabelProps): ReactEle
       <KindDot kind={zone} />
       <AppText
         variant={isCaption ? 'caption' : 'body'}
+        maxFontSizeMultiplier={1.5}
         color={isCaption ? colors.textSecondary : colors.text}
       >
         {translate(`workout.zone.${zone}`)}

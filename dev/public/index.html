@@ -20,11 +20,12 @@
         display: contents;
       }
 
-      /* As in Yoga, text has no minimum width and shrinks only when its style says so. */
+      /* As on iOS, text has no minimum width, does not shrink by default and avoids orphans. */
       :where(#phone-app [dir='auto']) {
         flex-shrink: 0;
         min-width: 0;
         max-width: 100%;
+        text-wrap-style: pretty;
       }
 
       .scaled-text {

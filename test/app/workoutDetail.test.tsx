@@ -43,6 +43,12 @@ describe('Skip', () => {
     expect(querySessionRow(intervals.date)).toHaveTextContent(/Skipped/);
   });
 
+  it('plays a haptic', async () => {
+    const { haptics } = await openIntervals();
+    await pressButton('Skip');
+    expect(haptics.playedTypes).toEqual(['selection']);
+  });
+
   it('can be undone', async () => {
     await openIntervals();
     await pressButton('Skip');

@@ -26,6 +26,11 @@ function createFakeHaptics() {
   return { playedTypes, playHaptic: (type) => playedTypes.push(type) };
 }
 
+function createFakeScreenReader() {
+  const focusedElements = [];
+  return { focusedElements, moveFocus: (element) => focusedElements.push(element) };
+}
+
 /** Tests find this element by its label and fire its `change` event. */
 function FakeTimePicker({ label, ...props }) {
   return createElement('TimePicker', { 'aria-label': label, ...props });
@@ -41,7 +46,7 @@ export function createTestServices({ now = '2027-01-11T06:00:00-05:00' } = {}) {
     healthStore: createFakeHealthStore(),
     notifier: createFakeNotifier(),
     planSync: createFakePlanSync(),
-    screenReader: { moveFocus() {} },
+    screenReader: createFakeScreenReader(),
     siri: createFakeSiri(),
     speech: createFakeSpeech(),
     system: createFakeSystem(),

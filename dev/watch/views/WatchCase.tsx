@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     backgroundColor: 'black',
   },
   screen: { ...SCREEN, overflow: 'hidden' },
-  dimmed: { opacity: 0.55 },
+  dimmed: { opacity: 0.7 },
   sideButton: {
     position: 'absolute',
     top: 150,
