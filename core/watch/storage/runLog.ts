@@ -40,7 +40,7 @@ const seriesSchema = z.object({
   cues: z.array(spokenCueSchema),
 });
 
-/** A logged batch omits its empty series. */
+/** A logged batch can omit an empty series. */
 const loggedBatchSchema = z.extend(z.partial(seriesSchema), { index: z.int() });
 
 const lineSchema = z.union([loggedBatchSchema, headerSchema]);
@@ -68,13 +68,16 @@ function appendLine(runId: string, line: object): Effect {
   return { type: 'appendFile', fileName: getRunLogFileName(runId), text: formatJsonLine(line) };
 }
 
-export function appendBatch(runId: string, { index, ...series }: RunBatch): Effect {
-  const entries = Object.entries({
-    ...series,
-    samples: packColumns(loggedSampleSchema, series.samples),
-    route: packColumns(loggedRoutePointSchema, series.route),
-  }).filter(([, items]) => items.length > 0);
-  return appendLine(runId, { index, ...Object.fromEntries(entries) });
+export function appendBatch(
+  runId: string,
+  { index, samples, route, ...rareSeries }: RunBatch,
+): Effect {
+  return appendLine(runId, {
+    index,
+    samples: packColumns(loggedSampleSchema, samples),
+    route: packColumns(loggedRoutePointSchema, route),
+    ...Object.fromEntries(Object.entries(rareSeries).filter(([, items]) => items.length > 0)),
+  });
 }
 
 /** `run` may be a whole record, of which only the header fields are written. */
