@@ -13,6 +13,8 @@ import {
 export const SETTLED_FIX_ACCURACY_M = 20;
 
 const PEDOMETER_PACE_WINDOW_S = 15;
+/** About the time that one pedometer reading covers. */
+const PEDOMETER_INTERVAL_S = 3;
 
 /** Combines GPS and the pedometer into one distance, counting each meter from one source only. */
 export interface Odometer {
@@ -87,6 +89,16 @@ export function addPedometerDistance(
   const pedometerWindow = [...getPedometerWindow(odometer, elapsedS), measurement];
   // The old tracker would bridge the gap at the next fix and count this distance again.
   return { ...createOdometer(measurement, null), trackerOffsetM, pedometerWindow };
+}
+
+/** Takes a last measurement. During a GPS dropout the pedometer supplies the missing distance. */
+export function stopOdometer(odometer: Odometer, elapsedS: number): Odometer {
+  const { measurement, uncountedPedometerM } = odometer;
+  const isDropout = elapsedS - measurement.elapsedS > PEDOMETER_INTERVAL_S;
+  const distanceM = roundToCentimeters(
+    measurement.distanceM + (isDropout ? uncountedPedometerM : 0),
+  );
+  return { ...odometer, measurement: { elapsedS, distanceM } };
 }
 
 function getPedometerWindow({ pedometerWindow }: Odometer, elapsedS: number): DistanceSample[] {

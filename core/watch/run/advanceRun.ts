@@ -55,7 +55,7 @@ function completeSteps(run: ActiveRun, before: DistanceSample, after: DistanceSa
 }
 
 /** Applies the distance that the odometer has measured since `before`. */
-function applyMeasurement(previous: ActiveRun, before: DistanceSample): ActiveRun {
+export function applyMeasurement(previous: ActiveRun, before: DistanceSample): ActiveRun {
   const after = previous.odometer.measurement;
   const splitDistanceM = METERS_PER_UNIT[previous.setup.settings.units];
   const boundaries = findSplitBoundaries(before, after, splitDistanceM);

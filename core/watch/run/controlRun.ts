@@ -6,7 +6,7 @@ import { type EventEnvelope } from '@/core/watch/protocol/events';
 import { createBatch } from '@/core/watch/storage/runLog';
 import { estimateEffort } from '@/core/workout/estimateEffort';
 import { estimateWorkout } from '@/core/workout/estimates';
-import { createOdometer, type Odometer } from '@/core/workout/odometer';
+import { createOdometer, type Odometer, stopOdometer } from '@/core/workout/odometer';
 import { INITIAL_STEP_PROGRESS, skipStep } from '@/core/workout/stepProgress';
 import {
   type ActiveRun,
@@ -16,6 +16,7 @@ import {
   type RunClock,
   type RunSetup,
 } from './activeRun';
+import { applyMeasurement } from './advanceRun';
 import { recordItems, recordPosition, recordStepUpdate } from './recording';
 import { type SensorReadings } from './sensorReadings';
 
@@ -59,8 +60,8 @@ export function startRun(
 
 /** Closes the current segment with a sample at the instant of the pause. */
 export function pauseRun(run: ActiveRun): ActiveRun {
-  const measurement = getRunTotals(run);
-  return recordPosition({ ...run, odometer: { ...run.odometer, measurement } });
+  const odometer = stopOdometer(run.odometer, getElapsedS(run));
+  return recordPosition(applyMeasurement({ ...run, odometer }, run.odometer.measurement));
 }
 
 export function resumeRun(run: ActiveRun, epochMs: number): ActiveRun {

@@ -61,6 +61,14 @@ describe('a pause', () => {
     });
   });
 
+  it('keeps the distance of a GPS dropout that it interrupts', () => {
+    const watch = launchWorkout();
+    watch.runFor(41, 250);
+    watch.runFor(9, 250, NO_GPS);
+    watch.pressButton('Pause');
+    expect(watch.finishRun().distanceM).toBeCloseTo(200, 0);
+  });
+
   it('adds no time when the run ends without a resume', () => {
     const watch = launchWorkout();
     watch.runFor(100, 300);
