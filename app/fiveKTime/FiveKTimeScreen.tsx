@@ -5,12 +5,12 @@ import { FormHeader } from '@/components/screen/FormHeader';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
-import { applyTargets } from '@/core/workout/targets';
-import { TIME_TRIAL } from '@/core/workout/timeTrial';
+import { createTimeTrial, TIME_TRIAL } from '@/core/workout/timeTrial';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n';
+import { selectLongestRecentRunM } from '@/store/training/planSelectors';
 import { updateFiveKTime } from '@/store/training/settingsThunks';
-import { selectPaceProfile } from '@/store/training/trainingSlice';
+import { selectPaceProfile, selectProgram } from '@/store/training/trainingSlice';
 import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
@@ -20,6 +20,12 @@ import { FiveKTimeForm } from './FiveKTimeForm';
 export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): ReactElement {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectPaceProfile);
+  const longestRunM = useAppSelector((state) =>
+    Math.max(
+      selectLongestRecentRunM(state) ?? 0,
+      selectProgram(state)?.goal.longestRecentRunM ?? 0,
+    ),
+  );
   const noWatchReason = useAppSelector(selectNoWatchReason);
   const trialStatus = useAppSelector((state) => selectRequestStatus(state, TIME_TRIAL.kind));
   const [input, setInput] = useState(() => createFiveKInput(profile));
@@ -30,8 +36,7 @@ export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): R
   }
 
   function sendTrial(): void {
-    const steps = applyTargets(TIME_TRIAL, profile?.fiveKSeconds ?? null);
-    dispatch(sendWorkoutToWatch({ ...TIME_TRIAL, steps }, null));
+    dispatch(sendWorkoutToWatch(createTimeTrial(profile?.fiveKSeconds ?? null, longestRunM), null));
   }
 
   const trial = noWatchReason

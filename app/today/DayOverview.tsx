@@ -11,11 +11,13 @@ import { translate } from '@/i18n';
 import { selectShouldOfferRebuild } from '@/store/training/planSelectors';
 import { sessionStatusStyles } from '@/theme/sessionStatuses';
 import { DoneCard } from './DoneCard';
+import { EstimatedPacesNotice } from './EstimatedPacesNotice';
 import { FinishedCard } from './FinishedCard';
 import { NextSession } from './NextSession';
 import { RebuildOffer } from './RebuildOffer';
 import { RestCard } from './RestCard';
 import { SessionCard } from './SessionCard';
+import { UnplannedRunNotice } from './UnplannedRunNotice';
 
 interface DayOverviewProps {
   program: Program;
@@ -35,10 +37,12 @@ export function DayOverview({ program, today, onSelectSession }: DayOverviewProp
   const nextSession = plan.sessions.find(
     ({ date, status }) => date > today && status === 'planned',
   );
+  const isTrialDue = session?.kind === 'trial' && session.status === 'planned';
   const missedSession = shouldOfferRebuild ? null : findRecentMiss(plan, today);
   return (
     <>
       {shouldOfferRebuild && <RebuildOffer />}
+      <UnplannedRunNotice today={today} session={session} />
       {session === null && <RestCard purpose={getRestDayPurpose(program, today)} />}
       {session?.status === 'done' && <DoneCard session={session} />}
       {session?.status === 'planned' ? (
@@ -58,6 +62,7 @@ export function DayOverview({ program, today, onSelectSession }: DayOverviewProp
           onPress={() => onSelectSession(missedSession.id)}
         />
       )}
+      {!isTrialDue && <EstimatedPacesNotice />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { type Stat, StatRow } from '@/components/StatRow';
 import { IntensityChart } from '@/components/workout/IntensityChart';
 import { getDistanceQuantity } from '@/core/format/distance';
-import { getMinutesQuantity } from '@/core/format/duration';
+import { getDurationQuantity } from '@/core/format/duration';
 import { getPaceRangeQuantity } from '@/core/format/pace';
 import { type Units } from '@/core/format/units';
 import { estimateWorkout } from '@/core/workout/estimates';
@@ -48,7 +48,7 @@ export function WorkoutOverview({ workout, chartHeight }: WorkoutOverviewProps):
       <StatRow
         stats={[
           { label: translate('workoutDetail.distance'), ...getDistanceQuantity(distanceM, units) },
-          { label: translate('workoutDetail.time'), ...getMinutesQuantity(durationS) },
+          { label: translate('workoutDetail.time'), ...getDurationQuantity(durationS) },
           getPaceStat(workout, fiveKSeconds, units),
         ]}
       />

@@ -35,8 +35,13 @@ export function formatDuration(durationS: number): string {
     : `${minutes}:${padToTwoDigits(seconds)}`;
 }
 
-export function getMinutesQuantity(durationS: number): Quantity {
-  return { value: String(Math.round(durationS / 60)), unit: translate('format.unit.min') };
+/** Gives "95 min" while the minutes have two digits, and "4:07 h" above that. */
+export function getDurationQuantity(durationS: number): Quantity {
+  const minuteCount = Math.round(durationS / 60);
+  const { hours, minutes } = splitDuration(minuteCount * 60);
+  return minuteCount < 100
+    ? { value: String(minuteCount), unit: translate('format.unit.min') }
+    : { value: `${hours}:${padToTwoDigits(minutes)}`, unit: translate('format.unit.h') };
 }
 
 /** Formats with a unit for each non-zero part: "45 s", "1 min 30 s" and "1 h 3 min". */

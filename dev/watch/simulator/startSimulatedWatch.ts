@@ -43,8 +43,13 @@ export function startSimulatedWatch(
   }
 
   function reportInput(input: SensorInput, ageS: number): void {
-    const location = scenario.gps.getValue() ? input.location : null;
-    const events = sensors.createEvents({ ...input, location }, watchEpochMs - ageS * 1000);
+    const hasGps = scenario.gps.getValue() && scenario.location.getValue() !== 'denied';
+    const location = hasGps ? input.location : null;
+    const heartRateBpm = scenario.health.getValue() === 'denied' ? null : input.heartRateBpm;
+    const events = sensors.createEvents(
+      { ...input, location, heartRateBpm },
+      watchEpochMs - ageS * 1000,
+    );
     events.forEach(app.dispatchEvent);
   }
 

@@ -1,6 +1,10 @@
 import { formatDateRange, formatRelativeDate, formatTimeOfDay } from '@/core/format/date';
 import { formatDistance, formatMeasuredDistance } from '@/core/format/distance';
-import { formatDuration, formatEstimatedDuration } from '@/core/format/duration';
+import {
+  formatDuration,
+  formatEstimatedDuration,
+  getDurationQuantity,
+} from '@/core/format/duration';
 import { formatPace } from '@/core/format/pace';
 
 describe('formatPace', () => {
@@ -58,5 +62,14 @@ describe('dates', () => {
 
   it('formats a time of day on the 12-hour clock', () => {
     expect(formatTimeOfDay('18:05')).toBe('6:05 PM');
+  });
+});
+
+describe('getDurationQuantity', () => {
+  it.each([
+    [99, { value: '99', unit: 'min' }],
+    [247, { value: '4:07', unit: 'h' }],
+  ])('gives %d minutes as %j', (minuteCount, expected) => {
+    expect(getDurationQuantity(minuteCount * 60)).toEqual(expected);
   });
 });
