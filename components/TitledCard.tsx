@@ -1,32 +1,17 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { colors } from '@/theme/colors';
-import { AppText } from './AppText';
+import { type ViewStyle } from 'react-native';
 import { Card } from './Card';
-import { SpacedRow } from './SpacedRow';
+import { TitleRow, type TitleRowProps } from './TitleRow';
 
-interface TitledCardProps {
-  title: string;
-  /** Muted text opposite the title. */
-  detail?: string;
-  /** Replaces `detail`. */
-  accessory?: ReactNode;
+interface TitledCardProps extends TitleRowProps {
+  style?: ViewStyle;
   children: ReactNode;
 }
 
-export function TitledCard({ title, detail, accessory, children }: TitledCardProps): ReactElement {
+export function TitledCard({ style, children, ...titleProps }: TitledCardProps): ReactElement {
   return (
-    <Card>
-      <SpacedRow>
-        <AppText variant="label" role="heading">
-          {title}
-        </AppText>
-        {accessory ??
-          (detail !== undefined && (
-            <AppText variant="caption" color={colors.textMuted}>
-              {detail}
-            </AppText>
-          ))}
-      </SpacedRow>
+    <Card style={style}>
+      <TitleRow {...titleProps} />
       {children}
     </Card>
   );

@@ -1,4 +1,5 @@
 import { type ReactElement } from 'react';
+import { type ViewStyle } from 'react-native';
 import { QuantityText } from '@/components/QuantityText';
 import { SegmentedBar } from '@/components/SegmentedBar';
 import { TitledCard } from '@/components/TitledCard';
@@ -8,7 +9,7 @@ import { MAX_EFFORT } from '@/core/runs/schema';
 import { translate } from '@/i18n';
 import { effortColors } from '@/theme/runColors';
 
-export function EffortCard({ effort }: { effort: number }): ReactElement {
+export function EffortCard({ effort, style }: { effort: number; style: ViewStyle }): ReactElement {
   const level = getEffortLevel(effort);
   const description = joinDetails(
     translate('runDetail.effort.scale', { maxEffort: MAX_EFFORT }),
@@ -16,8 +17,9 @@ export function EffortCard({ effort }: { effort: number }): ReactElement {
   );
   return (
     <TitledCard
+      style={style}
       title={translate('runDetail.effort.title')}
-      accessory={<QuantityText variant="button" value={String(effort)} unit={description} />}
+      detail={<QuantityText variant="button" value={String(effort)} unit={description} />}
     >
       <SegmentedBar filledCount={effort} segmentCount={MAX_EFFORT} color={effortColors[level]} />
     </TitledCard>

@@ -41,8 +41,13 @@ export function PaceCard({ run, series, units }: SeriesCardProps): ReactElement 
   return (
     <TitledCard
       title={translate('runDetail.pace.title')}
-      detail={translate('runDetail.pace.best', { pace: formatPace(bestPace, units) })}
-      accessory={onTargetFraction === null ? null : <OnTargetPill fraction={onTargetFraction} />}
+      detail={
+        onTargetFraction === null ? (
+          translate('runDetail.pace.best', { pace: formatPace(bestPace, units) })
+        ) : (
+          <OnTargetPill fraction={onTargetFraction} />
+        )
+      }
     >
       <LineChart
         data={chart}

@@ -1,7 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { IconButton } from '@/components/IconButton';
-import { ActionSheet } from '@/components/overlay/ActionSheet';
-import { ConfirmationDialog } from '@/components/overlay/ConfirmationDialog';
+import { type ReactElement } from 'react';
+import { MoreActionsButton } from '@/components/overlay/MoreActionsButton';
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { formatDate } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
@@ -18,53 +16,32 @@ interface RunActionsProps {
 
 export function RunActions({ run, onDeleted }: RunActionsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [overlay, setOverlay] = useState<'actions' | 'deletion' | null>(null);
 
   async function confirmDeletion(): Promise<void> {
     if (await dispatch(deleteRun(run.id))) onDeleted?.();
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={translate('common.moreActions')}
-        onPress={() => setOverlay('actions')}
-      />
-      {overlay === 'actions' && (
-        <ActionSheet
-          title={joinDetails(
-            translate(`workout.kind.${run.kind}`),
-            formatDate(getLocalDate(run.start), 'shortMonthDay'),
-          )}
-          actions={[
-            {
-              icon: 'share',
-              title: translate('runDetail.actions.export'),
-              subtitle: translate('runDetail.actions.exportDetail'),
-              onPress: () => dispatch(exportRun(run.id)),
-            },
-            {
-              icon: 'trash',
-              title: translate('runDetail.actions.delete'),
-              isDestructive: true,
-              onPress: () => setOverlay('deletion'),
-            },
-          ]}
-          onDismiss={() => setOverlay(null)}
-        />
+    <MoreActionsButton
+      title={joinDetails(
+        translate(`workout.kind.${run.kind}`),
+        formatDate(getLocalDate(run.start), 'shortMonthDay'),
       )}
-      {overlay === 'deletion' && (
-        <ConfirmationDialog
-          icon="trash"
-          title={translate('runDetail.deletion.title')}
-          message={translate('runDetail.deletion.message')}
-          confirmTitle={translate('runDetail.deletion.confirm')}
-          isDestructive
-          onConfirm={confirmDeletion}
-          onDismiss={() => setOverlay(null)}
-        />
-      )}
-    </>
+      actions={[
+        {
+          icon: 'share',
+          title: translate('runDetail.actions.export'),
+          subtitle: translate('runDetail.actions.exportDetail'),
+          onPress: () => dispatch(exportRun(run.id)),
+        },
+      ]}
+      deleteTitle={translate('runDetail.actions.delete')}
+      deleteDialog={{
+        title: translate('runDetail.deletion.title'),
+        message: translate('runDetail.deletion.message'),
+        confirmTitle: translate('runDetail.deletion.confirm'),
+        onConfirm: confirmDeletion,
+      }}
+    />
   );
 }

@@ -13,6 +13,7 @@ import { createSeries } from '@/core/runs/analysis/series';
 import { type RunRecord } from '@/core/runs/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectUnits } from '@/store/training/trainingSlice';
+import { spacing } from '@/theme/spacing';
 import { CuesCard } from './CuesCard';
 import { EffortCard } from './EffortCard';
 import { HeartRateCard } from './HeartRateCard';
@@ -53,8 +54,10 @@ export function RunAnalysis({ run, actions }: RunAnalysisProps): ReactElement {
           {actions}
         </ScreenHeader>
         <RouteCard run={run} series={series} units={units} />
-        <TotalsCard run={run} units={units} />
-        <EffortCard effort={run.effort} />
+        <View style={styles.summary}>
+          <TotalsCard run={run} units={units} style={styles.summaryItem} />
+          <EffortCard effort={run.effort} style={styles.summaryItem} />
+        </View>
         {series.length > 0 ? (
           <>
             <PaceCard run={run} series={series} units={units} />
@@ -72,5 +75,8 @@ export function RunAnalysis({ run, actions }: RunAnalysisProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // The two cards share a line only on a tablet.
+  summaryItem: { flexGrow: 1, flexBasis: 280 },
   kind: { justifyContent: 'center' },
 });

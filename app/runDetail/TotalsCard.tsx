@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
@@ -45,10 +45,14 @@ function Footnote({ icon, text }: { icon: IconName; text: string }): ReactElemen
   );
 }
 
-export function TotalsCard({ run, units }: RunCardProps): ReactElement {
+export function TotalsCard({
+  run,
+  units,
+  style,
+}: RunCardProps & { style: ViewStyle }): ReactElement {
   const gpsLossS = hasRoute(run) ? getDurationWithoutGpsS(run) : 0;
   return (
-    <Card>
+    <Card style={style}>
       <StatRow stats={listStats(run, units)} />
       {run.pauses.length > 0 && (
         <Footnote

@@ -23,5 +23,5 @@ export function MonthHeader({ month }: { month: RunMonth }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: { paddingVertical: spacing.md },
 });

@@ -19,9 +19,8 @@ import { translate } from '@/i18n';
 import { type StoredRun } from '@/store/runs/runQueries';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 import { RouteThumbnail } from './RouteThumbnail';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface RunRowProps {
   run: StoredRun;
@@ -42,6 +41,8 @@ function describeRun(run: StoredRun, units: Units): string {
 
 export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement {
   const units = useAppSelector(selectUnits);
+  const { isNarrow } = useWindowLayout();
+  const date = formatDate(getLocalDate(run.start), 'shortWeekdayMonthDay');
   const pace = run.avgPaceS === null ? null : formatPace(run.avgPaceS, units);
   const timeAndPace = joinDetails(formatDuration(run.durationS), pace);
   return (
@@ -52,10 +53,7 @@ export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement
         formatMeasuredDistance(run.distanceM, units),
         translate(`workout.kind.${run.kind}`),
       )}
-      subtitle={joinDetails(
-        formatDate(getLocalDate(run.start), 'shortWeekdayMonthDay'),
-        timeAndPace.replaceAll(' ', NO_BREAK_SPACE),
-      )}
+      subtitle={isNarrow ? `${date}\n${timeAndPace}` : joinDetails(date, timeAndPace)}
       trailing={
         <View>
           <AppText variant="button" isCentered isTabular>

@@ -34,7 +34,7 @@ export function QuickStartStrip(): ReactElement {
     <View style={styles.section}>
       <SectionHeader
         title={translate('quickStart.title')}
-        trailing={
+        detail={
           <TextButton
             title={translate('quickStart.seeAll')}
             onPress={() => navigation.navigate('QuickStart')}

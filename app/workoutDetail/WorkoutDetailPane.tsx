@@ -8,7 +8,7 @@ import { WorkoutDetail } from './WorkoutDetail';
 /** Workout Detail beside a list in a wide window. */
 export function WorkoutDetailPane({ sessionId }: { sessionId: string | null }): ReactElement {
   const session = useAppSelector((state) => selectSessionById(state, sessionId));
-  if (session) return <WorkoutDetail key={session.id} session={session} chartHeight={104} />;
+  if (session) return <WorkoutDetail key={session.id} session={session} chartHeight={84} />;
   return (
     <EmptyState
       icon="footsteps"

@@ -1,29 +1,13 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { SpacedRow } from '@/components/SpacedRow';
-import { colors } from '@/theme/colors';
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TitleRow, type TitleRowProps } from '@/components/TitleRow';
 import { spacing } from '@/theme/spacing';
 
-interface SectionHeaderProps {
-  title: ReactNode;
-  detail?: string;
-  trailing?: ReactNode;
-}
-
-export function SectionHeader({ title, detail, trailing }: SectionHeaderProps): ReactElement {
+export function SectionHeader(props: TitleRowProps): ReactElement {
   return (
-    <SpacedRow style={styles.header}>
-      <AppText variant="label" role="heading">
-        {title}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="caption" color={colors.textMuted}>
-          {detail}
-        </AppText>
-      )}
-      {trailing}
-    </SpacedRow>
+    <View style={styles.header}>
+      <TitleRow {...props} />
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/list/ListRow';
 import { colors } from '@/theme/colors';
 import { Sheet } from './Sheet';
 
-interface SheetAction {
+export interface SheetAction {
   icon: IconName;
   title: string;
   subtitle?: string;

@@ -11,7 +11,7 @@ import { radius, spacing } from '@/theme/spacing';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 
-interface ConfirmationDialogProps {
+export interface ConfirmationDialogProps {
   icon: IconName;
   title: string;
   message: string;

@@ -31,7 +31,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. A tablet centers it. */
+/** A bottom sheet that is open for as long as it is mounted. On a tablet it floats. */
 export function Sheet({ title, header, footer, onDismiss, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isTablet } = useWindowLayout();
@@ -52,7 +52,7 @@ export function Sheet({ title, header, footer, onDismiss, children }: SheetProps
     <Overlay
       label={title}
       onDismiss={onDismiss}
-      style={[styles.overlay, isTablet && styles.centered, { paddingTop: insets.top }]}
+      style={[styles.overlay, { paddingTop: insets.top }]}
     >
       <Animated.View
         entering={SlideInDown.duration(motion.transitionMs)}
@@ -80,7 +80,6 @@ export function Sheet({ title, header, footer, onDismiss, children }: SheetProps
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', alignItems: 'center' },
-  centered: { justifyContent: 'center' },
   container: { width: '100%', maxWidth: sizes.maxOverlayWidth, flexShrink: 1 },
   sheet: {
     flexShrink: 1,
@@ -88,7 +87,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },
-  floatingSheet: { borderRadius: radius.sheet },
+  floatingSheet: { marginBottom: 96, borderRadius: radius.sheet },
   header: { alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { width: 38, height: 5, borderRadius: radius.pill, backgroundColor: colors.inactive },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

@@ -1,6 +1,7 @@
 import { type Session } from '@/core/plan/schema';
 import { type RunRecord } from '@/core/runs/schema';
 import { type TrainingData } from '@/core/sync/trainingData';
+import { estimateWorkout } from '@/core/workout/estimates';
 import { randomInt, randomLcg, randomUniform } from 'd3-random';
 import sumBy from 'lodash/sumBy';
 import { v4 as createUuid } from 'uuid';
@@ -46,7 +47,11 @@ export function recordSampleRun(session: Session, training: TrainingData, seed: 
   const startMinute = randomInt.source(random)(...START_MINUTE_RANGE)();
   const now = createLocalTimestamp(session.date, startMinute);
   const watch = createHeadlessWatch({ now, createId: createUuid });
-  const runner = createSimulatedRunner({ seed });
+  const loopLengthM = estimateWorkout(
+    session,
+    training.paceProfile?.fiveKSeconds ?? null,
+  ).distanceM;
+  const runner = createSimulatedRunner({ seed, loopLengthM });
   const driver = createWatchDriver(watch, runner);
 
   watch.receiveTrainingData({ ...training, program: null });

@@ -55,8 +55,14 @@ function roundCorners(corners: Offset[], random: () => number): Offset[] {
   });
 }
 
-/** Returns a function from the distance along a random loop to the offset from its start. */
-export function createLoopRoute(random: () => number): (distanceM: number) => Offset {
+/**
+ * Returns a function from the distance along a random loop to the offset from its start.
+ * Without `lengthM`, the loop is about 3 km long.
+ */
+export function createLoopRoute(
+  random: () => number,
+  lengthM?: number,
+): (distanceM: number) => Offset {
   const [start, ...otherPoints] = roundCorners(createCorners(random), random);
   const points = [start, ...otherPoints, start];
   const distancesM = [0, ...cumsum(pairs(points, getSeparationM))];
@@ -69,8 +75,9 @@ export function createLoopRoute(random: () => number): (distanceM: number) => Of
     distancesM,
     points.map(({ northM }) => northM - start.northM),
   );
+  const scale = (lengthM ?? lapM) / lapM;
   return (distanceM) => ({
-    eastM: getEastM(distanceM % lapM),
-    northM: getNorthM(distanceM % lapM),
+    eastM: scale * getEastM((distanceM / scale) % lapM),
+    northM: scale * getNorthM((distanceM / scale) % lapM),
   });
 }

@@ -23,6 +23,7 @@ export interface SimulatedRunnerOptions {
   noiseProfile?: NoiseProfile;
   hasSpeedChannel?: boolean;
   start?: Position;
+  loopLengthM?: number;
 }
 
 /** The sensor readings at the end of one simulated second. Distances are cumulative. */
@@ -45,11 +46,12 @@ export function createSimulatedRunner({
   noiseProfile = 'openSky',
   hasSpeedChannel = true,
   start = DEFAULT_START,
+  loopLengthM,
 }: SimulatedRunnerOptions): SimulatedRunner {
   const random = randomLcg(seed);
   // The first output of a linear congruential generator is nearly equal for consecutive seeds.
   random();
-  const getRouteOffset = createLoopRoute(random);
+  const getRouteOffset = createLoopRoute(random, loopLengthM);
   const getGpsError = createGpsNoise(noiseProfile, random);
   let elapsedS = 0;
   let trueDistanceM = 0;

@@ -17,12 +17,12 @@ export type Flows = Record<string, State[]>;
 
 export async function performAction(page: Page, action: Action) {
   if (typeof action === 'function') return action(page);
-  const dialog = page.getByRole('dialog');
-  const scope = (await dialog.isVisible()) ? dialog : page;
+
   const [button, tab, radio] = (['button', 'tab', 'radio'] as const).map((role) =>
-    scope.getByRole(role, { name: action, exact: true }),
+    page.getByRole(role, { name: action, exact: true }),
   );
-  return button.or(tab).or(radio).first().click();
+  // An open dialog is last in the document.
+  return button.or(tab).or(radio).last().click();
 }
 
 export function openSample(sample: string, parameters: Record<string, string> = {}): Action {

@@ -21,7 +21,7 @@ export const TRAINING_FLOWS: Flows = {
   plan: [
     ['current-week', 'weeks to go', openSample('midPlan'), 'Plan'],
     ['skipped', 'Skipped', /^Week 2,/],
-    ['missed', /^Missed$/, /^Week 4,/],
+    ['missed', 'Missed', /^Week 4,/],
     ['habit', 'Block 1', openSample('habit'), 'Plan'],
     ['actions', 'Change goal', 'More actions'],
     ['delete', 'Delete this plan?', 'Delete plan'],
@@ -30,7 +30,7 @@ export const TRAINING_FLOWS: Flows = {
   ],
   'workout-detail': [
     ['intervals', 'Why this run', openSample('midPlan'), /^Thursday, February 11/],
-    ['listening', /^“Warm up/, suspendSpeech, 'Listen'],
+    ['listening', '“Warm up', suspendSpeech, 'Listen'],
     ['move', 'Pick a day', 'Stop', 'Move'],
     ['swap', 'Swaps with', /February 12/],
     ['warning', 'Two hard days in a row', /February 15/],
@@ -39,6 +39,7 @@ export const TRAINING_FLOWS: Flows = {
     ['easy', 'Why this run', 'Back', /^Friday, February 12/],
     ['missed', 'No harm done', 'Back', 'Plan', /^Week 4,/, /Missed$/],
     ['tempo', 'Why this run', 'Back', /tempo/],
+    ['long', 'Why this run', 'Back', /February 16.*Long run/],
     ['fartlek', 'Why this run', 'Back', /^Week 1,/, /Fartlek/],
     ['race', 'Why this run', 'Back', /^Week 10,/, /Race day/],
     ['trial', 'Why this run', openSample('firstTimer'), /^Thursday, February 11/],
