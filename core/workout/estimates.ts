@@ -18,12 +18,16 @@ export function estimateStep(step: WorkoutStep, fiveKSeconds: number | null): Es
     : { distanceM: step.amount, durationS: (step.amount * paceSecondsPerKm) / 1000 };
 }
 
-/** A trial has no target, but is run at race pace unless it is a new runner's first 5K. */
+function isUntargetedDistanceRun(step: WorkoutStep): boolean {
+  return step.type === 'run' && step.measure === 'distance' && getStepTarget(step) === null;
+}
+
+/** Even without a target, a trial or a race is at race pace, unless it is a new runner's first 5K. */
 export function estimateSteps(workout: Workout, fiveKSeconds: number | null): Estimate[] {
   const isFirstFiveK = isComfortableTrial(workout) && fiveKSeconds === null;
-  const isAtRacePace = workout.kind === 'trial' && !isFirstFiveK;
+  const isAtRacePace = workout.kind === 'race' || (workout.kind === 'trial' && !isFirstFiveK);
   return workout.steps.map((step) =>
-    isAtRacePace && step.type === 'run' && step.measure === 'distance'
+    isAtRacePace && isUntargetedDistanceRun(step)
       ? { distanceM: step.amount, durationS: predictRaceDurationS(step.amount, fiveKSeconds) }
       : estimateStep(step, fiveKSeconds),
   );

@@ -3,10 +3,20 @@ import { joinDetails } from '@/core/format/joinDetails';
 import { type Units } from '@/core/format/units';
 import { translate } from '@/i18n';
 import { formatStepAmount, getStepActivity } from './describeStep';
-import { type Workout } from './schema';
+import { type Workout, type WorkoutStep } from './schema';
+import { isRunWalk } from './steps';
+
+/** A run and walk can end with a shorter run that only fills its duration. */
+function listTypicalSteps(workout: Workout): WorkoutStep[] {
+  const { steps } = workout;
+  const hasRemainder = isRunWalk(workout) && steps.length > 2 && steps.at(-1)?.type === 'run';
+  return hasRemainder ? steps.slice(0, -1) : steps;
+}
 
 /** Describes what the workout's name leaves out: "10 min warm-up · 2 min jogs · 10 min cool-down". */
-export function formatWorkoutOutline({ kind, steps }: Workout, units: Units): string {
+export function formatWorkoutOutline(workout: Workout, units: Units): string {
+  const { kind } = workout;
+  const steps = listTypicalSteps(workout);
   if (steps.length === 1) {
     return translate('workoutDetail.outline.single', { amount: formatStepAmount(steps[0], units) });
   }

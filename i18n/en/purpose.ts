@@ -46,6 +46,8 @@ export const purpose = {
     taper: 'A controlled 5K confirms the pace for your %{goal}. Keep a little in reserve.',
   },
   race: 'This is the %{goal} you trained for. Start calmly, settle into your pace and enjoy the finish.',
+  raceRunWalk:
+    'This is the %{goal} you trained for. Take your walking breaks from the start and enjoy the finish.',
   easyRunWalk:
     'Walking breaks let your legs get used to running without overdoing it. Keep the running gentle.',
   longRunWalk:

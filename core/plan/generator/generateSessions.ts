@@ -3,6 +3,7 @@ import { addDays } from '@/core/calendar/calendarDate';
 import { type Session } from '@/core/plan/schema';
 import { getPurposeKey, translatePurpose } from '@/core/plan/sessionPurpose';
 import { createSessionSteps } from '@/core/plan/sessionSteps';
+import { getStepTarget } from '@/core/workout/targets';
 import { type TranslationKey } from '@/i18n';
 import { needsComfortableTrial } from './fixedWorkouts';
 import { type Runner } from './runner';
@@ -34,7 +35,8 @@ export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout
 }
 
 function getPlannedPurposeKey(workout: PlannedWorkout): TranslationKey {
-  const { kind, week } = workout;
+  const { kind, steps, week } = workout;
+  if (kind === 'race' && getStepTarget(steps[0]) === null) return 'purpose.raceRunWalk';
   if (kind === 'trial' && needsComfortableTrial(week)) return 'purpose.comfortableTrial';
   if (kind === 'trial' && week.weekIndex === 0) return 'purpose.firstTrial';
   if (week.load.type === 'cutback' && (kind === 'easy' || kind === 'long')) {
