@@ -1,5 +1,5 @@
 import sum from 'lodash/sum';
-import { estimateStep } from '@/core/workout/estimates';
+import { estimateSteps } from '@/core/workout/estimates';
 import { type Workout } from '@/core/workout/schema';
 
 export interface WorkoutPoint {
@@ -9,9 +9,10 @@ export interface WorkoutPoint {
 }
 
 /** Finds the middle by distance when every step is a distance, and otherwise by estimated time. */
-export function findHalfwayPoint({ steps }: Workout, fiveKSeconds: number | null): WorkoutPoint {
+export function findHalfwayPoint(workout: Workout, fiveKSeconds: number | null): WorkoutPoint {
+  const { steps } = workout;
   const field = steps.every((step) => step.measure === 'distance') ? 'distanceM' : 'durationS';
-  const lengths = steps.map((step) => estimateStep(step, fiveKSeconds)[field]);
+  const lengths = estimateSteps(workout, fiveKSeconds).map((estimate) => estimate[field]);
   let stepIndex = 0;
   let lengthAfterHalfway = lengths[0] - sum(lengths) / 2;
   while (lengthAfterHalfway < 0) {

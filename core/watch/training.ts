@@ -1,4 +1,4 @@
-import { completeSession } from '@/core/plan/editSession';
+import { completeSessionOfRun } from '@/core/plan/completeSessionOfRun';
 import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
 import { getEditEpochMs, getLastEditEpochMs } from '@/core/sync/editTimes';
 import { type SyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
@@ -27,11 +27,8 @@ export function getFiveKSeconds({ trainingData }: WatchState): number | null {
 export function getLocalTrainingData({ trainingData, history }: WatchState): TrainingData {
   const { program, deletedRunIds } = trainingData;
   if (!program) return trainingData;
-  let { plan } = program;
-  for (const { id, sessionId } of history.savedRuns) {
-    if (sessionId && !deletedRunIds.includes(id)) plan = completeSession(plan, sessionId, id);
-  }
-  return { ...trainingData, program: { ...program, plan } };
+  const runs = history.savedRuns.filter(({ id }) => !deletedRunIds.includes(id));
+  return { ...trainingData, program: runs.reduce(completeSessionOfRun, program) };
 }
 
 export function publishSnapshot(state: WatchState): Effect {

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 import { MAX_EFFORT, MIN_EFFORT } from '@/core/runs/schema';
-import { type WorkoutKind } from './schema';
+import { type WorkoutDefinition, type WorkoutKind } from './schema';
+import { isComfortableTrial } from './timeTrial';
 
 const BASE_EFFORT: Record<WorkoutKind, number> = {
   easy: 3,
@@ -12,13 +13,18 @@ const BASE_EFFORT: Record<WorkoutKind, number> = {
   race: 9,
 };
 
+const COMFORTABLE_TRIAL_EFFORT = 5;
+
 const SHORT_RUN_S = 15 * 60;
 const SHORT_RUN_ADJUSTMENT = -2;
 const DURATION_PER_POINT_S = 3600;
 
 /** Returns the effort score that the Summary proposes, on Health's scale of 1 to 10. */
-export function estimateEffort(kind: WorkoutKind, durationS: number): number {
+export function estimateEffort(workout: WorkoutDefinition, durationS: number): number {
+  const baseEffort = isComfortableTrial(workout)
+    ? COMFORTABLE_TRIAL_EFFORT
+    : BASE_EFFORT[workout.kind];
   const adjustment =
     durationS < SHORT_RUN_S ? SHORT_RUN_ADJUSTMENT : Math.floor(durationS / DURATION_PER_POINT_S);
-  return clamp(BASE_EFFORT[kind] + adjustment, MIN_EFFORT, MAX_EFFORT);
+  return clamp(baseEffort + adjustment, MIN_EFFORT, MAX_EFFORT);
 }

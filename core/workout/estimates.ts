@@ -11,7 +11,7 @@ export interface Estimate {
 }
 
 /** Assumes the middle of the step's target, or of the easy zone when it has none. */
-export function estimateStep(step: WorkoutStep, fiveKSeconds: number | null): Estimate {
+function estimateStep(step: WorkoutStep, fiveKSeconds: number | null): Estimate {
   const paceSecondsPerKm = getMiddlePace(getStepTarget(step) ?? getPaceRange('easy', fiveKSeconds));
   return step.measure === 'time'
     ? { durationS: step.amount, distanceM: (step.amount * 1000) / paceSecondsPerKm }

@@ -41,7 +41,7 @@ export function startRun(
       sessionId,
       kind: workout.kind,
       start: createTimestamp(epochMs, utcOffsetMinutes),
-      effort: estimateEffort(workout.kind, estimateWorkout(workout, fiveKSeconds).durationS),
+      effort: estimateEffort(workout, estimateWorkout(workout, fiveKSeconds).durationS),
       healthId: null,
     },
     setup,
@@ -78,6 +78,6 @@ export function skipCurrentStep(run: ActiveRun): ActiveRun {
 
 /** Ends a paused run. */
 export function endRun(run: ActiveRun): ActiveRun {
-  const effort = estimateEffort(run.header.kind, getElapsedS(run));
+  const effort = estimateEffort(run.setup.workout, getElapsedS(run));
   return skipCurrentStep({ ...run, header: { ...run.header, effort } });
 }

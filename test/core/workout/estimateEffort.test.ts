@@ -1,4 +1,5 @@
 import { estimateEffort } from '@/core/workout/estimateEffort';
+import { COMFORTABLE_TRIAL } from '@/core/workout/timeTrial';
 
 describe('estimateEffort', () => {
   it.each([
@@ -8,6 +9,10 @@ describe('estimateEffort', () => {
     ['intervals', 42, 8],
     ['race', 240, 10],
   ] as const)('rates a %s workout of %d min as %d', (kind, minuteCount, expected) => {
-    expect(estimateEffort(kind, minuteCount * 60)).toBe(expected);
+    expect(estimateEffort({ kind, steps: [] }, minuteCount * 60)).toBe(expected);
+  });
+
+  it('rates a new runner’s comfortable trial as moderate', () => {
+    expect(estimateEffort(COMFORTABLE_TRIAL, 45 * 60)).toBe(5);
   });
 });
