@@ -6,6 +6,7 @@ import { getStepName } from '@/core/workout/describeStep';
 import { type Workout } from '@/core/workout/schema';
 import { getRepeat, getStepTitle } from '@/core/workout/stepTitle';
 import { getStepTarget } from '@/core/workout/targets';
+import { isComfortableTrial } from '@/core/workout/timeTrial';
 import { translate } from '@/i18n';
 import { type Cue, STEP_WARNING_AMOUNTS } from './cue';
 import {
@@ -35,12 +36,11 @@ function describeStepChange(stepIndex: number, workout: Workout, units: Units): 
   const name = getStepName(step, workout.kind);
   const repeat = getRepeat(workout, stepIndex);
   const target = getStepTarget(step);
-  const isTrial = workout.kind === 'trial' && step.type === 'run';
   return joinSentences(
     repeat && translate('cues.repeat', repeat),
     translate('cues.stepChange', { name, amount: formatSpokenAmount(step, units) }),
     target && describeTarget(target, units),
-    isTrial ? translate('cues.trialAdvice') : null,
+    isComfortableTrial(workout) ? translate('cues.comfortableTrial') : null,
   );
 }
 

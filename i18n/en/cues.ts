@@ -3,7 +3,7 @@ export const cues = {
   repeat: 'Repeat %{number} of %{total}.',
   stepChange: '%{name} for %{amount}.',
   target: 'Aim for %{fastest} to %{slowest}.',
-  trialAdvice: 'Keep your effort even, and walk if you need to.',
+  comfortableTrial: 'Keep it comfortable, and walk whenever you need to.',
   stepWarning: '%{name} in %{amount}.',
   lastStepWarning: '%{amount} to go.',
   finish: 'Workout complete. Keep going, or end your run when you’re ready.',

@@ -84,10 +84,10 @@ describe('getCueText', () => {
     );
   });
 
-  it('allows walking in a time trial, which may be a first run', () => {
+  it('allows walking in a new runner’s trial', () => {
     const steps = [createStep('distance', 5000)];
     expect(getCueText({ type: 'stepChange', stepIndex: 0 }, { kind: 'trial', steps }, 'km')).toBe(
-      'Run for 5 kilometers. Keep your effort even, and walk if you need to.',
+      'Run for 5 kilometers. Keep it comfortable, and walk whenever you need to.',
     );
   });
 
