@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type Units } from '@/core/format/units';
@@ -11,6 +12,14 @@ function listTypicalSteps(workout: Workout): WorkoutStep[] {
   const { steps } = workout;
   const hasRemainder = isRunWalk(workout) && steps.length > 2 && steps.at(-1)?.type === 'run';
   return hasRemainder ? steps.slice(0, -1) : steps;
+}
+
+/** Joins two formatted amounts, and names a shared unit once: "1–2 min" and "30 s–2 min". */
+function formatAmountRange(minAmount: string, maxAmount: string): string {
+  if (minAmount === maxAmount) return minAmount;
+  const [minValue, ...minUnit] = minAmount.split(' ');
+  const [, ...maxUnit] = maxAmount.split(' ');
+  return `${isEqual(minUnit, maxUnit) ? minValue : minAmount}–${maxAmount}`;
 }
 
 /** Describes what the workout's name leaves out: "10 min warm-up · 2 min jogs · 10 min cool-down". */
@@ -28,8 +37,8 @@ export function formatWorkoutOutline(workout: Workout, units: Units): string {
     const sortedSteps = steps
       .filter((step) => step.type === type)
       .sort((left, right) => left.amount - right.amount);
-    const extremes = [sortedSteps[0], sortedSteps[sortedSteps.length - 1]];
-    const amount = uniq(extremes.map((step) => formatStepAmount(step, units))).join('–');
+    const amounts = sortedSteps.map((step) => formatStepAmount(step, units));
+    const amount = formatAmountRange(amounts[0], amounts[amounts.length - 1]);
     return translate(`workoutDetail.outline.${getStepActivity(sortedSteps[0], kind)}`, { amount });
   });
   return joinDetails(...parts);

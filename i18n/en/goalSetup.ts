@@ -21,7 +21,7 @@ export const goalSetup = {
     unset: 'Pick your race day',
     recommended: 'A %{goal} is best with %{weekCount} weeks or more',
     weeksToTrain: '%{weekCount} weeks to train',
-    plenty: 'A good length for a %{goal} plan',
+    plenty: 'Enough for most %{goal} runners',
   },
   week: {
     title: 'Shape your week',
@@ -50,7 +50,7 @@ export const goalSetup = {
     total: 'In total',
     longest: 'Longest run',
     prediction: 'About %{duration}',
-    predictionDetail: 'Your %{goal} at today’s fitness',
+    predictionDetail: 'A strong %{goal} at today’s fitness',
     estimate: 'Paces are an estimate for now',
     estimateDetail: 'Your time trial will fit the plan to you',
     firstSession: 'First up: %{name}',

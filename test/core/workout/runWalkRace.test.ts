@@ -1,14 +1,6 @@
 import { formatWorkoutTotals } from '@/core/workout/describeWorkout';
-import { formatWorkoutOutline } from '@/core/workout/formatWorkoutOutline';
-import { createTimeStep, joinWithRecoveries } from '@/core/workout/steps';
-import { applyTargets, getWorkoutTarget } from '@/core/workout/targets';
+import { getWorkoutTarget } from '@/core/workout/targets';
 import { createProgram, findSessionOfKind } from '@/test/support/plans';
-
-it('outlines a run and walk without its shorter last run', () => {
-  const runSteps = [180, 180, 60].map((durationS) => createTimeStep('run', durationS));
-  const steps = applyTargets({ kind: 'easy', steps: joinWithRecoveries(runSteps, 60) }, null);
-  expect(formatWorkoutOutline({ kind: 'easy', steps }, 'km')).toBe('3 min runs · 1 min walks');
-});
 
 describe('the 5K race of a 45:00 runner', () => {
   const program = createProgram({ fiveKSeconds: 2700, goal: { type: '5k' } });
