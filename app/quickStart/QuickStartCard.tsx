@@ -17,6 +17,7 @@ import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
 import { colors } from '@/theme/colors';
 import { requestStatusStyles } from '@/theme/requestStatuses';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 export function QuickStartCard({
   kind,
@@ -25,6 +26,7 @@ export function QuickStartCard({
   kind: QuickStartKind;
   canSend: boolean;
 }): ReactElement {
+  const { isNarrow } = useWindowLayout();
   const dispatch = useAppDispatch();
   const fiveKSeconds = useAppSelector(selectFiveKSeconds);
   const units = useAppSelector(selectUnits);
@@ -32,16 +34,15 @@ export function QuickStartCard({
   useChangeAnnouncement(status && translate(`watchLink.request.${status}.message`));
   const workout = createQuickStartWorkout(kind, fiveKSeconds);
   const target = getWorkoutTarget(workout, fiveKSeconds);
+  const duration = formatEstimatedDuration(estimateWorkout(workout, fiveKSeconds).durationS);
+  const pace = target ? formatPaceRange(target.range, units) : translate('quickStart.byFeel');
 
   return (
     <WorkoutCard
       workout={workout}
       fiveKSeconds={fiveKSeconds}
       title={translate(`workout.kind.${kind}`)}
-      subtitle={joinDetails(
-        formatEstimatedDuration(estimateWorkout(workout, fiveKSeconds).durationS),
-        target ? formatPaceRange(target.range, units) : translate('quickStart.byFeel'),
-      )}
+      subtitle={isNarrow ? `${duration}\n${pace}` : joinDetails(duration, pace)}
       trailing={
         status ? (
           <Pill

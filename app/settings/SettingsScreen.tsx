@@ -18,6 +18,7 @@ import { TrainingSection } from './TrainingSection';
 export function SettingsScreen(): ReactElement {
   const { system } = useServices();
   const { isWide } = useWindowLayout();
+  const columnStyle = [styles.column, isWide && styles.half];
   return (
     <Screen hasTabBar>
       <ScreenContent>
@@ -25,27 +26,17 @@ export function SettingsScreen(): ReactElement {
           overline={translate('common.appName')}
           title={translate('common.tab.Settings')}
         />
-        {isWide ? (
-          <View style={styles.columns}>
-            <View style={styles.column}>
-              <TrainingSection />
-              <RemindersSection />
-              <ConnectionsSection />
-            </View>
-            <View style={styles.column}>
-              <CuesSection />
-              <DataSection />
-            </View>
-          </View>
-        ) : (
-          <>
+        <View style={[styles.columns, isWide && styles.row]}>
+          <View style={columnStyle}>
             <TrainingSection />
-            <RemindersSection />
             <CuesSection />
+          </View>
+          <View style={columnStyle}>
+            <RemindersSection />
             <ConnectionsSection />
             <DataSection />
-          </>
-        )}
+          </View>
+        </View>
         <AppText variant="caption" color={colors.textMuted} isCentered>
           {translate('settings.data.version', { version: system.appVersion })}
         </AppText>
@@ -55,6 +46,8 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.lg },
-  column: { flex: 1, gap: spacing.md },
+  columns: { rowGap: spacing.md, columnGap: spacing.lg },
+  row: { flexDirection: 'row' },
+  column: { gap: spacing.md },
+  half: { flex: 1 },
 });

@@ -87,7 +87,12 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },
-  floatingSheet: { marginBottom: 96, borderRadius: radius.sheet },
+  floatingSheet: {
+    marginBottom: 96,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.sheet,
+  },
   header: { alignItems: 'center', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   handle: { width: 38, height: 5, borderRadius: radius.pill, backgroundColor: colors.inactive },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { type PlanWeek } from '@/core/plan/planWeeks';
 import { type Phase } from '@/core/plan/schema';
@@ -25,7 +25,18 @@ function listPhaseSpans(weeks: PlanWeek[]): PhaseSpan[] {
   return spans;
 }
 
-export function PhaseAxis({ weeks }: { weeks: PlanWeek[] }): ReactElement {
+/** `flex` with `minWidth` would not do: Yoga adds each share to the minimum. */
+function getLabelStyle(spanWidth: number): TextStyle {
+  const width = Math.max(spanWidth, MIN_LABEL_WIDTH);
+  return { width, flexShrink: width - MIN_LABEL_WIDTH };
+}
+
+interface PhaseAxisProps {
+  weeks: PlanWeek[];
+  columnWidth: number;
+}
+
+export function PhaseAxis({ weeks, columnWidth }: PhaseAxisProps): ReactElement {
   const spans = listPhaseSpans(weeks);
   return (
     <View style={styles.axis} aria-hidden>
@@ -44,7 +55,7 @@ export function PhaseAxis({ weeks }: { weeks: PlanWeek[] }): ReactElement {
             color={colors.textMuted}
             allowFontScaling={false}
             isCentered
-            style={{ flex: weekCount, minWidth: MIN_LABEL_WIDTH }}
+            style={getLabelStyle(weekCount * columnWidth)}
           >
             {translate(`common.phase.${phase}`)}
           </AppText>

@@ -78,7 +78,7 @@ export function VolumeChart({
       contentContainerStyle={[styles.content, { minWidth }]}
     >
       <View style={styles.columns}>{weeks.map(renderColumn)}</View>
-      <PhaseAxis weeks={weeks} />
+      <PhaseAxis weeks={weeks} columnWidth={columnWidth} />
     </ScrollView>
   );
 }

@@ -30,8 +30,7 @@ export const TRAINING_FLOWS: Flows = {
   ],
   'workout-detail': [
     ['intervals', 'Why this run', openSample('midPlan'), /^Thursday, February 11/],
-    ['listening', '“Warm up', suspendSpeech, 'Listen'],
-    ['move', 'Pick a day', 'Stop', 'Move'],
+    ['move', 'Pick a day', 'Move'],
     ['swap', 'Swaps with', /February 12/],
     ['warning', 'Two hard days in a row', /February 15/],
     ['skipped', 'One run won’t', /^Move to/, 'Skip'],
@@ -42,6 +41,7 @@ export const TRAINING_FLOWS: Flows = {
     ['long', 'Why this run', 'Back', /February 16.*Long run/],
     ['fartlek', 'Why this run', 'Back', /^Week 1,/, /Fartlek/],
     ['race', 'Why this run', 'Back', /^Week 10,/, /Race day/],
+    ['listening', 'Aim for', suspendSpeech, 'Listen'],
     ['trial', 'Why this run', openSample('firstTimer'), /^Thursday, February 11/],
   ],
   'quick-start': [
