@@ -14,7 +14,7 @@ import { selectPaceProfile, selectProgram } from '@/store/training/trainingSlice
 import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
-import { createFiveKInput, parseFiveKInput } from './fiveKInput';
+import { createFiveKInput, type FiveKInput, parseFiveKInput } from './fiveKInput';
 import { FiveKTimeForm } from './FiveKTimeForm';
 
 export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): ReactElement {
@@ -28,7 +28,9 @@ export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): R
   );
   const noWatchReason = useAppSelector(selectNoWatchReason);
   const trialStatus = useAppSelector((state) => selectRequestStatus(state, TIME_TRIAL.kind));
-  const [input, setInput] = useState(() => createFiveKInput(profile));
+  const [editedInput, setEditedInput] = useState<FiveKInput | null>(null);
+  // An untouched field follows the profile, which a trial that is started here can change.
+  const input = editedInput ?? createFiveKInput(profile);
   const fiveKTime = parseFiveKInput(input);
 
   async function saveTime(): Promise<void> {
@@ -64,7 +66,7 @@ export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): R
           title={translate('fiveKTime.title')}
           subtitle={translate('fiveKTime.saveNote')}
         />
-        <FiveKTimeForm input={input} onChange={setInput} trial={trial} />
+        <FiveKTimeForm input={input} onChange={setEditedInput} trial={trial} />
       </ScreenContent>
     </Screen>
   );
