@@ -1,6 +1,6 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radius = { bar: 5, tile: 12, button: 18, card: 20, sheet: 28, pill: 999 } as const;
+export const radius = { bar: 4, tile: 12, button: 18, card: 20, sheet: 28, pill: 999 } as const;
 
 export const sizes = {
   iconTile: 40,

@@ -56,7 +56,7 @@ export function CueList(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: 190, gap: 0, padding: 0 },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.xs },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg },
   list: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   cue: { flexDirection: 'row', gap: spacing.sm },
   time: { minWidth: 40, flexShrink: 0 },

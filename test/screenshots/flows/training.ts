@@ -1,4 +1,11 @@
-import { type Flows, openSample, setConditions, suspendSpeech } from '@/test/screenshots/actions';
+import {
+  type Flows,
+  openSample,
+  receiveRun,
+  setConditions,
+  suspendSpeech,
+} from '@/test/screenshots/actions';
+import { createRun } from '@/test/support/runs';
 
 export const TRAINING_FLOWS: Flows = {
   today: [
@@ -10,6 +17,12 @@ export const TRAINING_FLOWS: Flows = {
     ['race-day', 'On your watch', openSample('raceDay')],
     ['plan-finished', 'You ran your', openSample('planFinished')],
     ['trial', 'On your watch', openSample('firstTimer')],
+    [
+      'unplanned-run',
+      'Count as today’s run',
+      receiveRun(createRun({ start: '2027-02-11T07:00:00.000-05:00' })),
+    ],
+    ['estimated-paces', 'Your paces are an estimate', 'Count as today’s run'],
   ],
   'today-watch': [
     ['pending', 'Sending to watch', openSample('firstDay', { flightMode: 'true' })],
@@ -36,7 +49,8 @@ export const TRAINING_FLOWS: Flows = {
     ['skipped', 'One run won’t', /^Move to/, 'Skip'],
     ['done', /^Done$/, 'Back', /^Tuesday, February 9/],
     ['easy', 'Why this run', 'Back', /^Friday, February 12/],
-    ['missed', 'No harm done', 'Back', 'Plan', /^Week 4,/, /Missed$/],
+    ['mark-done', 'Which run was it?', 'Mark as done'],
+    ['missed', 'No harm done', /^I recorded it/, 'Back', 'Plan', /^Week 4,/, /Missed$/],
     ['tempo', 'Why this run', 'Back', /tempo/],
     ['long', 'Why this run', 'Back', /February 16.*Long run/],
     ['fartlek', 'Why this run', 'Back', /^Week 1,/, /Fartlek/],

@@ -1,10 +1,10 @@
 import { type Page } from '@playwright/test';
 import { type Flows, openSample, setConditions } from '@/test/screenshots/actions';
 
-function advanceFiveMinutes(page: Page) {
-  return page
-    .evaluate(() => window.preview.clock.advanceTime(300_000))
-    .then(() => page.waitForTimeout(500));
+async function advanceFiveMinutes(page: Page) {
+  await page.evaluate(() => window.preview.clock.advanceTime(300_000));
+  // The watch reads the clock on its next frame.
+  await page.waitForTimeout(500);
 }
 
 export const WATCH_FLOWS: Flows = {
@@ -12,7 +12,7 @@ export const WATCH_FLOWS: Flows = {
     ['no-plan', 'No plan yet', openSample('freshInstall'), 'Simulator'],
     ['rest', 'Rest day', openSample('restDay'), 'Simulator'],
     ['done', 'Done for today', openSample('doneToday', { time: '18:00' }), 'Simulator'],
-    ['workout', 'Start', openSample('midPlan'), 'Simulator'],
+    ['workout', /^Start$/, openSample('midPlan'), 'Simulator'],
     ['complications', /^Open Pacenote/, 'Watch face'],
   ],
   'watch-run': [
