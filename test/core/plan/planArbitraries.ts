@@ -3,7 +3,7 @@ import { addDays } from '@/core/calendar/calendarDate';
 import { GOAL_TYPES, type GoalType } from '@/core/plan/schema';
 import { PLAN_START_DATE } from '@/test/support/plans';
 
-export const fiveKSecondsArbitrary = fc.oneof(
+const fiveKSecondsArbitrary = fc.oneof(
   fc.integer({ min: 900, max: 3600 }),
   fc.integer({ min: 1200, max: 2400 }),
   fc.constantFrom(null, 900, 2399, 2400, 3600),
