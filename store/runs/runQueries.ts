@@ -13,10 +13,7 @@ export interface StoredRun extends Omit<RunSummary, 'sessionId'> {
 }
 
 /** A run and the session that it was recorded for. */
-export interface SessionRun {
-  runId: string;
-  sessionId: string;
-}
+type SessionRun = Pick<RunSummary, 'id' | 'sessionId' | 'start'>;
 
 const SELECT_RUNS = `
   SELECT id, kind, start, duration_s AS durationS, distance_m AS distanceM,
@@ -50,7 +47,7 @@ export function readSessionRuns(
   sessionIds: string[],
 ): Promise<SessionRun[]> {
   return connection.queryRows(
-    `SELECT id AS runId, session_id AS sessionId FROM runs
+    `SELECT id, session_id AS sessionId, start FROM runs
     WHERE session_id IN (SELECT value FROM json_each(?)) ORDER BY start_epoch_ms`,
     [JSON.stringify(sessionIds)],
   );

@@ -1,5 +1,4 @@
-import { completeSession } from '@/core/plan/editSession';
-import { type Plan } from '@/core/plan/schema';
+import { completeSessionOfRun } from '@/core/plan/completeSessionOfRun';
 import { type RunRecord } from '@/core/runs/schema';
 import { type Transaction } from '@/services/database/Database';
 import { type AppThunk } from '@/store/createStore';
@@ -7,13 +6,8 @@ import { createPlanEdit } from '@/store/training/createPlanEdit';
 import { selectProgram, selectTraining } from '@/store/training/trainingSlice';
 import { writeTrainingEdit } from '@/store/training/trainingStorage';
 import { loadRuns } from './loadRuns';
-import { readRunsById, readSessionRuns, type RunOrigin, type SessionRun } from './runQueries';
+import { readRunsById, readSessionRuns, type RunOrigin } from './runQueries';
 import { deleteRunRows, insertRunRows } from './runStatements';
-
-function completeSessionOfRun(plan: Plan, { runId, sessionId }: SessionRun): Plan {
-  const isLinked = plan.sessions.some((session) => session.runId === runId);
-  return isLinked ? plan : completeSession(plan, sessionId, runId);
-}
 
 /** Completes each session for which a run is stored, whichever of the two arrived first. */
 export function completeSessionsOfRuns(transaction: Transaction): AppThunk<Promise<void>> {
@@ -21,7 +15,7 @@ export function completeSessionsOfRuns(transaction: Transaction): AppThunk<Promi
     const sessions = selectProgram(getState())?.plan.sessions ?? [];
     const sessionIds = sessions.filter(({ runId }) => runId === null).map(({ id }) => id);
     const runs = await readSessionRuns(transaction, sessionIds);
-    const edit = createPlanEdit(({ plan }) => runs.reduce(completeSessionOfRun, plan));
+    const edit = createPlanEdit((program) => runs.reduce(completeSessionOfRun, program).plan);
     await dispatch(writeTrainingEdit(transaction, edit));
   };
 }

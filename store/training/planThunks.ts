@@ -1,6 +1,6 @@
 import { type FiveKTime } from '@/core/pace/schema';
 import { generateProgram, type GoalAnswers } from '@/core/plan/generateProgram';
-import { rebuildPlan } from '@/core/plan/rebuildPlan';
+import { rebuildPlanAfterBreak } from '@/core/plan/rebuildPlan';
 import { getLongestRecentRunM } from '@/core/plan/recentTraining';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
@@ -42,7 +42,7 @@ export function acceptRebuildOffer(): AppThunk<Promise<boolean>> {
         if (currentProgram === null) return;
         const today = selectToday(state);
         const fiveKSeconds = selectFiveKSeconds(state);
-        const program = rebuildPlan({
+        const program = rebuildPlanAfterBreak({
           program: currentProgram,
           fiveKSeconds,
           longestRecentRunM: Math.max(
