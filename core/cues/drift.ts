@@ -3,7 +3,7 @@ import { type PaceRange } from '@/core/pace/paceZones';
 import { type DistanceSample } from '@/core/runs/schema';
 import { type Workout, type WorkoutStep } from '@/core/workout/schema';
 import { isRunWalk } from '@/core/workout/steps';
-import { getStepTarget } from '@/core/workout/targets';
+import { getStepTarget, isEasyZoneNearWalking } from '@/core/workout/targets';
 import { type DriftCue } from './cue';
 import { type CueContext } from './cueContext';
 
@@ -54,7 +54,10 @@ export function getDriftTarget(
   step: WorkoutStep,
   fiveKSeconds: number | null,
 ): PaceRange | null {
-  const isCoached = step.type === 'run' && fiveKSeconds !== null && !isRunWalk(workout);
+  // A runner who always trains with walking breaks takes them in the race too.
+  const hasWalks =
+    workout.kind === 'race' ? isEasyZoneNearWalking(fiveKSeconds) : isRunWalk(workout);
+  const isCoached = step.type === 'run' && fiveKSeconds !== null && !hasWalks;
   return isCoached ? getStepTarget(step) : null;
 }
 

@@ -4,14 +4,11 @@ import { type RunSummary } from '@/core/runs/schema';
 import { completeSession } from './editSession';
 import { getMoveOption, moveSession } from './moveSession';
 import { type Plan, type Program } from './schema';
-import { needsRecovery } from './sessionKinds';
 
-/** Applies the move that the runner could have made on `runDate`, unless it costs a recovery day. */
+/** Moves the session only to a free date, because no other session may move unasked. */
 function moveToRunDate(program: Program, sessionId: string, runDate: CalendarDate): Plan {
   const option = getMoveOption(program, sessionId, runDate, runDate);
-  const isUnsafeSwap =
-    option.type === 'swap' && option.hasAdjacentHardDays && needsRecovery(option.otherSession);
-  return isUnsafeSwap ? program.plan : moveSession(program, sessionId, runDate, runDate);
+  return option.type === 'move' ? moveSession(program, sessionId, runDate, runDate) : program.plan;
 }
 
 /**

@@ -18,16 +18,12 @@ function estimateStep(step: WorkoutStep, fiveKSeconds: number | null): Estimate 
     : { distanceM: step.amount, durationS: (step.amount * paceSecondsPerKm) / 1000 };
 }
 
-function isUntargetedDistanceRun(step: WorkoutStep): boolean {
-  return step.type === 'run' && step.measure === 'distance' && getStepTarget(step) === null;
-}
-
-/** Even without a target, a trial or a race is at race pace, unless it is a new runner's first 5K. */
+/** Even without a target, a trial is at race pace, unless it is a new runner's first 5K. */
 export function estimateSteps(workout: Workout, fiveKSeconds: number | null): Estimate[] {
   const isFirstFiveK = isComfortableTrial(workout) && fiveKSeconds === null;
-  const isAtRacePace = workout.kind === 'race' || (workout.kind === 'trial' && !isFirstFiveK);
+  const isAtRacePace = workout.kind === 'trial' && !isFirstFiveK;
   return workout.steps.map((step) =>
-    isAtRacePace && isUntargetedDistanceRun(step)
+    isAtRacePace && step.type === 'run' && step.measure === 'distance'
       ? { distanceM: step.amount, durationS: predictRaceDurationS(step.amount, fiveKSeconds) }
       : estimateStep(step, fiveKSeconds),
   );

@@ -16,15 +16,6 @@ export function isEasyZoneNearWalking(fiveKSeconds: number | null): boolean {
   return fiveKSeconds !== null && fiveKSeconds >= 2400;
 }
 
-function getRaceTarget(
-  { steps }: WorkoutDefinition,
-  fiveKSeconds: number | null,
-): PaceRange | null {
-  const raceSteps = steps.filter((step) => step.type === 'run' && step.measure === 'distance');
-  const distanceM = sumBy(raceSteps, (step) => step.amount);
-  return distanceM > 0 ? getRacePaceRange(distanceM, fiveKSeconds) : null;
-}
-
 function getRunStepTarget(
   workout: WorkoutDefinition,
   fiveKSeconds: number | null,
@@ -33,9 +24,13 @@ function getRunStepTarget(
     case 'fartlek':
     case 'trial':
       return null;
-    case 'race':
-      // A runner who trains with walking breaks takes them in the race too.
-      return isEasyZoneNearWalking(fiveKSeconds) ? null : getRaceTarget(workout, fiveKSeconds);
+    case 'race': {
+      const raceSteps = workout.steps.filter(
+        (step) => step.type === 'run' && step.measure === 'distance',
+      );
+      const distanceM = sumBy(raceSteps, (step) => step.amount);
+      return distanceM > 0 ? getRacePaceRange(distanceM, fiveKSeconds) : null;
+    }
     default:
       return isRunWalk(workout) && isEasyZoneNearWalking(fiveKSeconds)
         ? null
@@ -68,12 +63,6 @@ export interface WorkoutTarget {
   isAverage: boolean;
 }
 
-function getAverageRange(workout: Workout, fiveKSeconds: number | null): PaceRange | null {
-  if (workout.kind === 'race') return getRaceTarget(workout, fiveKSeconds);
-  if (!isRunWalk(workout)) return null;
-  return getPaceRange(workout.kind === 'long' ? 'long' : 'easy', fiveKSeconds);
-}
-
 /** Returns the pace that summarizes `workout`, or null when it is run by feel. */
 export function getWorkoutTarget(
   workout: Workout,
@@ -82,6 +71,7 @@ export function getWorkoutTarget(
   const runStep = workout.steps.find((step) => step.type === 'run');
   const range = runStep && getStepTarget(runStep);
   if (range) return { range, isAverage: false };
-  const averageRange = getAverageRange(workout, fiveKSeconds);
-  return averageRange && { range: averageRange, isAverage: true };
+  if (!isRunWalk(workout)) return null;
+  const zone = workout.kind === 'long' ? 'long' : 'easy';
+  return { range: getPaceRange(zone, fiveKSeconds), isAverage: true };
 }

@@ -1,6 +1,7 @@
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { type FiveKTime } from '@/core/pace/schema';
-import { applyFirstFiveKTime } from '@/core/plan/applyFirstFiveKTime';
+import { rebuildPlan } from '@/core/plan/rebuildPlan';
+import { getLongestRecentRunM } from '@/core/plan/recentTraining';
 import { type Program } from '@/core/plan/schema';
 import { updatePlanPaces } from '@/core/plan/updatePaces';
 import { type Services } from '@/services/Services';
@@ -8,10 +9,9 @@ import { type TrainingEdit } from './trainingStorage';
 
 /** Returns an edit that sets the 5K time and applies it to the planned sessions from today on. */
 export function createPaceProfileEdit(
-  fiveKTime: FiveKTime,
+  { fiveKSeconds, source }: FiveKTime,
   { clock, system }: Services,
 ): TrainingEdit {
-  const { fiveKSeconds, source } = fiveKTime;
   const updatedAt = clock.getNow();
   const today = getLocalDate(updatedAt);
 
@@ -19,7 +19,14 @@ export function createPaceProfileEdit(
     const { goal, plan } = program;
     const isSizedForEstimate = isFirstTime && plan.sharedFrom === null;
     if (!isSizedForEstimate) return { goal, plan: updatePlanPaces(plan, fiveKSeconds, today) };
-    return applyFirstFiveKTime({ program, fiveKTime, today, createId: system.createId });
+    const longestRecentRunM = getLongestRecentRunM(program, null, today);
+    return rebuildPlan({
+      program,
+      fiveKSeconds,
+      longestRecentRunM,
+      today,
+      createId: system.createId,
+    });
   }
 
   return (training) => ({

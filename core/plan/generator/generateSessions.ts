@@ -3,7 +3,7 @@ import { addDays } from '@/core/calendar/calendarDate';
 import { type Session } from '@/core/plan/schema';
 import { getPurposeKey, translatePurpose } from '@/core/plan/sessionPurpose';
 import { createSessionSteps } from '@/core/plan/sessionSteps';
-import { getStepTarget } from '@/core/workout/targets';
+import { isEasyZoneNearWalking } from '@/core/workout/targets';
 import { type TranslationKey } from '@/i18n';
 import { needsComfortableTrial } from './fixedWorkouts';
 import { type Runner } from './runner';
@@ -34,9 +34,9 @@ export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout
   return plannedWeeks.flat().filter(({ dayIndex }) => isOpenDay(timeline, dayIndex));
 }
 
-function getPlannedPurposeKey(workout: PlannedWorkout): TranslationKey {
-  const { kind, steps, week } = workout;
-  if (kind === 'race' && getStepTarget(steps[0]) === null) return 'purpose.raceRunWalk';
+function getPlannedPurposeKey({ fiveKSeconds }: Runner, workout: PlannedWorkout): TranslationKey {
+  const { kind, week } = workout;
+  if (kind === 'race' && isEasyZoneNearWalking(fiveKSeconds)) return 'purpose.raceRunWalk';
   if (kind === 'trial' && needsComfortableTrial(week)) return 'purpose.comfortableTrial';
   if (kind === 'trial' && week.weekIndex === 0) return 'purpose.firstTrial';
   if (week.load.type === 'cutback' && (kind === 'easy' || kind === 'long')) {
@@ -60,7 +60,7 @@ export function generateSessions(
       planId,
       date: addDays(timeline.startDate, dayIndex),
       kind,
-      purpose: getPurpose(getPlannedPurposeKey(workout)),
+      purpose: getPurpose(getPlannedPurposeKey(runner, workout)),
       status: 'planned',
       runId: null,
       weekIndex: week.weekIndex,

@@ -18,7 +18,7 @@ const run = createRun({
 /** Restores `run` from the workout that the watch saves for it. */
 function restoreWorkout(overrides = {}) {
   const route = run.route.map((point) => ({ ...point, horizontalAccuracyM: 5 }));
-  const workout = createHealthWorkout({ record: run, route });
+  const workout = createHealthWorkout({ ...run, route });
   return restoreRun({
     ...workout,
     healthId: 'workout-1',
