@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import { type SqlConnection } from '@/services/database/Database';
 
-const sqlJs = initSqlJs();
+export const sqlJs = initSqlJs();
 
 /** Opens an empty SQLite database in memory. */
 export async function openMemoryConnection(): Promise<SqlConnection> {

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { App } from '@/app/App';
 import { createTestServices } from './createTestServices';
 import { seedDatabase, waitUntilIdle } from './launchStore';
+import { sqlJs } from './openMemoryConnection';
 
 const PHONE_PORTRAIT = { width: 390, height: 844 };
 export const TABLET_LANDSCAPE = { width: 1180, height: 820 };
@@ -25,6 +26,8 @@ export async function resizeWindow(size) {
 /** Launches the whole app. Launching again with the same `services` is a restart. */
 export async function renderApp(services = createTestServices(), windowSize = PHONE_PORTRAIT) {
   await cleanupAsync();
+  // Loading SQLite takes real time, which `runAndSettle` does not wait for.
+  await sqlJs;
   // The tab bar and the lists update on timers, which must not fire outside `act`.
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await resizeWindow(windowSize);

@@ -9,3 +9,15 @@ jest.mock(
 setUpTests();
 // The first render of a test file loads the whole app, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+// React and its libraries report misuse on the console, so any such output fails the test.
+let consoleSpies;
+beforeEach(() => {
+  consoleSpies = [
+    jest.spyOn(console, 'error').mockClear(),
+    jest.spyOn(console, 'warn').mockClear(),
+  ];
+});
+afterEach(() => {
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
