@@ -30,6 +30,10 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return parseDate(endDate).diff(parseDate(startDate), 'days');
 }
 
+export function getLaterDate(left: CalendarDate, right: CalendarDate): CalendarDate {
+  return left > right ? left : right;
+}
+
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date: CalendarDate): number {
   return parseDate(date).day();

@@ -2,6 +2,9 @@ import moment from 'moment';
 import * as z from 'zod/mini';
 import { type CalendarDate } from './calendarDate';
 
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 /**
@@ -17,6 +20,11 @@ export type TimeOfDay = string;
 
 export function createTimestamp(epochMs: number, utcOffsetMinutes: number): Timestamp {
   return moment.utc(epochMs).utcOffset(utcOffsetMinutes).toISOString(true);
+}
+
+/** The result has the UTC offset that the device's time zone has at `date`. */
+export function createLocalTimestamp(date: Date): Timestamp {
+  return createTimestamp(date.getTime(), -date.getTimezoneOffset());
 }
 
 export function getEpochMs(timestamp: Timestamp): number {

@@ -1,8 +1,9 @@
 import { getAveragePace } from '@/core/pace/averagePace';
+import { getDistanceAtPaceM, getDurationAtPaceS } from '@/core/pace/convertPace';
 import { type PaceRange } from '@/core/pace/paceZones';
 import { type DistanceSample } from '@/core/runs/schema';
 import { type Workout, type WorkoutStep } from '@/core/workout/schema';
-import { isRunWalk } from '@/core/workout/steps';
+import { isRunWalk, isSteadyKind } from '@/core/workout/steps';
 import { getStepTarget, isEasyZoneNearWalking } from '@/core/workout/targets';
 import { type DriftCue } from './cue';
 import { type CueContext } from './cueContext';
@@ -11,7 +12,7 @@ const MARGIN_SECONDS_PER_KM = 5;
 const DRIFT_DURATION_S = 20;
 const NOISE_TOLERANCE_S = 3;
 const REPEAT_INTERVAL_S = 60;
-const RELAXED_REPEAT_INTERVAL_S = 300;
+const STEADY_REPEAT_INTERVAL_S = 300;
 const QUIET_STEP_END_S = 15;
 /** The error of a short distance, relative to the accuracy of the positions at its ends. */
 const DISTANCE_ERROR_RATIO = 0.75;
@@ -68,7 +69,9 @@ export function getPaceReading(context: CueContext): PaceReading | null {
   const target = step && getDriftTarget(workout, step, context.fiveKSeconds);
   if (!target || paceSecondsPerKm === null) return null;
   const remainingS =
-    step.measure === 'time' ? remainingAmount : (remainingAmount * paceSecondsPerKm) / 1000;
+    step.measure === 'time'
+      ? remainingAmount
+      : getDurationAtPaceS(remainingAmount, paceSecondsPerKm);
   if (remainingS <= QUIET_STEP_END_S) return null;
   return { elapsedS, measurement, paceSecondsPerKm, accuracyM, target };
 }
@@ -124,8 +127,8 @@ function isConfirmed(
   if (averagePace === null || getDriftDirection(averagePace, target) !== direction) return false;
 
   const nearestTargetPace = direction === 'slow' ? target.paceMax : target.paceMin;
-  const targetDistanceM = (1000 * durationS) / nearestTargetPace;
-  const paceDistanceM = (1000 * durationS) / paceSecondsPerKm;
+  const targetDistanceM = getDistanceAtPaceM(durationS, nearestTargetPace);
+  const paceDistanceM = getDistanceAtPaceM(durationS, paceSecondsPerKm);
   const deviationM = Math.abs((distanceM + paceDistanceM) / 2 - targetDistanceM);
   return deviationM > DISTANCE_ERROR_RATIO * accuracyM;
 }
@@ -152,7 +155,6 @@ export function recordDriftCue(
   { workout, elapsedS }: CueContext,
 ): DriftState {
   if (cue.type === 'backOnPace') return { ...state, isCorrecting: false };
-  const isRelaxed = workout.kind === 'easy' || workout.kind === 'long';
-  const intervalS = isRelaxed ? RELAXED_REPEAT_INTERVAL_S : REPEAT_INTERVAL_S;
+  const intervalS = isSteadyKind(workout.kind) ? STEADY_REPEAT_INTERVAL_S : REPEAT_INTERVAL_S;
   return { ...state, isCorrecting: true, nextCorrectionS: elapsedS + intervalS };
 }

@@ -57,7 +57,12 @@ export function formatDurationWithUnits(durationS: number): string {
     .join(' ');
 }
 
-/** Rounds to whole minutes, and to one at least: "42 min" and "1 h 3 min". */
+/** Rounds to whole minutes, with a minimum of one minute. */
+export function roundEstimatedDurationS(durationS: number): number {
+  return Math.max(1, Math.round(durationS / 60)) * 60;
+}
+
+/** Formats as "42 min" or "1 h 3 min". */
 export function formatEstimatedDuration(durationS: number): string {
-  return formatDurationWithUnits(Math.max(1, Math.round(durationS / 60)) * 60);
+  return formatDurationWithUnits(roundEstimatedDurationS(durationS));
 }

@@ -1,3 +1,4 @@
+import { METERS_PER_UNIT } from '@/core/format/units';
 import { ESTIMATED_FIVE_K_SECONDS, type PaceRange } from './paceZones';
 
 export const RACE_DISTANCES_M = { '5k': 5000, '10k': 10_000, half: 21_097.5, marathon: 42_195 };
@@ -11,7 +12,8 @@ export function predictRaceDurationS(distanceM: number, fiveKSeconds: number | n
 }
 
 export function getRacePaceRange(distanceM: number, fiveKSeconds: number | null): PaceRange {
-  const predictedPace = (predictRaceDurationS(distanceM, fiveKSeconds) * 1000) / distanceM;
+  const predictedPace =
+    (predictRaceDurationS(distanceM, fiveKSeconds) * METERS_PER_UNIT.km) / distanceM;
   // The formula is optimistic for the marathon, so that range is wider.
   const slowdownFactor = distanceM >= RACE_DISTANCES_M.marathon ? 1.06 : 1.03;
   return {

@@ -5,6 +5,9 @@ import { completeSession } from './editSession';
 import { getMoveOption, moveSession } from './moveSession';
 import { type Plan, type Program } from './schema';
 
+/** A run and the session that it was recorded for. */
+export type SessionRun = Pick<RunSummary, 'id' | 'sessionId' | 'start'>;
+
 /** Moves the session only to a free date, because no other session may move unasked. */
 function moveToRunDate(program: Program, sessionId: string, runDate: CalendarDate): Plan {
   const option = getMoveOption(program, sessionId, runDate, runDate);
@@ -15,10 +18,7 @@ function moveToRunDate(program: Program, sessionId: string, runDate: CalendarDat
  * Marks the session of `run` as done, on the date of the run. Returns `program` itself when the run
  * has no open session or already completes one.
  */
-export function completeSessionOfRun(
-  program: Program,
-  run: Pick<RunSummary, 'id' | 'sessionId' | 'start'>,
-): Program {
+export function completeSessionOfRun(program: Program, run: SessionRun): Program {
   const { id, sessionId, start } = run;
   if (sessionId === null || program.plan.sessions.some(({ runId }) => runId === id)) return program;
   const movedPlan = moveToRunDate(program, sessionId, getLocalDate(start));

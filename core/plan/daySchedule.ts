@@ -1,5 +1,5 @@
-import type { CalendarDate } from '@/core/calendar/calendarDate';
-import type { Plan, Session } from './schema';
+import { type CalendarDate } from '@/core/calendar/calendarDate';
+import { type Plan, type Session } from './schema';
 
 export type DaySchedule =
   | { type: 'session'; session: Session }

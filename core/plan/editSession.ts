@@ -1,4 +1,4 @@
-import type { Plan, Session } from './schema';
+import { type Plan, type Session } from './schema';
 
 /** Returns `plan` itself when no session matches `predicate`. */
 function updateSessions(

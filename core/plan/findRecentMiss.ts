@@ -1,5 +1,5 @@
 import { type CalendarDate, countDaysBetween, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
-import { BREAK_DAY_COUNT } from './recentTraining';
+import { isTrainingBreak } from './recentTraining';
 import { type Plan, type Session } from './schema';
 import { getSessionStatus } from './sessionStatus';
 
@@ -7,7 +7,7 @@ import { getSessionStatus } from './sessionStatus';
 function canMakeUpRun({ sessions, startDate }: Plan, today: CalendarDate): boolean {
   const lastActiveDate = sessions.findLast(({ status }) => status === 'done')?.date ?? startDate;
   const nextSession = sessions.find((session) => getSessionStatus(session, today) === 'planned');
-  return countDaysBetween(lastActiveDate, today) < BREAK_DAY_COUNT && nextSession?.kind !== 'race';
+  return !isTrainingBreak(lastActiveDate, today) && nextSession?.kind !== 'race';
 }
 
 /** Returns the latest session if it was missed less than a week ago and nothing was done since. */

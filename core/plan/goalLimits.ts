@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
+import { RACE_DISTANCES_M } from '@/core/pace/racePace';
 import { type RaceType } from './schema';
 
 const MIN_WEEKS_TO_RACE = 4;
@@ -29,5 +30,5 @@ export function getRaceDateRange(today: CalendarDate): DateRange {
 
 /** A runner with a 5K time has covered that distance. */
 export function getDefaultLongestRunM(fiveKSeconds: number | null): number {
-  return fiveKSeconds === null ? MIN_LONGEST_RUN_M : 5000;
+  return fiveKSeconds === null ? MIN_LONGEST_RUN_M : RACE_DISTANCES_M['5k'];
 }

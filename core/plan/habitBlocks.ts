@@ -1,18 +1,19 @@
 import clamp from 'lodash/clamp';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
+import {
+  addDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getLaterDate,
+} from '@/core/calendar/calendarDate';
 import { getInitialLevel, getWorkoutLevel } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
 import { createRunner, type Runner } from './generator/runner';
 import { createTimeline } from './generator/timeline';
 import { MIN_LONGEST_RUN_M } from './goalLimits';
 import { getBlockIndex, WEEKS_PER_BLOCK } from './phases';
-import {
-  BREAK_DAY_COUNT,
-  getLongestRecentRunM,
-  getLongestSessionM,
-  listFullWeekDistancesM,
-} from './recentTraining';
+import { getLongestSessionM } from './planTotals';
+import { getLongestRecentRunM, isTrainingBreak, listFullWeekDistancesM } from './recentTraining';
 import { type Program, type Session } from './schema';
 import { getPlanEndDate, getWeekIndex } from './weekCalendar';
 
@@ -38,10 +39,9 @@ function isReadyForGrowth({ program, today }: HabitRequest): boolean {
     ({ date, status }) => date < today || status === 'done',
   );
   const doneSessions = dueSessions.filter(({ status }) => status === 'done');
-  const breakStartDate = addDays(today, -BREAK_DAY_COUNT);
   return (
     doneSessions.length >= dueSessions.length * MIN_DONE_SHARE_FOR_GROWTH &&
-    doneSessions.some(({ date }) => date > breakStartDate)
+    doneSessions.some(({ date }) => !isTrainingBreak(date, today))
   );
 }
 
@@ -89,7 +89,7 @@ export function extendHabitPlan(request: HabitRequest): Program {
   if (goal.type !== 'habit' || nextWeekDate <= plan.endDate) return program;
 
   const calendar = { goal, startDate: plan.startDate };
-  const firstDate = today > plan.endDate ? today : addDays(plan.endDate, 1);
+  const firstDate = getLaterDate(today, addDays(plan.endDate, 1));
   const endDate = getPlanEndDate(calendar, nextWeekDate);
   const newSessions = generateSessions(
     createNextBlockRunner(request),

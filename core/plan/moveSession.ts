@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
+import { addDays, type CalendarDate, getLaterDate } from '@/core/calendar/calendarDate';
 import { type DateRange } from './goalLimits';
 import { type Plan, type Program, type Session } from './schema';
 import { needsRecovery } from './sessionKinds';
@@ -26,7 +26,7 @@ export function canMoveSession({ kind, status }: Session): boolean {
 /** The range is empty, with `maxDate` before `minDate`, from race day on. */
 export function getMoveDateRange({ goal, plan }: Program, today: CalendarDate): DateRange {
   return {
-    minDate: today > plan.startDate ? today : plan.startDate,
+    minDate: getLaterDate(today, plan.startDate),
     maxDate: isRaceGoal(goal) ? addDays(goal.raceDate, -1) : plan.endDate,
   };
 }

@@ -1,4 +1,4 @@
-import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 import { estimateWorkout } from '@/core/workout/estimates';
 import { type Plan, type Session } from './schema';
 import { isTrainingRun } from './sessionKinds';
@@ -9,12 +9,21 @@ interface PlanTotals {
   longestRunM: number;
 }
 
+export function sumSessionDistancesM(sessions: Session[], fiveKSeconds: number | null): number {
+  return sumBy(sessions, (session) => estimateWorkout(session, fiveKSeconds).distanceM);
+}
+
+/** Trials and the race do not count. Returns 0 when there is no other session. */
+export function getLongestSessionM(sessions: Session[], fiveKSeconds: number | null): number {
+  const distancesM = sessions
+    .filter(isTrainingRun)
+    .map((session) => estimateWorkout(session, fiveKSeconds).distanceM);
+  return Math.max(0, ...distancesM);
+}
+
 export function getPlanTotals({ sessions }: Plan, fiveKSeconds: number | null): PlanTotals {
-  function getDistanceM(session: Session): number {
-    return estimateWorkout(session, fiveKSeconds).distanceM;
-  }
   return {
-    distanceM: sum(sessions.map(getDistanceM)),
-    longestRunM: Math.max(0, ...sessions.filter(isTrainingRun).map(getDistanceM)),
+    distanceM: sumSessionDistancesM(sessions, fiveKSeconds),
+    longestRunM: getLongestSessionM(sessions, fiveKSeconds),
   };
 }

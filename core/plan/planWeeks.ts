@@ -1,7 +1,6 @@
-import sumBy from 'lodash/sumBy';
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
-import { estimateWorkout } from '@/core/workout/estimates';
 import { getBlockIndex } from './phases';
+import { sumSessionDistancesM } from './planTotals';
 import { type Phase, type Program, type Session } from './schema';
 import { isRaceGoal, listWeekSpans, type WeekSpan } from './weekCalendar';
 
@@ -32,10 +31,7 @@ export function listPlanWeeks(program: Program, fiveKSeconds: number | null): Pl
     const startDate = addDays(plan.startDate, firstDayIndex);
     const endDate = addDays(plan.startDate, lastDayIndex);
     const sessions = plan.sessions.filter(({ date }) => date >= startDate && date <= endDate);
-    const distanceM = sumBy(
-      sessions,
-      (session) => estimateWorkout(session, fiveKSeconds).distanceM,
-    );
+    const distanceM = sumSessionDistancesM(sessions, fiveKSeconds);
     return { weekIndex, startDate, endDate, phase, sessions, distanceM };
   });
 }

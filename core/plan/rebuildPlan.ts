@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy';
-import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
+import { type CalendarDate, getLaterDate } from '@/core/calendar/calendarDate';
 import { isRunWalk } from '@/core/workout/steps';
 import { getWorkoutLevel, isContinuousFiveK } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
 import { createRunner, type Runner } from './generator/runner';
 import { addRestart, createTimeline } from './generator/timeline';
 import { validateRunner } from './planRequest';
-import { BREAK_DAY_COUNT, listFullWeekDistancesM } from './recentTraining';
+import { isTrainingBreak, listFullWeekDistancesM } from './recentTraining';
 import { type Goal, type Plan, type Program, type Session } from './schema';
 import { isTrainingRun } from './sessionKinds';
 import { getSessionStatus } from './sessionStatus';
@@ -68,7 +68,7 @@ export function rebuildPlan(request: RebuildRequest): Program {
     .map((session) => ({ ...session, planId: id }));
 
   const calendar = { goal, startDate: plan.startDate };
-  const endDate = getPlanEndDate(calendar, today > plan.endDate ? today : plan.endDate);
+  const endDate = getPlanEndDate(calendar, getLaterDate(today, plan.endDate));
   const timeline = addRestart(createTimeline(calendar, today, endDate), keptSessions);
   const runner = createRebuildRunner(goal, fiveKSeconds, keptSessions);
   const newSessions = generateSessions(runner, timeline, id, () => createId());
@@ -89,9 +89,8 @@ export function shouldOfferRebuild(input: RebuildOfferInput): boolean {
   const lastDoneSession = plan.sessions.findLast(
     ({ status, date }) => status === 'done' && date <= today,
   );
-  const breakStartDate = addDays(today, -BREAK_DAY_COUNT);
   const isOnBreak = [plan.startDate, lastDoneSession?.date, lastRunDate, lastAnswerDate].every(
-    (date) => !date || date <= breakStartDate,
+    (date) => !date || isTrainingBreak(date, today),
   );
   const hasTrainingLeft = plan.sessions.some(
     (session) => session.kind !== 'race' && getSessionStatus(session, today) === 'planned',

@@ -1,20 +1,22 @@
 import groupBy from 'lodash/groupBy';
-import sumBy from 'lodash/sumBy';
-import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
-import { estimateWorkout } from '@/core/workout/estimates';
-import { RECENT_DAY_COUNT } from './runLimits';
+import { addDays, type CalendarDate, countDaysBetween } from '@/core/calendar/calendarDate';
+import { getLongestSessionM, sumSessionDistancesM } from './planTotals';
 import { type Goal, type Program, type Session } from './schema';
-import { isFullWeek, isTrainingRun } from './sessionKinds';
+import { isFullWeek } from './sessionKinds';
 
 /** After this many days without a run, the runner's fitness no longer matches the plan. */
-export const BREAK_DAY_COUNT = 14;
+const TRAINING_BREAK_DAY_COUNT = 14;
 
-/** Trials and the race do not count. Returns 0 when there is no other session. */
-export function getLongestSessionM(sessions: Session[], fiveKSeconds: number | null): number {
-  const distancesM = sessions
-    .filter(isTrainingRun)
-    .map((session) => estimateWorkout(session, fiveKSeconds).distanceM);
-  return Math.max(0, ...distancesM);
+/** A run counts toward the runner's longest recent run for this many days. */
+export const RECENT_DAY_COUNT = 30;
+
+export function isTrainingBreak(lastActiveDate: CalendarDate, today: CalendarDate): boolean {
+  return countDaysBetween(lastActiveDate, today) >= TRAINING_BREAK_DAY_COUNT;
+}
+
+/** Returns the earliest date on which a run counts as recent. */
+export function getRecentStartDate(today: CalendarDate): CalendarDate {
+  return addDays(today, -RECENT_DAY_COUNT);
 }
 
 export function listFullWeekDistancesM(
@@ -24,7 +26,7 @@ export function listFullWeekDistancesM(
 ): number[] {
   return Object.values(groupBy(sessions, ({ weekIndex }) => weekIndex))
     .filter((week) => isFullWeek(goal, week))
-    .map((week) => sumBy(week, (session) => estimateWorkout(session, fiveKSeconds).distanceM));
+    .map((week) => sumSessionDistancesM(week, fiveKSeconds));
 }
 
 /** Returns the longest done session of the last 30 days, or the run from before the plan. */
@@ -33,10 +35,10 @@ export function getLongestRecentRunM(
   fiveKSeconds: number | null,
   today: CalendarDate,
 ): number {
-  const windowStartDate = addDays(today, -RECENT_DAY_COUNT);
+  const recentStartDate = getRecentStartDate(today);
   const doneSessions = plan.sessions.filter(
-    ({ date, status }) => status === 'done' && date >= windowStartDate,
+    ({ date, status }) => status === 'done' && date >= recentStartDate,
   );
-  const beforePlanM = plan.startDate > windowStartDate ? goal.longestRecentRunM : 0;
+  const beforePlanM = plan.startDate > recentStartDate ? goal.longestRecentRunM : 0;
   return Math.max(getLongestSessionM(doneSessions, fiveKSeconds), beforePlanM);
 }

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
 import { translate } from '@/i18n';
-import type { Program, Session } from './schema';
+import { type Program, type Session } from './schema';
 import { needsRecovery } from './sessionKinds';
 import { translatePurpose } from './sessionPurpose';
 import { getWeekIndex, getWeekPhase } from './weekCalendar';

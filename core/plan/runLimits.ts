@@ -7,9 +7,6 @@ import { isTrainingRun } from './sessionKinds';
 /** No session is shorter, and a session of this duration is safe for every runner. */
 export const MIN_SESSION_DURATION_S = 15 * 60;
 
-/** A run shows what the runner can cover for this many days. */
-export const RECENT_DAY_COUNT = 30;
-
 const MAX_RUN_GROWTH_SHARE = 0.1;
 const MAX_RUN_GROWTH_M = 1000;
 

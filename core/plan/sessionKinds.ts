@@ -1,5 +1,5 @@
-import type { WorkoutKind } from '@/core/workout/schema';
-import type { Goal } from './schema';
+import { type WorkoutKind } from '@/core/workout/schema';
+import { type Goal } from './schema';
 
 /** Hard sessions and long runs need an easy or rest day between them. */
 export function needsRecovery({ kind }: { kind: WorkoutKind }): boolean {

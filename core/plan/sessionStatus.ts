@@ -1,5 +1,5 @@
-import type { CalendarDate } from '@/core/calendar/calendarDate';
-import type { Session } from './schema';
+import { type CalendarDate } from '@/core/calendar/calendarDate';
+import { type Session } from './schema';
 
 export type SessionStatus = Session['status'] | 'missed';
 

@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   countDaysBetween,
   DAYS_PER_WEEK,
+  getLaterDate,
   getWeekday,
 } from '@/core/calendar/calendarDate';
 import { getLocalDate, type Timestamp } from '@/core/calendar/timestamp';
@@ -88,16 +89,14 @@ export function adoptPlan(request: AdoptionRequest): Program {
   const longestRecentRunM = request.longestRecentRunM ?? getDefaultLongestRunM(fiveKSeconds);
   const goal = { ...scheduledPlan.goal, id: createId(), longestRecentRunM, createdAt: now };
   const id = createId();
-  const firstDate = scheduledPlan.sessions[0].date;
-  const startDate = firstDate > today ? firstDate : today;
+  const startDate = getLaterDate(scheduledPlan.sessions[0].date, today);
   const sessions = scheduledPlan.sessions
     .filter(({ date }) => date >= today)
     .map((session) => adoptSession(session, id, { goal, startDate }, request));
 
   // Another app's plan can continue with recovery runs after its race.
   const lastDate = sessions[sessions.length - 1].date;
-  const goalEndDate = getPlanEndDate({ goal, startDate }, lastDate);
-  const endDate = lastDate > goalEndDate ? lastDate : goalEndDate;
+  const endDate = getLaterDate(lastDate, getPlanEndDate({ goal, startDate }, lastDate));
   return {
     goal,
     plan: { id, goalId: goal.id, startDate, endDate, version: 1, sharedFrom, sessions },

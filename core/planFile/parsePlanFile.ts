@@ -1,9 +1,8 @@
-import attempt from 'lodash/attempt';
-import isError from 'lodash/isError';
 import sortBy from 'lodash/sortBy';
 import * as z from 'zod/mini';
 import { countDaysBetween, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
 import { countUtf8Bytes } from '@/core/format/countUtf8Bytes';
+import { parseJson } from '@/core/format/parseJson';
 import {
   goalRowSchema,
   PLAN_FILE_VERSION,
@@ -120,8 +119,8 @@ export function parsePlanFile(text: string): PlanFileResult {
 
   // `trim` also removes a byte order mark.
   const jsonText = text.trim();
-  const json = attempt((): unknown => JSON.parse(jsonText));
-  if (isError(json)) {
+  const json = parseJson(jsonText);
+  if (json === undefined) {
     return refuseFile(TRUNCATED_OBJECT_PATTERN.test(jsonText) ? 'incomplete' : 'notAPlan');
   }
 

@@ -8,7 +8,7 @@ import {
 import { formatDistance } from '@/core/format/distance';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type Session } from '@/core/plan/schema';
-import { type TrainingData } from '@/core/sync/trainingData';
+import { getFiveKSeconds, type TrainingData } from '@/core/sync/trainingData';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { estimateWorkout } from '@/core/workout/estimates';
 import { translate } from '@/i18n';
@@ -23,11 +23,9 @@ export interface Reminder {
   title: string;
 }
 
-function getReminderTitle(
-  session: Session,
-  { paceProfile, settings: { units } }: TrainingData,
-): string {
-  const { distanceM } = estimateWorkout(session, paceProfile?.fiveKSeconds ?? null);
+function getReminderTitle(session: Session, training: TrainingData): string {
+  const { units } = training.settings;
+  const { distanceM } = estimateWorkout(session, getFiveKSeconds(training));
   const workout = joinDetails(getWorkoutName(session, units), formatDistance(distanceM, units));
   return translate('reminders.title', { workout });
 }

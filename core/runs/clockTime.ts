@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import { getEpochMs } from '@/core/calendar/timestamp';
+import { getEpochMs, MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { type RunRecord } from './schema';
 
 /**
@@ -11,5 +11,5 @@ export function convertToEpochMs(
   elapsedS: number,
 ): number {
   const pausedS = sumBy(pauses, (pause) => (pause.elapsedS < elapsedS ? pause.durationS : 0));
-  return getEpochMs(start) + Math.round((elapsedS + pausedS) * 1000);
+  return getEpochMs(start) + Math.round((elapsedS + pausedS) * MS_PER_SECOND);
 }

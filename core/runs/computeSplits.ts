@@ -1,12 +1,10 @@
 import { interpolateElapsedS } from './interpolation';
-import { type DistanceSample } from './schema';
+import { type DistanceSample, RUN_START } from './schema';
 
 export interface Split {
   distanceM: number;
   durationS: number;
 }
-
-export const RUN_START: DistanceSample = { elapsedS: 0, distanceM: 0 };
 
 /**
  * Returns the split boundaries that the runner passed between two samples. Spoken and stored
@@ -46,4 +44,10 @@ export function computeSplits(samples: DistanceSample[], splitDistanceM: number)
     durationS: runEnd.elapsedS - lastBoundary.elapsedS,
   };
   return partialSplit.distanceM > 0 ? [...fullSplits, partialSplit] : fullSplits;
+}
+
+export function computeFullSplits(samples: DistanceSample[], splitDistanceM: number): Split[] {
+  return computeSplits(samples, splitDistanceM).filter(
+    ({ distanceM }) => distanceM === splitDistanceM,
+  );
 }

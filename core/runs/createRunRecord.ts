@@ -1,8 +1,8 @@
 import mean from 'lodash/mean';
 import { METERS_PER_UNIT } from '@/core/format/units';
 import { getAveragePace } from '@/core/pace/averagePace';
-import { computeSplits, RUN_START } from './computeSplits';
-import { type RunRecord, type RunSample } from './schema';
+import { computeFullSplits } from './computeSplits';
+import { RUN_START, type RunRecord, type RunSample } from './schema';
 
 export type RunRecording = Omit<
   RunRecord,
@@ -24,8 +24,9 @@ export function createRunRecord(recording: RunRecording): RunRecord {
     distanceM,
     avgPaceS: averagePace === null ? null : Math.round(averagePace),
     avgHr: getAverageHeartRateBpm(recording.samples),
-    splits: computeSplits(recording.samples, METERS_PER_UNIT.km)
-      .filter((split) => split.distanceM === METERS_PER_UNIT.km)
-      .map((split, index) => ({ km: index + 1, seconds: Math.round(split.durationS) })),
+    splits: computeFullSplits(recording.samples, METERS_PER_UNIT.km).map((split, index) => ({
+      km: index + 1,
+      seconds: Math.round(split.durationS),
+    })),
   };
 }

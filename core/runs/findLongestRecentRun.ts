@@ -1,14 +1,14 @@
 import maxBy from 'lodash/maxBy';
-import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
+import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { getLocalDate } from '@/core/calendar/timestamp';
-import { RECENT_DAY_COUNT } from '@/core/plan/runLimits';
+import { getRecentStartDate } from '@/core/plan/recentTraining';
 import { type RunSummary } from './schema';
 
 export function findLongestRecentRun<Run extends Pick<RunSummary, 'start' | 'distanceM'>>(
   runs: Run[],
   today: CalendarDate,
 ): Run | undefined {
-  const firstDate = addDays(today, -RECENT_DAY_COUNT);
-  const recentRuns = runs.filter((run) => getLocalDate(run.start) >= firstDate);
+  const recentStartDate = getRecentStartDate(today);
+  const recentRuns = runs.filter((run) => getLocalDate(run.start) >= recentStartDate);
   return maxBy(recentRuns, (run) => run.distanceM);
 }

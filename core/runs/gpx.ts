@@ -1,14 +1,13 @@
 import XmlBuilder from 'fast-xml-builder';
 import round from 'lodash/round';
 import { getLocalDate } from '@/core/calendar/timestamp';
+import { COORDINATE_DECIMAL_COUNT } from '@/core/tracking/geodesy';
 import { translate } from '@/i18n';
 import { splitRouteAtPauses } from './analysis/continuousSegments';
 import { findNearestInTime } from './analysis/timeline';
 import { convertToEpochMs } from './clockTime';
 import { type RoutePoint, type RunRecord } from './schema';
 
-/** About 11 cm. */
-const COORDINATE_DECIMAL_COUNT = 6;
 const ROOT_END_TAG = '</gpx>';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';

@@ -1,4 +1,5 @@
 import { bisector, min } from 'd3-array';
+import { type PaceUpdate } from '@/core/pace/paceUpdate';
 import { RACE_DISTANCES_M } from '@/core/pace/racePace';
 import { MIN_FIVE_K_SECONDS } from '@/core/pace/schema';
 import { listContinuousSegments } from './analysis/continuousSegments';
@@ -8,11 +9,6 @@ import { type DistanceSample, type RunRecord } from './schema';
 const FIVE_K_M = RACE_DISTANCES_M['5k'];
 
 const distanceBisector = bisector((sample: DistanceSample) => sample.distanceM);
-
-interface MeasuredFiveK {
-  durationS: number;
-  source: 'trial' | 'run';
-}
 
 /** Returns the duration of the fastest `distanceM` in `samples`, or null if they cover less. */
 export function findFastestSegmentDurationS(
@@ -47,7 +43,7 @@ function findTrialDurationS({ kind, stepResults }: RunRecord): number | undefine
  * Returns the time of a completed trial, or else of the fastest 5K that GPS measured without a
  * break. A time under 15:00 is taken for a ride or a GPS fault, and is ignored.
  */
-export function measureFiveK(run: RunRecord): MeasuredFiveK | null {
+export function measureFiveK(run: RunRecord): Omit<PaceUpdate, 'runId'> | null {
   const trialDurationS = findTrialDurationS(run);
   const isTrial = trialDurationS !== undefined;
   const durationsS = isTrial

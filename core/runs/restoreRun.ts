@@ -1,12 +1,12 @@
 import { cumsum, pairs, sum } from 'd3-array';
 import clamp from 'lodash/clamp';
 import uniqBy from 'lodash/uniqBy';
+import { MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { getDistanceM } from '@/core/tracking/geodesy';
 import { findNearestInTime } from './analysis/timeline';
-import { RUN_START } from './computeSplits';
 import { createRunRecord } from './createRunRecord';
 import { type RunMetadata } from './healthMetadata';
-import { type DistanceSample, type RoutePoint, type RunRecord } from './schema';
+import { type DistanceSample, type RoutePoint, RUN_START, type RunRecord } from './schema';
 
 /** Distance samples that add up to less than this share of the workout are incomplete. */
 const MIN_SAMPLED_FRACTION = 0.99;
@@ -36,7 +36,7 @@ function convertToElapsedS(recording: HealthRecording, epochMs: number): number 
     pauses,
     (pause) => clamp(instantMs, pause.startEpochMs, pause.endEpochMs) - pause.startEpochMs,
   );
-  return (instantMs - startEpochMs - pausedMs) / 1000;
+  return (instantMs - startEpochMs - pausedMs) / MS_PER_SECOND;
 }
 
 function accumulateDistanceSamples(recording: HealthRecording): DistanceSample[] {
@@ -99,7 +99,7 @@ export function restoreRun(recording: HealthRecording): RunRecord {
     })),
     pauses: recording.pauses.map(({ startEpochMs, endEpochMs }) => ({
       elapsedS: convertToElapsedS(recording, startEpochMs),
-      durationS: (endEpochMs - startEpochMs) / 1000,
+      durationS: (endEpochMs - startEpochMs) / MS_PER_SECOND,
     })),
     stepResults: [],
     cues: [],

@@ -71,3 +71,5 @@ export type SpokenCue = z.infer<typeof spokenCueSchema>;
 export type RunSummary = z.infer<typeof runSummarySchema>;
 export type RunDetails = z.infer<typeof runDetailsSchema>;
 export type RunRecord = z.infer<typeof runRecordSchema>;
+
+export const RUN_START: DistanceSample = { elapsedS: 0, distanceM: 0 };

@@ -1,5 +1,5 @@
-import attempt from 'lodash/attempt';
 import * as z from 'zod/mini';
+import { parseJson } from '@/core/format/parseJson';
 
 export type VersionedResult<Data> =
   { success: true; data: Data } | { success: false; error: 'newerVersion' | 'unreadable' };
@@ -15,7 +15,7 @@ export function parseVersionedJson<Data>(
   schema: z.ZodMiniType<Data>,
   supportedVersion: number,
 ): VersionedResult<Data> {
-  const value = attempt((): unknown => JSON.parse(text));
+  const value = parseJson(text);
   const result = schema.safeParse(value);
   if (result.success) return { success: true, data: result.data };
   const version = versionSchema.safeParse(value).data?.version ?? supportedVersion;

@@ -37,6 +37,10 @@ export function createEmptyTrainingData(units: Units): TrainingData {
   };
 }
 
+export function getFiveKSeconds({ paceProfile }: Pick<TrainingData, 'paceProfile'>): number | null {
+  return paceProfile?.fiveKSeconds ?? null;
+}
+
 /** Settings do not count, because Onboarding can change them before iCloud has answered. */
 export function isFreshInstall({ editTimes, paceProfile, deletedRunIds }: TrainingData): boolean {
   return editTimes.program === null && paceProfile === null && deletedRunIds.length === 0;

@@ -3,6 +3,9 @@ import CheapRuler from 'cheap-ruler';
 /** The mean radius, for map projections. */
 export const EARTH_RADIUS_M = 6_371_008.8;
 
+/** The precision of a stored or exported coordinate, about 0.1 m. */
+export const COORDINATE_DECIMAL_COUNT = 6;
+
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Latitude and longitude in degrees. */

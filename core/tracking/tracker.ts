@@ -1,3 +1,4 @@
+import { METERS_PER_UNIT } from '@/core/format/units';
 import { MIN_MOVING_SPEED_MPS, type SampleDelta } from './displacement';
 import { accumulateDistance, bridgeGap, type DistanceState, startChord } from './distance';
 import { getOffset, type Position } from './geodesy';
@@ -84,7 +85,7 @@ function trackDelta(state: TrackerState, sample: LocationSample, delta: SampleDe
     distance.distanceM > state.distanceM && !endsAtOutlier(window, state.position?.elapsedS ?? 0);
   return {
     ...distance,
-    paceSecondsPerKm: isMoving ? 1000 / speedMps : null,
+    paceSecondsPerKm: isMoving ? METERS_PER_UNIT.km / speedMps : null,
     position: isTrusted ? lastSample : state.position,
     lastSample,
     window,

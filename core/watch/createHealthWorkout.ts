@@ -1,9 +1,8 @@
 import round from 'lodash/round';
-import { getEpochMs } from '@/core/calendar/timestamp';
+import { getEpochMs, MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { convertToEpochMs } from '@/core/runs/clockTime';
-import { RUN_START } from '@/core/runs/computeSplits';
 import { createHealthMetadata } from '@/core/runs/healthMetadata';
-import { type DistanceSample } from '@/core/runs/schema';
+import { type DistanceSample, RUN_START } from '@/core/runs/schema';
 import { type HealthWorkout } from './protocol/effects';
 import { type AssembledRun } from './storage/assembleRun';
 
@@ -31,7 +30,7 @@ export function createHealthWorkout(record: AssembledRun): HealthWorkout {
     const before = samples[index - 1] ?? RUN_START;
     const endEpochMs = convertToEpochMs(record, after.elapsedS);
     return {
-      startEpochMs: endEpochMs - Math.floor((after.elapsedS - before.elapsedS) * 1000),
+      startEpochMs: endEpochMs - Math.floor((after.elapsedS - before.elapsedS) * MS_PER_SECOND),
       endEpochMs,
       distanceM: round(after.distanceM - before.distanceM, DISTANCE_DECIMAL_COUNT),
     };
@@ -44,7 +43,7 @@ export function createHealthWorkout(record: AssembledRun): HealthWorkout {
     endEpochMs: convertToEpochMs(record, (samples.at(-1) ?? RUN_START).elapsedS),
     pauses: pauses.map(({ elapsedS, durationS }) => ({
       startEpochMs: convertToEpochMs(record, elapsedS),
-      endEpochMs: convertToEpochMs(record, elapsedS) + durationS * 1000,
+      endEpochMs: convertToEpochMs(record, elapsedS) + durationS * MS_PER_SECOND,
     })),
     distanceSamples: distanceSamples.filter(({ distanceM }) => distanceM > 0),
     route: route.map(({ t, ...point }) => ({ ...point, epochMs: convertToEpochMs(record, t) })),

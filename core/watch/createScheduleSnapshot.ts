@@ -3,12 +3,13 @@ import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
 import { formatSpokenDistance, formatSpokenDuration } from '@/core/cues/spokenQuantities';
 import { formatDate } from '@/core/format/date';
 import { getDistanceQuantity } from '@/core/format/distance';
+import { roundEstimatedDurationS } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
 import { formatQuantity } from '@/core/format/units';
 import { getDaySchedule } from '@/core/plan/daySchedule';
 import { getRestDayPurpose } from '@/core/plan/restPurpose';
 import { type Session } from '@/core/plan/schema';
-import { type TrainingData } from '@/core/sync/trainingData';
+import { getFiveKSeconds, type TrainingData } from '@/core/sync/trainingData';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { estimateWorkout } from '@/core/workout/estimates';
 import { translate } from '@/i18n';
@@ -24,12 +25,9 @@ import {
 
 const SNAPSHOT_DAY_COUNT = 42;
 
-function createWorkoutEntry(
-  session: Session,
-  { paceProfile, settings }: TrainingData,
-): SnapshotEntry {
-  const { units } = settings;
-  const fiveKSeconds = paceProfile?.fiveKSeconds ?? null;
+function createWorkoutEntry(session: Session, trainingData: TrainingData): SnapshotEntry {
+  const { units } = trainingData.settings;
+  const fiveKSeconds = getFiveKSeconds(trainingData);
   const { icon, tint, title, profile, accessibilityLabel } = createWorkoutCard(
     session,
     fiveKSeconds,
@@ -50,7 +48,7 @@ function createWorkoutEntry(
     siriAnswer: translate('watch.siri.workout', {
       kind: translate(`workout.kind.${session.kind}`),
       distance: formatSpokenDistance(distanceM, units),
-      duration: formatSpokenDuration(Math.round(durationS / 60) * 60),
+      duration: formatSpokenDuration(roundEstimatedDurationS(durationS)),
       purpose: session.purpose,
     }),
     isRelevant: true,

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/core/calendar/timestamp';
 import { type RunRecord } from '@/core/runs/schema';
 import { MESSAGE_VERSION, serializeMessage } from './messages';
 import { type Effect } from './protocol/effects';
@@ -9,7 +10,7 @@ import { deleteRunLog, parseRunLog, readRunLog } from './storage/runLog';
 import { hasTimedOut } from './timeout';
 import { keepState, type Transition } from './transition';
 
-const RESEND_INTERVAL_MS = 5 * 60_000;
+const RESEND_INTERVAL_MS = 5 * MS_PER_MINUTE;
 
 /** Returns an outbox whose runs are sent at the next opportunity. */
 export function createOutbox(runIds: string[]): WatchState['outbox'] {

@@ -9,7 +9,7 @@ import { acknowledgeRun } from './outbox';
 import { type EventOfType } from './protocol/events';
 import { startWorkout } from './screens/home';
 import { type Screen, type WatchState } from './state';
-import { writeHistory } from './storage/history';
+import { updateHistory } from './storage/history';
 import { hasTimedOut } from './timeout';
 import { receiveDocument } from './training';
 import { addEffects, chainTransitions, keepState, type Transition } from './transition';
@@ -58,8 +58,7 @@ function receiveWorkoutRequest(
   const isFresh = !hasTimedOut(getEpochMs(sentAt), MAX_AUTOSTART_AGE_MS, epochMs);
   const startsNow = isFresh && REPLACEABLE_SCREEN_NAMES.includes(state.screen.name);
   const request = { sentAt, sessionId, workout, isPending: !startsNow };
-  const history = { ...state.history, request };
-  const stored = { state: { ...state, history }, effects: [writeHistory(history)] };
+  const stored = updateHistory(state, { request });
   if (!startsNow) return stored;
   return chainTransitions(stored, (next) =>
     startWorkout(next, { workout, sessionId, isIndoor: false }, epochMs),

@@ -1,5 +1,4 @@
 import { completeSessionOfRun } from '@/core/plan/completeSessionOfRun';
-import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
 import { getEditEpochMs, getLastEditEpochMs } from '@/core/sync/editTimes';
 import { type SyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { type TrainingData } from '@/core/sync/trainingData';
@@ -7,10 +6,7 @@ import { createScheduleSnapshot } from './createScheduleSnapshot';
 import { type Effect } from './protocol/effects';
 import { type WatchState } from './state';
 import { DOCUMENT_FILE_NAME } from './storage/fileNames';
-import { writeHistory } from './storage/history';
 import { keepState, type Transition } from './transition';
-
-const MAX_SAVED_RUN_COUNT = 20;
 
 /** What puts one copy of a plan ahead of another. The phone trims the end of an oversized plan. */
 const RECENCY_CRITERIA: ((trainingData: TrainingData) => number | string)[] = [
@@ -18,10 +14,6 @@ const RECENCY_CRITERIA: ((trainingData: TrainingData) => number | string)[] = [
   ({ program }) => program?.plan.version ?? 0,
   ({ program }) => program?.plan.sessions.at(-1)?.date ?? '',
 ];
-
-export function getFiveKSeconds({ trainingData }: WatchState): number | null {
-  return trainingData.paceProfile?.fiveKSeconds ?? null;
-}
 
 /** Returns the training data in which the sessions that were run on this watch are done. */
 export function getLocalTrainingData({ trainingData, history }: WatchState): TrainingData {
@@ -60,11 +52,4 @@ export function receiveDocument(previous: WatchState, document: SyncDocument): T
     state,
     effects: [{ type: 'writeFile', fileName: DOCUMENT_FILE_NAME, text }, publishSnapshot(state)],
   };
-}
-
-export function recordSavedRun(state: WatchState, run: RunSummary): Transition {
-  const otherRuns = state.history.savedRuns.filter(({ id }) => id !== run.id);
-  const savedRuns = [...otherRuns, runSummarySchema.parse(run)];
-  const history = { ...state.history, savedRuns: savedRuns.slice(-MAX_SAVED_RUN_COUNT) };
-  return { state: { ...state, history }, effects: [writeHistory(history)] };
 }

@@ -3,13 +3,14 @@ import { formatDurationWithUnits } from '@/core/format/duration';
 import { formatQuantity, type Units } from '@/core/format/units';
 import { translate } from '@/i18n';
 import { type StepDefinition, type WorkoutKind } from './schema';
+import { isSteadyKind } from './steps';
 
 /** What the runner does in a step. It depends on the step's type and the workout's kind. */
 export type StepActivity = StepDefinition['type'] | 'surge' | 'walk';
 
 export function getStepActivity({ type }: StepDefinition, kind: WorkoutKind): StepActivity {
   if (type === 'run' && kind === 'fartlek') return 'surge';
-  if (type === 'recover' && (kind === 'easy' || kind === 'long')) return 'walk';
+  if (type === 'recover' && isSteadyKind(kind)) return 'walk';
   return type;
 }
 

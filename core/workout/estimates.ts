@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { getDistanceAtPaceM, getDurationAtPaceS } from '@/core/pace/convertPace';
 import { getMiddlePace, getPaceRange } from '@/core/pace/paceZones';
 import { predictRaceDurationS } from '@/core/pace/racePace';
 import { type Workout, type WorkoutStep } from './schema';
@@ -14,8 +15,8 @@ export interface Estimate {
 function estimateStep(step: WorkoutStep, fiveKSeconds: number | null): Estimate {
   const paceSecondsPerKm = getMiddlePace(getStepTarget(step) ?? getPaceRange('easy', fiveKSeconds));
   return step.measure === 'time'
-    ? { durationS: step.amount, distanceM: (step.amount * 1000) / paceSecondsPerKm }
-    : { distanceM: step.amount, durationS: (step.amount * paceSecondsPerKm) / 1000 };
+    ? { durationS: step.amount, distanceM: getDistanceAtPaceM(step.amount, paceSecondsPerKm) }
+    : { distanceM: step.amount, durationS: getDurationAtPaceS(step.amount, paceSecondsPerKm) };
 }
 
 /** Even without a target, a trial is at race pace, unless it is a new runner's first 5K. */

@@ -29,6 +29,8 @@ export const workoutSchema = z.object({
 
 export type WorkoutKind = z.infer<typeof workoutKindSchema>;
 
+/** The kinds without fast running. */
+export type SteadyKind = Extract<WorkoutKind, 'easy' | 'long'>;
 /** A step before its target pace is set. */
 export type StepDefinition = z.infer<typeof stepDefinitionSchema>;
 

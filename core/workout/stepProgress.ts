@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp';
-import { RUN_START } from '@/core/runs/computeSplits';
 import { interpolateDistanceM, interpolateElapsedS } from '@/core/runs/interpolation';
-import { type DistanceSample, type StepResult } from '@/core/runs/schema';
+import { type DistanceSample, RUN_START, type StepResult } from '@/core/runs/schema';
 import { type WorkoutStep } from './schema';
 
 export interface StepProgress {

@@ -1,5 +1,10 @@
 import times from 'lodash/times';
-import { type StepDefinition, type WorkoutDefinition } from './schema';
+import {
+  type SteadyKind,
+  type StepDefinition,
+  type WorkoutDefinition,
+  type WorkoutKind,
+} from './schema';
 
 export function createTimeStep(type: StepDefinition['type'], durationS: number): StepDefinition {
   return { type, measure: 'time', amount: durationS };
@@ -29,7 +34,11 @@ export function createRepeats(
   return joinWithRecoveries(runSteps, recoveryS);
 }
 
+export function isSteadyKind(kind: WorkoutKind): kind is SteadyKind {
+  return kind === 'easy' || kind === 'long';
+}
+
 /** The recoveries of an easy or long workout are walking breaks. */
 export function isRunWalk({ kind, steps }: WorkoutDefinition): boolean {
-  return (kind === 'easy' || kind === 'long') && steps.some((step) => step.type === 'recover');
+  return isSteadyKind(kind) && steps.some((step) => step.type === 'recover');
 }

@@ -1,18 +1,13 @@
-import { createTimestamp } from '@/core/calendar/timestamp';
+import { createLocalTimestamp, MS_PER_MINUTE } from '@/core/calendar/timestamp';
 import { type Clock } from './Clock';
 
-const MINUTE_MS = 60_000;
-
 export const nativeClock: Clock = {
-  getNow() {
-    const now = new Date();
-    return createTimestamp(now.getTime(), -now.getTimezoneOffset());
-  },
+  getNow: () => createLocalTimestamp(new Date()),
 
   subscribeToMinutes(listener) {
     let timer: ReturnType<typeof setTimeout>;
     function scheduleNextMinute(): void {
-      const delayMs = MINUTE_MS - (Date.now() % MINUTE_MS);
+      const delayMs = MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE);
       timer = setTimeout(() => {
         scheduleNextMinute();
         listener();

@@ -9,7 +9,7 @@ import {
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
 import orderBy from 'lodash/orderBy';
-import { createTimestamp } from '@/core/calendar/timestamp';
+import { createLocalTimestamp } from '@/core/calendar/timestamp';
 import { METERS_PER_UNIT } from '@/core/format/units';
 import { HEALTH_METADATA_KEYS, parseHealthMetadata } from '@/core/runs/healthMetadata';
 import { type Permission } from '@/services/Permission';
@@ -55,7 +55,7 @@ function createHealthRun(workout: WorkoutProxyTyped): HealthRun {
   const { uuid, startDate, duration, totalDistance } = workout;
   return {
     healthId: uuid,
-    start: createTimestamp(startDate.getTime(), -startDate.getTimezoneOffset()),
+    start: createLocalTimestamp(startDate),
     durationS: duration.quantity,
     distanceM: totalDistance?.quantity ?? 0,
   };

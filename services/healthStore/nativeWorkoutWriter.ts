@@ -4,7 +4,7 @@ import {
   WorkoutActivityType,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
-import { getEpochMs } from '@/core/calendar/timestamp';
+import { getEpochMs, MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { createHealthMetadata } from '@/core/runs/healthMetadata';
 import { type RunRecord } from '@/core/runs/schema';
 import { workoutEffortModule } from '@/modules/workout-effort/workoutEffortModule';
@@ -18,7 +18,7 @@ const ROUTE_ACCURACY_M = 10;
 
 /** The library cannot save pauses. Leaving their time out keeps the duration and the pace true. */
 function getDate(run: RunRecord, elapsedS: number): Date {
-  return new Date(getEpochMs(run.start) + elapsedS * 1000);
+  return new Date(getEpochMs(run.start) + elapsedS * MS_PER_SECOND);
 }
 
 function createLocations(run: RunRecord): LocationForSaving[] {

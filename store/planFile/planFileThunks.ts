@@ -5,6 +5,7 @@ import {
   type PlanFileResult,
 } from '@/core/planFile/parsePlanFile';
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
+import { getFiveKSeconds } from '@/core/sync/trainingData';
 import { translate } from '@/i18n';
 import { type OpenedFile } from '@/services/files/Files';
 import { withTimeout } from '@/services/withTimeout';
@@ -63,7 +64,7 @@ export function importPlan(
         }
         const program = adoptPlan({
           ...choices,
-          fiveKSeconds: paceProfile?.fiveKSeconds ?? null,
+          fiveKSeconds: getFiveKSeconds({ paceProfile }),
           longestRecentRunM: selectLongestRecentRunM(getState()),
           now,
           createId: system.createId,

@@ -1,6 +1,7 @@
 import unionBy from 'lodash/unionBy';
 import { addDays, getMonthStart } from '@/core/calendar/calendarDate';
 import { getEpochMs, getLocalDate } from '@/core/calendar/timestamp';
+import { getRecentStartDate } from '@/core/plan/recentTraining';
 import { type Transaction } from '@/services/database/Database';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
@@ -17,9 +18,6 @@ import {
 } from './runsSlice';
 import { readRunStatistics } from './runStatistics';
 import { readPeriodTotals } from './runTotals';
-
-/** 30 days, and one more because the cutoff is midnight in UTC and not in the runner's zone. */
-const RECENT_DAY_COUNT = 31;
 
 async function readListedRuns(
   transaction: Transaction,
@@ -38,7 +36,8 @@ export function loadRuns(transaction: Transaction): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
     const today = selectToday(state);
-    const recentEpochMs = getEpochMs(addDays(today, -RECENT_DAY_COUNT));
+    // One day earlier, because the cutoff is midnight in UTC and not in the runner's time zone.
+    const recentEpochMs = getEpochMs(addDays(getRecentStartDate(today), -1));
     const listed = await readListedRuns(transaction, {
       offset: 0,
       limit: selectRunListLimit(state),

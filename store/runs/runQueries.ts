@@ -1,6 +1,7 @@
+import { parseJson } from '@/core/format/parseJson';
+import { type SessionRun } from '@/core/plan/completeSessionOfRun';
 import { type RunDetails, runDetailsSchema, type RunSummary } from '@/core/runs/schema';
 import { type SqlConnection, type SqlValue } from '@/services/database/Database';
-import { parseStoredJson } from '@/store/storage/parseStoredJson';
 
 /** A run from Health lacks the step results and the cues of the watch's own recording. */
 export type RunOrigin = 'watch' | 'health';
@@ -11,9 +12,6 @@ export interface StoredRun extends Omit<RunSummary, 'sessionId'> {
   /** The `points` of an SVG polyline in the unit square, or null without a route. */
   thumbnailPoints: string | null;
 }
-
-/** A run and the session that it was recorded for. */
-type SessionRun = Pick<RunSummary, 'id' | 'sessionId' | 'start'>;
 
 const SELECT_RUNS = `
   SELECT id, kind, start, duration_s AS durationS, distance_m AS distanceM,
@@ -62,7 +60,8 @@ export async function readRunDetails(
     'SELECT json FROM run_details WHERE run_id = ?',
     [runId],
   );
-  return (row && parseStoredJson(row.json, runDetailsSchema)) ?? null;
+  if (!row) return null;
+  return runDetailsSchema.safeParse(parseJson(row.json)).data ?? null;
 }
 
 async function readIds(

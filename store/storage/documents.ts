@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
+import { parseJson } from '@/core/format/parseJson';
 import { type SqlConnection } from '@/services/database/Database';
-import { parseStoredJson } from './parseStoredJson';
 
 /** A single JSON value that is always read and written whole. */
 export interface DocumentType<Value> {
@@ -21,8 +21,8 @@ export async function readDocument<Value>(
     [key],
   );
   if (!row) return null;
-  const value = parseStoredJson(row.json, schema);
-  if (value !== undefined) return value;
+  const result = schema.safeParse(parseJson(row.json));
+  if (result.success) return result.data;
   await connection.runStatement('UPDATE OR REPLACE documents SET key = ? WHERE key = ?', [
     `damaged:${key}`,
     key,

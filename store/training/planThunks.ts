@@ -2,6 +2,7 @@ import { type FiveKTime } from '@/core/pace/schema';
 import { generateProgram, type GoalAnswers } from '@/core/plan/generateProgram';
 import { rebuildPlanAfterBreak } from '@/core/plan/rebuildPlan';
 import { getLongestRecentRunM } from '@/core/plan/recentTraining';
+import { getFiveKSeconds } from '@/core/sync/trainingData';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type AppThunk } from '@/store/createStore';
 import { commitDeviceState, writeDeviceState } from '@/store/device/deviceStorage';
@@ -22,7 +23,7 @@ export function startPlan(
         const paceProfile = newFiveKTime
           ? { ...newFiveKTime, updatedAt: now }
           : training.paceProfile;
-        const fiveKSeconds = paceProfile?.fiveKSeconds ?? null;
+        const fiveKSeconds = getFiveKSeconds({ paceProfile });
         const program = generateProgram({ answers, fiveKSeconds, now, createId: system.createId });
         return { ...training, paceProfile, program };
       }),

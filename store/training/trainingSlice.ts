@@ -1,5 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { createEmptyTrainingData, type TrainingData } from '@/core/sync/trainingData';
+import {
+  createEmptyTrainingData,
+  getFiveKSeconds,
+  type TrainingData,
+} from '@/core/sync/trainingData';
 
 export const trainingSlice = createSlice({
   name: 'training',
@@ -9,7 +13,7 @@ export const trainingSlice = createSlice({
     selectTraining: (training) => training,
     selectProgram: (training) => training.program,
     selectPaceProfile: (training) => training.paceProfile,
-    selectFiveKSeconds: (training) => training.paceProfile?.fiveKSeconds ?? null,
+    selectFiveKSeconds: (training) => getFiveKSeconds(training),
     selectSettings: (training) => training.settings,
     selectUnits: (training) => training.settings.units,
   },

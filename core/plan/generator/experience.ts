@@ -1,6 +1,6 @@
 import sortedIndex from 'lodash/sortedIndex';
 import { type Workout } from '@/core/workout/schema';
-import { isRunWalk } from '@/core/workout/steps';
+import { isRunWalk, isSteadyKind } from '@/core/workout/steps';
 import { isEasyZoneNearWalking } from '@/core/workout/targets';
 
 // The experience level rises by one with each loading week. It decides how long a runner goes
@@ -46,7 +46,7 @@ export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number 
 export function getWorkoutLevel(workout: Workout): number {
   const { kind, steps } = workout;
   if (kind === 'trial' || kind === 'race') return 0;
-  if (kind !== 'easy' && kind !== 'long') return MIN_LEVELS[kind];
+  if (!isSteadyKind(kind)) return MIN_LEVELS[kind];
   if (!isRunWalk(workout)) return CONTINUOUS_LEVEL;
   const runStep = steps.find(({ type, measure }) => type === 'run' && measure === 'time');
   return sortedIndex(RUN_WALK_STEP_DURATIONS_S, runStep?.amount ?? 0);

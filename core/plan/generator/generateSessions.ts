@@ -3,6 +3,7 @@ import { addDays } from '@/core/calendar/calendarDate';
 import { type Session } from '@/core/plan/schema';
 import { getPurposeKey, translatePurpose } from '@/core/plan/sessionPurpose';
 import { createSessionSteps } from '@/core/plan/sessionSteps';
+import { isSteadyKind } from '@/core/workout/steps';
 import { isEasyZoneNearWalking } from '@/core/workout/targets';
 import { type TranslationKey } from '@/i18n';
 import { needsComfortableTrial } from './fixedWorkouts';
@@ -39,7 +40,7 @@ function getPlannedPurposeKey({ fiveKSeconds }: Runner, workout: PlannedWorkout)
   if (kind === 'race' && isEasyZoneNearWalking(fiveKSeconds)) return 'purpose.raceRunWalk';
   if (kind === 'trial' && needsComfortableTrial(week)) return 'purpose.comfortableTrial';
   if (kind === 'trial' && week.weekIndex === 0) return 'purpose.firstTrial';
-  if (week.load.type === 'cutback' && (kind === 'easy' || kind === 'long')) {
+  if (week.load.type === 'cutback' && isSteadyKind(kind)) {
     return `purpose.${kind}.cutback`;
   }
   return getPurposeKey(workout, week.phase);

@@ -1,3 +1,4 @@
+import { METERS_PER_UNIT } from '@/core/format/units';
 import { getMiddlePace, getPaceRange, type PaceZone } from '@/core/pace/paceZones';
 import { MIN_LONGEST_RUN_M } from '@/core/plan/goalLimits';
 import { MIN_SESSION_DURATION_S } from '@/core/plan/runLimits';
@@ -42,7 +43,7 @@ export interface Runner {
 
 export function createRunner(goal: Goal, fiveKSeconds: number | null): Runner {
   function getSpeedMps(zone: PaceZone): number {
-    return 1000 / getMiddlePace(getPaceRange(zone, fiveKSeconds));
+    return METERS_PER_UNIT.km / getMiddlePace(getPaceRange(zone, fiveKSeconds));
   }
   const speedsMps = {
     easy: getSpeedMps('easy'),

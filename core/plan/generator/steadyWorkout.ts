@@ -1,5 +1,5 @@
 import { MIN_SESSION_DURATION_S } from '@/core/plan/runLimits';
-import { type StepDefinition } from '@/core/workout/schema';
+import { type SteadyKind, type StepDefinition } from '@/core/workout/schema';
 import { createDistanceStep, createTimeStep } from '@/core/workout/steps';
 import { getRunWalkStepDurationS } from './experience';
 import { roundDown } from './roundDown';
@@ -10,7 +10,7 @@ const DISTANCE_INCREMENT_M = 500;
 const WALK_STEP = createTimeStep('recover', 60);
 
 interface SteadyWorkoutRequest {
-  kind: 'easy' | 'long';
+  kind: SteadyKind;
   maxDistanceM: number;
   experienceLevel: number;
 }

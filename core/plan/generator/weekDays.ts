@@ -5,6 +5,7 @@ import { DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
 import { needsRecovery } from '@/core/plan/sessionKinds';
 import { getRaceWeekSlot, getTemplateSlot, type Slot } from '@/core/plan/weekTemplate';
 import { type WorkoutKind } from '@/core/workout/schema';
+import { isSteadyKind } from '@/core/workout/steps';
 import { isTrialWeek, listHardKinds } from './hardKinds';
 import { findDoneFirstTrial, type Timeline } from './timeline';
 import { type WeekContext } from './weekContext';
@@ -80,7 +81,7 @@ function scheduleFirstWeek(
 
   while (days.length < countFirstWeekSessions(runner.goal.daysPerWeek, templateDays.length)) {
     const { dayIndex, slot } = findBestFreeDay(templateDays, days);
-    const hasHardDay = days.some(({ kind }) => kind !== 'easy' && kind !== 'long');
+    const hasHardDay = days.some(({ kind }) => !isSteadyKind(kind));
     const day = { dayIndex, slot: slot === 'long' ? 'shortEasy' : slot };
     days.push(createTrainingDay(day, hasHardDay ? [] : hardKinds, timeline));
   }

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
-import { getSafeRunLimitM, RECENT_DAY_COUNT } from '@/core/plan/runLimits';
+import { RECENT_DAY_COUNT } from '@/core/plan/recentTraining';
+import { getSafeRunLimitM } from '@/core/plan/runLimits';
 import { isFullWeek, isTrainingRun } from '@/core/plan/sessionKinds';
 import { createTrialWorkout } from './fixedWorkouts';
 import { type Runner } from './runner';

@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { isFullWeek } from '@/core/plan/sessionKinds';
+import { type SteadyKind } from '@/core/workout/schema';
+import { isSteadyKind } from '@/core/workout/steps';
 import { createRaceWorkout, createTrialWorkout } from './fixedWorkouts';
 import { createHardWorkout } from './hardWorkout';
 import { type ScheduledWorkout, type SizedWorkout, sumDistanceM } from './sizedWorkout';
@@ -27,7 +29,7 @@ interface WorkoutContext extends WeekContext {
 
 function createSteadyRun(
   { runner, week, volume }: WorkoutContext,
-  kind: 'easy' | 'long',
+  kind: SteadyKind,
   distanceM: number,
 ): SizedWorkout {
   return createSteadyWorkout(runner, {
@@ -55,7 +57,7 @@ function createHardSessions(
   );
   const limits = { weekDistanceM: volume.totalM, typicalDistanceM, maxDistanceM };
   return days.flatMap(({ kind, dayIndex }) => {
-    if (kind === 'easy' || kind === 'long' || kind === 'race') return [];
+    if (isSteadyKind(kind) || kind === 'race') return [];
     const workout =
       kind === 'trial'
         ? createTrialWorkout(context)

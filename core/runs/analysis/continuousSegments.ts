@@ -1,8 +1,8 @@
 import { groups, pairs, range, sum } from 'd3-array';
-import { RUN_START } from '@/core/runs/computeSplits';
 import {
   type DistanceSample,
   type RoutePoint,
+  RUN_START,
   type RunDetails,
   type RunRecord,
 } from '@/core/runs/schema';

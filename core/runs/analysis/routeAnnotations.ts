@@ -1,6 +1,6 @@
 import { cumsum } from 'd3-array';
 import { formatQuantity, METERS_PER_UNIT, type Units } from '@/core/format/units';
-import { computeSplits } from '@/core/runs/computeSplits';
+import { computeFullSplits } from '@/core/runs/computeSplits';
 import { type DistanceSample } from '@/core/runs/schema';
 import { translate } from '@/i18n';
 import { getPointDistance, type Point, type ProjectedPoint } from './routeGeometry';
@@ -43,9 +43,7 @@ export function listSplitMarkers(
   units: Units,
 ): SplitMarker[] {
   const splitDistanceM = METERS_PER_UNIT[units];
-  const splits = computeSplits(samples, splitDistanceM).filter(
-    (split) => split.distanceM === splitDistanceM,
-  );
+  const splits = computeFullSplits(samples, splitDistanceM);
   const endTimesS = cumsum(splits, (split) => split.durationS);
   const interval =
     MARKER_INTERVALS.find((size) => splits.length / size <= MAX_MARKER_COUNT) ??

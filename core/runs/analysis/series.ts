@@ -1,7 +1,6 @@
 import { bisector, min, quantile, range } from 'd3-array';
-import { RUN_START } from '@/core/runs/computeSplits';
 import { getAverageHeartRateBpm } from '@/core/runs/createRunRecord';
-import { type RunDetails, type RunSample } from '@/core/runs/schema';
+import { RUN_START, type RunDetails, type RunSample } from '@/core/runs/schema';
 import { getSmoothedPace, PACE_WINDOW_S } from './smoothedPace';
 import { getDistanceAtTimeM, sliceByTime } from './timeline';
 

@@ -1,8 +1,8 @@
 import { bisector, pairs, range, sum } from 'd3-array';
 import clamp from 'lodash/clamp';
 import { getAveragePace } from '@/core/pace/averagePace';
-import { RUN_START, type Split } from '@/core/runs/computeSplits';
-import { type RunDetails } from '@/core/runs/schema';
+import { type Split } from '@/core/runs/computeSplits';
+import { RUN_START, type RunDetails } from '@/core/runs/schema';
 import { getDistanceAtTimeM, getStepEndS, type TimeRange } from './timeline';
 
 /** Long enough to average out GPS noise, and short enough to show a surge. */

@@ -1,7 +1,6 @@
 import { bisector } from 'd3-array';
-import { RUN_START } from '@/core/runs/computeSplits';
 import { interpolateDistanceM } from '@/core/runs/interpolation';
-import { type DistanceSample, type StepResult } from '@/core/runs/schema';
+import { type DistanceSample, RUN_START, type StepResult } from '@/core/runs/schema';
 
 /** Samples and route points are stored about every 3 s. A longer interval than this is a gap. */
 export const MAX_SAMPLE_INTERVAL_S = 15;

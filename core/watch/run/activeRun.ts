@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { type CueSchedule } from '@/core/cues/scheduleCues';
 import { type DistanceSample } from '@/core/runs/schema';
 import { type Settings } from '@/core/settings/schema';
@@ -44,7 +45,7 @@ export interface ActiveRun {
 }
 
 export function getElapsedS({ clock }: ActiveRun): number {
-  return clock.elapsedMs / 1000;
+  return clock.elapsedMs / MS_PER_SECOND;
 }
 
 export function getRunTotals(run: ActiveRun): DistanceSample {
@@ -66,7 +67,7 @@ export function getHeartRateBpm({ readings: { heartRate }, clock }: ActiveRun): 
 export function createLocationSample(clock: RunClock, fix: Fix): LocationSample {
   const ageMs = Math.max(0, Math.round(clock.epochMs - fix.fixEpochMs));
   return {
-    elapsedS: (clock.elapsedMs - ageMs) / 1000,
+    elapsedS: (clock.elapsedMs - ageMs) / MS_PER_SECOND,
     lat: fix.lat,
     lon: fix.lon,
     horizontalAccuracyM: fix.horizontalAccuracyM,

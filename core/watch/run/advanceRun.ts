@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { queueCue } from '@/core/cues/scheduleCues';
 import { METERS_PER_UNIT } from '@/core/format/units';
 import { findSplitBoundaries } from '@/core/runs/computeSplits';
@@ -35,7 +36,7 @@ function updateOdometer(run: ActiveRun, clock: RunClock, readings: SensorReading
   }
   const addedM = readings.pedometerM - run.readings.pedometerM;
   return addedM > 0
-    ? addPedometerDistance(run.odometer, addedM, clock.elapsedMs / 1000)
+    ? addPedometerDistance(run.odometer, addedM, clock.elapsedMs / MS_PER_SECOND)
     : run.odometer;
 }
 

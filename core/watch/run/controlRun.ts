@@ -1,7 +1,6 @@
-import { createTimestamp } from '@/core/calendar/timestamp';
+import { createTimestamp, MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { createCueSchedule } from '@/core/cues/scheduleCues';
-import { RUN_START } from '@/core/runs/computeSplits';
-import { type DistanceSample } from '@/core/runs/schema';
+import { type DistanceSample, RUN_START } from '@/core/runs/schema';
 import { type EventEnvelope } from '@/core/watch/protocol/events';
 import { createBatch } from '@/core/watch/storage/runLog';
 import { estimateEffort } from '@/core/workout/estimateEffort';
@@ -65,7 +64,7 @@ export function pauseRun(run: ActiveRun): ActiveRun {
 }
 
 export function resumeRun(run: ActiveRun, epochMs: number): ActiveRun {
-  const durationS = Math.max(0, Math.round(epochMs - run.clock.epochMs)) / 1000;
+  const durationS = Math.max(0, Math.round(epochMs - run.clock.epochMs)) / MS_PER_SECOND;
   const clock = { ...run.clock, epochMs };
   const odometer = startOdometer(getRunTotals(run), clock, run.readings);
   const pause = { elapsedS: getElapsedS(run), durationS };

@@ -1,4 +1,5 @@
 import round from 'lodash/round';
+import { COORDINATE_DECIMAL_COUNT } from '@/core/tracking/geodesy';
 import { type LoggedSample, type RunSeries } from '@/core/watch/storage/runLog';
 import { getPosition } from '@/core/workout/odometer';
 import { type StepUpdate } from '@/core/workout/stepProgress';
@@ -14,9 +15,6 @@ const POSITION_INTERVAL_S = 3;
  */
 const COARSE_POSITION_INTERVAL_S = 6;
 const COARSE_ROUTE_START_S = 2 * 3600;
-
-/** About 0.1 m. */
-const COORDINATE_DECIMAL_COUNT = 6;
 
 export function isSampleDue({ lastSampleS }: ActiveRun, elapsedS: number): boolean {
   return Math.round(elapsedS - lastSampleS) >= SAMPLE_INTERVAL_S;

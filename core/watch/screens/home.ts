@@ -1,9 +1,9 @@
+import { getFiveKSeconds } from '@/core/sync/trainingData';
 import { type EventOfType, type WatchEvent } from '@/core/watch/protocol/events';
 import { type RunSetup } from '@/core/watch/run/activeRun';
 import { type HomeScreen, type WatchState } from '@/core/watch/state';
-import { writeHistory } from '@/core/watch/storage/history';
+import { updateHistory } from '@/core/watch/storage/history';
 import { hasTimedOut } from '@/core/watch/timeout';
-import { getFiveKSeconds } from '@/core/watch/training';
 import { chainTransitions, keepState, showScreen, type Transition } from '@/core/watch/transition';
 import { QUICK_START_KINDS } from '@/core/workout/quickStart';
 import { workoutSchema } from '@/core/workout/schema';
@@ -23,7 +23,7 @@ export function startWorkout(
     sessionId,
     isIndoor,
     settings: state.trainingData.settings,
-    fiveKSeconds: getFiveKSeconds(state),
+    fiveKSeconds: getFiveKSeconds(state.trainingData),
   };
   return prepareRun(state, setup, epochMs);
 }
@@ -31,8 +31,7 @@ export function startWorkout(
 function dismissPhoneRequest(state: WatchState): Transition {
   const { request } = state.history;
   if (!request?.isPending) return keepState(state);
-  const history = { ...state.history, request: { ...request, isPending: false } };
-  return { state: { ...state, history }, effects: [writeHistory(history)] };
+  return updateHistory(state, { request: { ...request, isPending: false } });
 }
 
 /** The system suspends an app that the phone launched unless it prepares a workout session. */

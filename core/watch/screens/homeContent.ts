@@ -1,8 +1,9 @@
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { getDaySchedule } from '@/core/plan/daySchedule';
 import { type Program, type Session } from '@/core/plan/schema';
+import { getFiveKSeconds } from '@/core/sync/trainingData';
 import { type HomeScreen, type WatchState } from '@/core/watch/state';
-import { getFiveKSeconds, getLocalTrainingData } from '@/core/watch/training';
+import { getLocalTrainingData } from '@/core/watch/training';
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
 import { type Workout } from '@/core/workout/schema';
 
@@ -43,7 +44,7 @@ function getScheduledContent({ today }: WatchState, program: Program | null): Ho
 
 export function getHomeContent(state: WatchState, screen: HomeScreen): HomeContent {
   if (screen.name === 'quickStart') {
-    const workout = createQuickStartWorkout(screen.kind, getFiveKSeconds(state));
+    const workout = createQuickStartWorkout(screen.kind, getFiveKSeconds(state.trainingData));
     return { state: 'quickStart', workout, sessionId: null, purpose: null };
   }
   const { program } = getLocalTrainingData(state);

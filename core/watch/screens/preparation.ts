@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/core/calendar/timestamp';
 import { GPS_GAP_S } from '@/core/tracking/tracker';
 import { type Effect } from '@/core/watch/protocol/effects';
 import { getAction, type WatchEvent } from '@/core/watch/protocol/events';
@@ -21,7 +22,7 @@ export const COUNTDOWN_S = 3;
 /** Ticks are not aligned with the start of the countdown, so an early one is not counted. */
 const MIN_FIRST_COUNT_MS = 500;
 /** Keeps a forgotten search from draining the battery. */
-const GPS_SEARCH_TIMEOUT_MS = 10 * 60_000;
+const GPS_SEARCH_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 
 const COUNTDOWN_HAPTIC: Effect = { type: 'playHaptic', haptic: 'click' };
 
@@ -101,7 +102,7 @@ export function reduceFindingGps(
   const isGpsReady =
     event.type === 'location' &&
     isFixAccurate(event, SETTLED_FIX_ACCURACY_M) &&
-    event.epochMs - event.fixEpochMs <= GPS_GAP_S * 1000;
+    event.epochMs - event.fixEpochMs <= GPS_GAP_S * MS_PER_SECOND;
   return action === 'skip' || isGpsReady
     ? startCountdown(state, screen, event.epochMs)
     : showScreen(state, screen);

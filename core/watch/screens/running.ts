@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/core/calendar/timestamp';
 import { type Cue } from '@/core/cues/cue';
 import { type Effect } from '@/core/watch/protocol/effects';
 import { getAction, type WatchEvent } from '@/core/watch/protocol/events';
@@ -29,7 +30,7 @@ import { appendHeader, readRunLog } from '@/core/watch/storage/runLog';
 import { hasTimedOut } from '@/core/watch/timeout';
 import { addEffects, chainTransitions, showScreen, type Transition } from '@/core/watch/transition';
 
-const EVENT_TIMEOUT_MS = 5 * 60_000;
+const EVENT_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 /** Shows the run and plays its announcement. The checkpoint keeps a recovery from repeating it. */
 function commitRun(

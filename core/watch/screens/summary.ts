@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import { MS_PER_MINUTE } from '@/core/calendar/timestamp';
 import { MAX_EFFORT, MIN_EFFORT, type RunRecord } from '@/core/runs/schema';
 import { createHealthWorkout } from '@/core/watch/createHealthWorkout';
 import { enqueueRun } from '@/core/watch/outbox';
@@ -9,9 +10,10 @@ import { type RunScreen, type SummaryScreen, type WatchState } from '@/core/watc
 import { assembleRun, extendToTotals } from '@/core/watch/storage/assembleRun';
 import { DELETE_CHECKPOINT } from '@/core/watch/storage/checkpoint';
 import { getRunId } from '@/core/watch/storage/fileNames';
+import { recordSavedRun } from '@/core/watch/storage/history';
 import { appendHeader, deleteRunLog, parseRunLog, readRunLog } from '@/core/watch/storage/runLog';
 import { hasTimedOut } from '@/core/watch/timeout';
-import { publishSnapshot, recordSavedRun } from '@/core/watch/training';
+import { publishSnapshot } from '@/core/watch/training';
 import {
   addEffects,
   chainTransitions,
@@ -20,7 +22,7 @@ import {
   type Transition,
 } from '@/core/watch/transition';
 
-const AUTOSAVE_DELAY_MS = 5 * 60_000;
+const AUTOSAVE_DELAY_MS = 5 * MS_PER_MINUTE;
 const HEALTH_SAVE_TIMEOUT_MS = 20_000;
 
 /** Opens the Summary once the log of the ended run has been read. Each tick retries the read. */

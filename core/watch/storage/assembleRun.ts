@@ -1,7 +1,6 @@
-import { RUN_START } from '@/core/runs/computeSplits';
 import { createRunRecord } from '@/core/runs/createRunRecord';
 import { interpolateDistanceM } from '@/core/runs/interpolation';
-import { type DistanceSample, type RunRecord, type RunSample } from '@/core/runs/schema';
+import { type DistanceSample, RUN_START, type RunRecord, type RunSample } from '@/core/runs/schema';
 import { type LoggedRoutePoint, type LoggedSample, type RunHeader, type RunSeries } from './runLog';
 
 /** A run whose route has the accuracies that Health needs. */

@@ -1,12 +1,14 @@
 import * as z from 'zod/mini';
 import { timestampSchema } from '@/core/calendar/timestamp';
-import { runSummarySchema } from '@/core/runs/schema';
+import { type RunSummary, runSummarySchema } from '@/core/runs/schema';
 import { parseVersionedJson } from '@/core/sync/parseVersionedJson';
-import { type Effect } from '@/core/watch/protocol/effects';
+import { type WatchState } from '@/core/watch/state';
+import { type Transition } from '@/core/watch/transition';
 import { workoutSchema } from '@/core/workout/schema';
 import { HISTORY_FILE_NAME } from './fileNames';
 
 const HISTORY_VERSION = 1;
+const MAX_SAVED_RUN_COUNT = 20;
 
 const historySchema = z.object({
   version: z.literal(HISTORY_VERSION),
@@ -31,6 +33,17 @@ export function parseHistory(text = ''): History {
   return result.success ? result.data : { version: HISTORY_VERSION, savedRuns: [], request: null };
 }
 
-export function writeHistory(history: History): Effect {
-  return { type: 'writeFile', fileName: HISTORY_FILE_NAME, text: JSON.stringify(history) };
+/** Applies `changes` to the history and writes its file. */
+export function updateHistory(state: WatchState, changes: Partial<History>): Transition {
+  const history = { ...state.history, ...changes };
+  return {
+    state: { ...state, history },
+    effects: [{ type: 'writeFile', fileName: HISTORY_FILE_NAME, text: JSON.stringify(history) }],
+  };
+}
+
+export function recordSavedRun(state: WatchState, run: RunSummary): Transition {
+  const otherRuns = state.history.savedRuns.filter(({ id }) => id !== run.id);
+  const savedRuns = [...otherRuns, runSummarySchema.parse(run)].slice(-MAX_SAVED_RUN_COUNT);
+  return updateHistory(state, { savedRuns });
 }

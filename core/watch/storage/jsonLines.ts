@@ -1,5 +1,5 @@
-import attempt from 'lodash/attempt';
 import type * as z from 'zod/mini';
+import { parseJson } from '@/core/format/parseJson';
 
 /** One curly apostrophe would make QuickJS hold the whole file with two bytes per character. */
 function escapeNonAscii(json: string): string {
@@ -17,7 +17,7 @@ export function formatJsonLine(value: unknown): string {
 /** Yields the lines that match `schema`, one at a time to limit memory, and skips damaged ones. */
 export function* parseJsonLines<Line>(text: string, schema: z.ZodMiniType<Line>): Generator<Line> {
   for (const [lineText] of text.matchAll(/[^\n]+/g)) {
-    const result = schema.safeParse(attempt((): unknown => JSON.parse(lineText)));
+    const result = schema.safeParse(parseJson(lineText));
     if (result.success) yield result.data;
   }
 }

@@ -3,10 +3,10 @@ import { formatDuration } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
 import { getRestDayPurpose } from '@/core/plan/restPurpose';
 import { type Session } from '@/core/plan/schema';
+import { getFiveKSeconds } from '@/core/sync/trainingData';
 import { type HomeView, type Notice } from '@/core/watch/protocol/views';
 import { getHomeContent, type HomeContent } from '@/core/watch/screens/homeContent';
 import { type HomeScreen, type WatchState } from '@/core/watch/state';
-import { getFiveKSeconds } from '@/core/watch/training';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { QUICK_START_KINDS } from '@/core/workout/quickStart';
 import { translate } from '@/i18n';
@@ -97,7 +97,7 @@ function describeContent(
       return { card: createDoneCard(describeDoneSession(state, content.session)), purpose: null };
     default:
       return {
-        card: createWorkoutCard(content.workout, getFiveKSeconds(state), units),
+        card: createWorkoutCard(content.workout, getFiveKSeconds(state.trainingData), units),
         purpose: content.purpose,
       };
   }
