@@ -4,11 +4,11 @@ export const SERVICE_TIMEOUT_MS = 15_000;
 
 /**
  * The last part of a timeout has its own timer. The first one can expire while iOS has the app
- * suspended, and then fires before the service has had a chance to answer.
+ * suspended, and then fires on resume, before the service can respond.
  */
 const GRACE_PERIOD_MS = 5000;
 
-/** Rejects when a service does not answer, so that nothing waits for it forever. */
+/** Rejects when `serviceCall` has not settled after `timeoutMs`. */
 export function withTimeout<Result>(
   serviceCall: Promise<Result>,
   timeoutMs = SERVICE_TIMEOUT_MS,

@@ -18,7 +18,7 @@ export type Cue =
       heartRateBpm: number | null;
     };
 
-/** How long before a step's end its heads-up comes: seconds or meters, by the step's measure. */
+/** How long before a step's end its warning comes: seconds or meters, by the step's measure. */
 export const STEP_WARNING_AMOUNTS = { time: 10, distance: 100 };
 
 export function isCueEnabled(type: Cue['type'], settings: CueSettings): boolean {

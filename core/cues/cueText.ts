@@ -86,7 +86,7 @@ function describeStats(
   );
 }
 
-/** Returns the sentences that the coach speaks for `cue`. */
+/** Returns the spoken text of `cue`. */
 export function getCueText(cue: Cue, workout: Workout, units: Units): string {
   switch (cue.type) {
     case 'stepChange':

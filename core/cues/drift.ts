@@ -9,11 +9,14 @@ import { type DriftCue } from './cue';
 import { type CueContext } from './cueContext';
 
 const MARGIN_SECONDS_PER_KM = 5;
-const DRIFT_DURATION_S = 20;
+/** A shorter excursion raises no cue. */
+const MIN_EXCURSION_DURATION_S = 20;
+/** A shorter return to the target range does not end an excursion. */
 const NOISE_TOLERANCE_S = 3;
 const REPEAT_INTERVAL_S = 60;
 const STEADY_REPEAT_INTERVAL_S = 300;
-const QUIET_STEP_END_S = 15;
+/** The last part of a step raises no drift cue. */
+const STEP_END_MARGIN_S = 15;
 /** The error of a short distance, relative to the accuracy of the positions at its ends. */
 const DISTANCE_ERROR_RATIO = 0.75;
 
@@ -49,7 +52,7 @@ export const INITIAL_DRIFT_STATE: DriftState = {
   isCorrecting: false,
 };
 
-/** Returns the range that the runner is held to. Without a 5K time, targets are only estimates. */
+/** Returns null when `step` raises no drift cues. Without a 5K time, targets are estimates. */
 export function getDriftTarget(
   workout: Workout,
   step: WorkoutStep,
@@ -72,7 +75,7 @@ export function getPaceReading(context: CueContext): PaceReading | null {
     step.measure === 'time'
       ? remainingAmount
       : getDurationAtPaceS(remainingAmount, paceSecondsPerKm);
-  if (remainingS <= QUIET_STEP_END_S) return null;
+  if (remainingS <= STEP_END_MARGIN_S) return null;
   return { elapsedS, measurement, paceSecondsPerKm, accuracyM, target };
 }
 
@@ -87,7 +90,7 @@ export function getDriftDirection(
   return roundedPace < paceMin - marginSecondsPerKm ? 'fast' : null;
 }
 
-/** Times the excursion. A null `reading` (a stop, a GPS gap or no target) ends it. */
+/** Updates the excursion. A null `reading` (a stop, a GPS gap or no target) ends it. */
 export function trackDrift(state: DriftState, reading: PaceReading | null): DriftState {
   if (!reading) return { ...state, excursion: null };
   const { elapsedS, measurement } = reading;
@@ -110,14 +113,14 @@ export function trackDrift(state: DriftState, reading: PaceReading | null): Drif
 
 /** Returns when the current excursion will have lasted long enough for a cue, or Infinity. */
 export function getCorrectionTimeS({ excursion, nextCorrectionS }: DriftState): number {
-  return Math.max((excursion?.startS ?? Infinity) + DRIFT_DURATION_S, nextCorrectionS);
+  return Math.max((excursion?.startS ?? Infinity) + MIN_EXCURSION_DURATION_S, nextCorrectionS);
 }
 
 /**
- * The pace comes from the receiver's speed, so the distance covered is independent evidence. It must
- * show the same drift, and the two together more meters lost or gained than GPS error explains.
+ * The pace comes from the receiver's speed, so the distance is independent evidence. It must
+ * drift in the same direction, and the mean of both must deviate by more than the GPS error.
  */
-function isConfirmed(
+function isConfirmedByDistance(
   { direction, startMeasurement }: Excursion,
   { measurement, paceSecondsPerKm, accuracyM, target }: PaceReading,
 ): boolean {
@@ -133,7 +136,7 @@ function isConfirmed(
   return deviationM > DISTANCE_ERROR_RATIO * accuracyM;
 }
 
-/** Returns the drift cue that is true now. It is never queued, so it cannot become stale. */
+/** Returns the drift cue that applies now. It is never queued, so it cannot become stale. */
 export function findDriftCue(state: DriftState, reading: PaceReading): DriftCue | null {
   const { excursion, isCorrecting } = state;
   const { elapsedS, paceSecondsPerKm, target } = reading;
@@ -144,7 +147,7 @@ export function findDriftCue(state: DriftState, reading: PaceReading): DriftCue 
   const isDue =
     elapsedS >= getCorrectionTimeS(state) &&
     getDriftDirection(paceSecondsPerKm, target) === excursion.direction &&
-    isConfirmed(excursion, reading);
+    isConfirmedByDistance(excursion, reading);
   if (!isDue) return null;
   return { type: excursion.direction === 'slow' ? 'speedUp' : 'easeOff', paceSecondsPerKm };
 }

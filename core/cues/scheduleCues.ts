@@ -20,7 +20,7 @@ export interface CueSchedule extends StepCueState {
   lastUtteranceS: number;
   /** Null once the runner has passed it. */
   halfwayPoint: WorkoutPoint | null;
-  /** Split and halfway cues that wait for their turn. */
+  /** Split and halfway cues that are due and not announced yet. */
   queuedCues: Cue[];
   drift: DriftState;
 }
@@ -60,7 +60,7 @@ function announceStepCue(schedule: CueSchedule, context: CueContext, cue: Cue): 
   }
   const drift = { ...schedule.drift, excursion: null, isCorrecting: false };
   const announcedStepIndex = context.stepIndex;
-  // After a GPS gap a step can be announced so late that its heads-up would follow at once.
+  // After a GPS gap a step can be announced so late that its warning would follow at once.
   const isLate = getMinTimeToStepCueS(schedule, context) < CUE_SPACING_S;
   const warnedStepIndex = isLate ? announcedStepIndex : schedule.warnedStepIndex;
   return announceCues({ ...schedule, announcedStepIndex, warnedStepIndex, drift }, context, [cue]);

@@ -37,7 +37,7 @@ function getPlannedLongestRunM(request: PlanRequest, goalChanges: Partial<Goal> 
   return getLongestRunM(planWorkouts(createRunner(calendar.goal, fiveKSeconds), timeline));
 }
 
-/** A week adds one safe step at most, so no plan closes the gap in fewer weeks than this. */
+/** A lower bound: the longest run grows by `getSafeRunLimitM` once a week at most. */
 function countMissingWeeks(longestRunM: number, requiredRunM: number): number {
   let weekCount = 0;
   for (let runM = longestRunM; runM < requiredRunM; runM = getSafeRunLimitM(runM)) weekCount += 1;
@@ -66,7 +66,7 @@ function findShorterRaceType(request: PlanRequest): RaceType {
   return halfRunM >= REQUIRED_LONGEST_RUNS_M.half ? 'half' : '10k';
 }
 
-/** Tells whether the plan for `request` builds far enough for its race, and if not, what would. */
+/** Compares the plan's longest run with what its race requires, and finds alternatives. */
 export function assessPlan(request: PlanRequest): PlanAssessment {
   validatePlanRequest(request);
   const longestRunM = getPlannedLongestRunM(request);

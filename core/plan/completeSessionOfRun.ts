@@ -8,7 +8,7 @@ import { type Plan, type Program } from './schema';
 /** A run and the session that it was recorded for. */
 export type SessionRun = Pick<RunSummary, 'id' | 'sessionId' | 'start'>;
 
-/** Moves the session only to a free date, because no other session may move unasked. */
+/** Moves the session only to a free date, because only the runner may move another session. */
 function moveToRunDate(program: Program, sessionId: string, runDate: CalendarDate): Plan {
   const option = getMoveOption(program, sessionId, runDate, runDate);
   return option.type === 'move' ? moveSession(program, sessionId, runDate, runDate) : program.plan;

@@ -3,8 +3,8 @@ import { isTrainingBreak } from './recentTraining';
 import { type Plan, type Session } from './schema';
 import { getSessionStatus } from './sessionStatus';
 
-/** A run is not worth making up after a long break, or when only the race is left. */
-function canMakeUpRun({ sessions, startDate }: Plan, today: CalendarDate): boolean {
+/** A missed session is not offered after a training break, or when only the race remains. */
+function canRescheduleMiss({ sessions, startDate }: Plan, today: CalendarDate): boolean {
   const lastActiveDate = sessions.findLast(({ status }) => status === 'done')?.date ?? startDate;
   const nextSession = sessions.find((session) => getSessionStatus(session, today) === 'planned');
   return !isTrainingBreak(lastActiveDate, today) && nextSession?.kind !== 'race';
@@ -12,7 +12,7 @@ function canMakeUpRun({ sessions, startDate }: Plan, today: CalendarDate): boole
 
 /** Returns the latest session if it was missed less than a week ago and nothing was done since. */
 export function findRecentMiss(plan: Plan, today: CalendarDate): Session | null {
-  if (!canMakeUpRun(plan, today)) return null;
+  if (!canRescheduleMiss(plan, today)) return null;
   const latestSession = plan.sessions.findLast(
     (session) => session.date <= today && getSessionStatus(session, today) !== 'planned',
   );

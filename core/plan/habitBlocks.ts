@@ -17,7 +17,7 @@ import { getLongestRecentRunM, isTrainingBreak, listFullWeekDistancesM } from '.
 import { type Program, type Session } from './schema';
 import { getPlanEndDate, getWeekIndex } from './weekCalendar';
 
-const MIN_DONE_SHARE_FOR_GROWTH = 0.75;
+const MIN_DONE_FRACTION_FOR_GROWTH = 0.75;
 const LOADING_WEEKS_PER_BLOCK = WEEKS_PER_BLOCK - 1;
 
 /** A year of history and the new block. */
@@ -40,7 +40,7 @@ function isReadyForGrowth({ program, today }: HabitRequest): boolean {
   );
   const doneSessions = dueSessions.filter(({ status }) => status === 'done');
   return (
-    doneSessions.length >= dueSessions.length * MIN_DONE_SHARE_FOR_GROWTH &&
+    doneSessions.length >= dueSessions.length * MIN_DONE_FRACTION_FOR_GROWTH &&
     doneSessions.some(({ date }) => !isTrainingBreak(date, today))
   );
 }

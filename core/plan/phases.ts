@@ -5,8 +5,8 @@ export const WEEKS_PER_BLOCK = 4;
 
 const HABIT_PHASES: Phase[] = ['base', 'build', 'build', 'base'];
 
-/** The distance of each taper week as a share of the highest week. Race week is last. */
-const TAPER_SHARES: Record<RaceType, number[]> = {
+/** The distance of each taper week as a fraction of the highest week. Race week is last. */
+const TAPER_FRACTIONS: Record<RaceType, number[]> = {
   '5k': [0.4],
   '10k': [0.4],
   half: [0.75, 0.4],
@@ -14,7 +14,7 @@ const TAPER_SHARES: Record<RaceType, number[]> = {
 };
 const MIN_WEEK_COUNT_FOR_THREE_WEEK_TAPER = 6;
 
-/** The longest useful build before the taper. Earlier weeks hold a level base. */
+/** The longest useful build before the taper. Earlier weeks stay at a plateau. */
 const FINAL_BUILD_WEEK_COUNTS: Record<RaceType, number> = {
   '5k': 11,
   '10k': 13,
@@ -22,9 +22,9 @@ const FINAL_BUILD_WEEK_COUNTS: Record<RaceType, number> = {
   marathon: 17,
 };
 
-/** Where each phase starts, as a share of the final build. */
-const BUILD_START_SHARE = 0.3;
-const PEAK_START_SHARE = 0.75;
+/** Where each phase starts, as a fraction of the final build. */
+const BUILD_START_FRACTION = 0.3;
+const PEAK_START_FRACTION = 0.75;
 
 /** The index of the first week of each part of a race plan. */
 interface PhaseBoundaries {
@@ -34,23 +34,23 @@ interface PhaseBoundaries {
   taperIndex: number;
 }
 
-export function getTaperShares(raceType: RaceType, weekCount: number): number[] {
-  const shares = TAPER_SHARES[raceType];
-  return weekCount < MIN_WEEK_COUNT_FOR_THREE_WEEK_TAPER ? shares.slice(-2) : shares;
+export function getTaperFractions(raceType: RaceType, weekCount: number): number[] {
+  const fractions = TAPER_FRACTIONS[raceType];
+  return weekCount < MIN_WEEK_COUNT_FOR_THREE_WEEK_TAPER ? fractions.slice(-2) : fractions;
 }
 
 export function getPhaseBoundaries(raceType: RaceType, weekCount: number): PhaseBoundaries {
-  const taperIndex = weekCount - getTaperShares(raceType, weekCount).length;
+  const taperIndex = weekCount - getTaperFractions(raceType, weekCount).length;
   const finalBuildIndex = Math.max(0, taperIndex - FINAL_BUILD_WEEK_COUNTS[raceType]);
-  function getPhaseStartIndex(share: number): number {
-    const weekIndex = finalBuildIndex + Math.round((taperIndex - finalBuildIndex) * share);
+  function getPhaseStartIndex(fraction: number): number {
+    const weekIndex = finalBuildIndex + Math.round((taperIndex - finalBuildIndex) * fraction);
     // A cutback week closes a phase and never opens one.
     return Math.min(isLastWeekOfBlock(weekIndex) ? weekIndex + 1 : weekIndex, taperIndex - 1);
   }
   return {
     finalBuildIndex,
-    buildIndex: getPhaseStartIndex(BUILD_START_SHARE),
-    peakIndex: getPhaseStartIndex(PEAK_START_SHARE),
+    buildIndex: getPhaseStartIndex(BUILD_START_FRACTION),
+    peakIndex: getPhaseStartIndex(PEAK_START_FRACTION),
     taperIndex,
   };
 }

@@ -4,16 +4,15 @@ import { isRunWalk } from '@/core/workout/steps';
 import { getWorkoutLevel, isContinuousFiveK } from './generator/experience';
 import { generateSessions } from './generator/generateSessions';
 import { createRunner, type Runner } from './generator/runner';
-import { addRestart, createTimeline } from './generator/timeline';
+import { addRebuildConstraints, createTimeline } from './generator/timeline';
 import { validateRunner } from './planRequest';
-import { isTrainingBreak, listFullWeekDistancesM } from './recentTraining';
-import { type Goal, type Plan, type Program, type Session } from './schema';
+import { listFullWeekDistancesM } from './recentTraining';
+import { type Goal, type Program, type Session } from './schema';
 import { isTrainingRun } from './sessionKinds';
-import { getSessionStatus } from './sessionStatus';
 import { getPlanEndDate } from './weekCalendar';
 
-/** After a break, training resumes from this share of the longest run before it. */
-const RESUMED_DISTANCE_SHARE = 0.65;
+/** After a break, training resumes from this fraction of the longest run before it. */
+const RESUMED_DISTANCE_FRACTION = 0.65;
 
 interface RebuildRequest {
   program: Program;
@@ -22,15 +21,6 @@ interface RebuildRequest {
   longestRecentRunM: number;
   today: CalendarDate;
   createId: () => string;
-}
-
-interface RebuildOfferInput {
-  plan: Plan;
-  today: CalendarDate;
-  /** The date of the latest saved run, in the plan or not. */
-  lastRunDate: CalendarDate | null;
-  /** When the runner last rebuilt the plan or dismissed the offer. */
-  lastAnswerDate: CalendarDate | null;
 }
 
 function createRebuildRunner(
@@ -69,7 +59,7 @@ export function rebuildPlan(request: RebuildRequest): Program {
 
   const calendar = { goal, startDate: plan.startDate };
   const endDate = getPlanEndDate(calendar, getLaterDate(today, plan.endDate));
-  const timeline = addRestart(createTimeline(calendar, today, endDate), keptSessions);
+  const timeline = addRebuildConstraints(createTimeline(calendar, today, endDate), keptSessions);
   const runner = createRebuildRunner(goal, fiveKSeconds, keptSessions);
   const newSessions = generateSessions(runner, timeline, id, () => createId());
 
@@ -79,21 +69,6 @@ export function rebuildPlan(request: RebuildRequest): Program {
 
 /** Rebuilds from a shorter run than `longestRecentRunM`, which precedes the break. */
 export function rebuildPlanAfterBreak(request: RebuildRequest): Program {
-  const longestRecentRunM = Math.round(request.longestRecentRunM * RESUMED_DISTANCE_SHARE);
+  const longestRecentRunM = Math.round(request.longestRecentRunM * RESUMED_DISTANCE_FRACTION);
   return rebuildPlan({ ...request, longestRecentRunM });
-}
-
-/** True after 14 days without a run or an answer to the offer, while training sessions remain. */
-export function shouldOfferRebuild(input: RebuildOfferInput): boolean {
-  const { plan, today, lastRunDate, lastAnswerDate } = input;
-  const lastDoneSession = plan.sessions.findLast(
-    ({ status, date }) => status === 'done' && date <= today,
-  );
-  const isOnBreak = [plan.startDate, lastDoneSession?.date, lastRunDate, lastAnswerDate].every(
-    (date) => !date || isTrainingBreak(date, today),
-  );
-  const hasTrainingLeft = plan.sessions.some(
-    (session) => session.kind !== 'race' && getSessionStatus(session, today) === 'planned',
-  );
-  return isOnBreak && hasTrainingLeft;
 }

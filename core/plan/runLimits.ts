@@ -7,15 +7,17 @@ import { isTrainingRun } from './sessionKinds';
 /** No session is shorter, and a session of this duration is safe for every runner. */
 export const MIN_SESSION_DURATION_S = 15 * 60;
 
-const MAX_RUN_GROWTH_SHARE = 0.1;
+const MAX_RUN_GROWTH_FRACTION = 0.1;
 const MAX_RUN_GROWTH_M = 1000;
 
 /** Returns the longest run that may follow a month whose longest was `longestRecentRunM`. */
 export function getSafeRunLimitM(longestRecentRunM: number): number {
-  return longestRecentRunM + Math.max(longestRecentRunM * MAX_RUN_GROWTH_SHARE, MAX_RUN_GROWTH_M);
+  return (
+    longestRecentRunM + Math.max(longestRecentRunM * MAX_RUN_GROWTH_FRACTION, MAX_RUN_GROWTH_M)
+  );
 }
 
-/** Tells whether a run in the seven days from the first session exceeds the runner's safe limit. */
+/** Returns whether a run within seven days of the first session exceeds the runner's safe limit. */
 export function isFirstWeekTooLong(
   { sessions }: Pick<Plan, 'sessions'>,
   longestRecentRunM: number,

@@ -39,7 +39,7 @@ const bodySchema = z.object({
   steps: z.array(z.unknown()),
 });
 
-function refuseFile(error: PlanFileError): PlanFileResult {
+function createFailure(error: PlanFileError): PlanFileResult {
   return { success: false, error };
 }
 
@@ -87,7 +87,7 @@ function validatePlan(plan: SharedPlan): PlanFileResult {
   const { goal, sessions } = plan;
   const startDate = sessions[0].date;
   const hasValidRaceDate = goal.raceDate !== null && goal.raceDate >= startDate;
-  if (goal.type !== 'habit' && !hasValidRaceDate) return refuseFile('incomplete');
+  if (goal.type !== 'habit' && !hasValidRaceDate) return createFailure('incomplete');
 
   const hasTooManyWeeks = [goal.raceDate ?? startDate, sessions[sessions.length - 1].date].some(
     (date) => countDaysBetween(startDate, date) > PLAN_FILE_LIMITS.weekCount * DAYS_PER_WEEK,
@@ -95,19 +95,19 @@ function validatePlan(plan: SharedPlan): PlanFileResult {
   const hasTooManySteps = sessions.some(
     ({ steps }) => steps.length > PLAN_FILE_LIMITS.stepsPerSession,
   );
-  if (hasTooManyWeeks || hasTooManySteps) return refuseFile('tooLarge');
+  if (hasTooManyWeeks || hasTooManySteps) return createFailure('tooLarge');
   return { success: true, data: plan };
 }
 
 function parseBody(json: unknown): PlanFileResult {
   const body = bodySchema.safeParse(json).data;
-  if (!body) return refuseFile('incomplete');
-  if (body.sessions.length > PLAN_FILE_LIMITS.sessionCount) return refuseFile('tooLarge');
+  if (!body) return createFailure('incomplete');
+  if (body.sessions.length > PLAN_FILE_LIMITS.sessionCount) return createFailure('tooLarge');
 
   const sessionRows = parseRows(body.sessions, sessionRowSchema);
   const stepRows = parseRows(body.steps, stepRowSchema);
   const sessions = sessionRows && stepRows && joinRows(sessionRows, stepRows);
-  if (!sessions) return refuseFile('incomplete');
+  if (!sessions) return createFailure('incomplete');
 
   const goal = body.goal.type === 'habit' ? { ...body.goal, raceDate: null } : body.goal;
   return validatePlan({ goal, sessions });
@@ -115,16 +115,16 @@ function parseBody(json: unknown): PlanFileResult {
 
 /** Reads the format that docs/plan-file.md describes. It never throws. */
 export function parsePlanFile(text: string): PlanFileResult {
-  if (countUtf8Bytes(text) > PLAN_FILE_LIMITS.sizeBytes) return refuseFile('tooLarge');
+  if (countUtf8Bytes(text) > PLAN_FILE_LIMITS.sizeBytes) return createFailure('tooLarge');
 
   // `trim` also removes a byte order mark.
   const jsonText = text.trim();
   const json = parseJson(jsonText);
   if (json === undefined) {
-    return refuseFile(TRUNCATED_OBJECT_PATTERN.test(jsonText) ? 'incomplete' : 'notAPlan');
+    return createFailure(TRUNCATED_OBJECT_PATTERN.test(jsonText) ? 'incomplete' : 'notAPlan');
   }
 
   const version = readVersion(json);
-  if (version > PLAN_FILE_VERSION) return refuseFile('newerVersion');
-  return version === PLAN_FILE_VERSION ? parseBody(json) : refuseFile('notAPlan');
+  if (version > PLAN_FILE_VERSION) return createFailure('newerVersion');
+  return version === PLAN_FILE_VERSION ? parseBody(json) : createFailure('notAPlan');
 }

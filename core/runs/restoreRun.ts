@@ -8,23 +8,23 @@ import { createRunRecord } from './createRunRecord';
 import { type RunMetadata } from './healthMetadata';
 import { type DistanceSample, type RoutePoint, RUN_START, type RunRecord } from './schema';
 
-/** Distance samples that add up to less than this share of the workout are incomplete. */
+/** Distance samples that add up to less than this fraction of the workout are incomplete. */
 const MIN_SAMPLED_FRACTION = 0.99;
 /** A faster leg of a route is a jump across a pause that Health has no record of. */
-const MAX_SPEED_MPS = 12;
+const MAX_LEG_SPEED_MPS = 12;
 
-export interface ClockInterval {
+export interface EpochInterval {
   startEpochMs: number;
   endEpochMs: number;
 }
 
 /** What Health holds of a run. Each list is in time order, and is empty if it cannot be read. */
-export interface HealthRecording extends ClockInterval {
+export interface HealthRecording extends EpochInterval {
   healthId: string;
   metadata: RunMetadata;
   distanceM: number;
-  pauses: ClockInterval[];
-  distanceSamples: (ClockInterval & { distanceM: number })[];
+  pauses: EpochInterval[];
+  distanceSamples: (EpochInterval & { distanceM: number })[];
   heartRates: { epochMs: number; heartRateBpm: number }[];
   route: { epochMs: number; lat: number; lon: number }[];
 }
@@ -53,7 +53,7 @@ function accumulateDistanceSamples(recording: HealthRecording): DistanceSample[]
 function distributeDistance(route: RoutePoint[], distanceM: number): DistanceSample[] {
   const legsM = pairs(route, (from, to) => {
     const legM = getDistanceM(from, to);
-    return legM > MAX_SPEED_MPS * (to.t - from.t) ? 0 : legM;
+    return legM > MAX_LEG_SPEED_MPS * (to.t - from.t) ? 0 : legM;
   });
   const routeM = sum(legsM);
   if (routeM === 0) return [];

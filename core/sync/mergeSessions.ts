@@ -30,21 +30,20 @@ function getSessionDate({ session }: SessionVersion): CalendarDate {
   return session.date;
 }
 
-/** A session that only one device has is paired with itself. The strongest winner is first. */
+/** The id breaks a tie, so that every device sorts the pairs alike. */
+function comparePairs([left]: VersionPair, [right]: VersionPair): number {
+  const [first] = orderByPrecedence(left, right, [...SESSION_CRITERIA, getSessionId]);
+  return first === left ? -1 : 1;
+}
+
+/** Sorts by descending precedence. A session that only one device has is paired with itself. */
 function pairVersions(primary: SessionVersion[], secondary: SessionVersion[]): VersionPair[] {
   const secondaryById = keyBy(secondary, getSessionId);
-  const pairs = unionBy(primary, secondary, getSessionId).map((version) =>
-    orderByPrecedence(version, secondaryById[version.session.id] ?? version, SESSION_CRITERIA),
-  );
-  const criteria = [...SESSION_CRITERIA, getSessionId];
-  return sortBy(
-    pairs,
-    criteria.map(
-      (getRank) =>
-        ([winner]: VersionPair) =>
-          getRank(winner),
-    ),
-  ).reverse();
+  return unionBy(primary, secondary, getSessionId)
+    .map((version) =>
+      orderByPrecedence(version, secondaryById[version.session.id] ?? version, SESSION_CRITERIA),
+    )
+    .sort(comparePairs);
 }
 
 function listSharedDates(versions: SessionVersion[]): CalendarDate[] {
@@ -52,9 +51,12 @@ function listSharedDates(versions: SessionVersion[]): CalendarDate[] {
   return Object.keys(sessionCounts).filter((date) => sessionCounts[date] > 1);
 }
 
-/** Returns the session to its date on the other device, or skips it when that date is taken too. */
-function revertMove([winner, loser]: VersionPair, takenDates: Set<CalendarDate>): SessionVersion {
-  const session: Session = takenDates.has(loser.session.date)
+/** Returns the session to its date on the other device, or skips it if that date is occupied. */
+function revertMove(
+  [winner, loser]: VersionPair,
+  occupiedDates: Set<CalendarDate>,
+): SessionVersion {
+  const session: Session = occupiedDates.has(loser.session.date)
     ? { ...winner.session, status: 'skipped' }
     : { ...loser.session, status: winner.session.status };
   // The later time makes the result win over the move on a device that has not merged yet.
@@ -72,21 +74,21 @@ export function mergeSessions(
 ): SessionVersion[] {
   // Sessions that already share a date on one device are not in conflict.
   const sharedDates = new Set([primary, secondary].flatMap(listSharedDates));
-  const takenDates = new Set<CalendarDate>();
+  const occupiedDates = new Set<CalendarDate>();
   const versions: SessionVersion[] = [];
   const conflicts: VersionPair[] = [];
 
   function addVersion(version: SessionVersion): void {
     versions.push(version);
-    takenDates.add(version.session.date);
+    occupiedDates.add(version.session.date);
   }
 
   for (const [winner, loser] of pairVersions(primary, secondary)) {
     const { date, status } = winner.session;
-    const isInConflict = status !== 'done' && takenDates.has(date) && !sharedDates.has(date);
+    const isInConflict = status !== 'done' && occupiedDates.has(date) && !sharedDates.has(date);
     if (isInConflict) conflicts.push([winner, loser]);
     else addVersion(winner);
   }
-  for (const pair of conflicts) addVersion(revertMove(pair, takenDates));
+  for (const pair of conflicts) addVersion(revertMove(pair, occupiedDates));
   return sortBy(versions, [getSessionDate, getSessionId]);
 }

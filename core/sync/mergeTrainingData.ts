@@ -50,7 +50,7 @@ function listSessionVersions(
 }
 
 /** Lists the sessions of `secondary` that belong in `plan`. */
-function listContributions(
+function listMergeableSessions(
   plan: Plan,
   secondary: TrainingData,
   deletedRunIds: string[],
@@ -81,7 +81,7 @@ function mergePlan(merged: TrainingData, secondary: TrainingData): TrainingData 
   if (program === null) return merged;
   const versions = mergeSessions(
     listSessionVersions(merged, deletedRunIds),
-    listContributions(program.plan, secondary, deletedRunIds),
+    listMergeableSessions(program.plan, secondary, deletedRunIds),
   );
   const sessions = versions.map(({ session }) => ({ ...session, planId: program.plan.id }));
   const plan = applyPaceProfile({ ...program.plan, sessions }, paceProfile);

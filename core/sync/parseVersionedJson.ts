@@ -8,7 +8,7 @@ const versionSchema = z.object({ version: z.number() });
 
 /**
  * Parses text from another device, which may run another release. Data from a newer release is
- * told apart from damaged data, because it must be kept for after the update.
+ * distinguished from damaged data, because it must be kept for after the update.
  */
 export function parseVersionedJson<Data>(
   text: string,

@@ -19,7 +19,7 @@ interface ChangePoint {
 
 // The sums are plain loops because this runs every second in the watch's interpreter.
 
-function averageLast(speedsMps: number[], count: number): number {
+function averageLastSpeeds(speedsMps: number[], count: number): number {
   let sumMps = 0;
   for (let index = speedsMps.length - count; index < speedsMps.length; index += 1) {
     sumMps += speedsMps[index];
@@ -35,8 +35,9 @@ function findChangePoint(speedsMps: number[], meanMps: number): ChangePoint {
   for (let recentCount = 1; recentCount < count; recentCount += 1) {
     deviationSumMps += speedsMps[count - recentCount] - meanMps;
     const explainedSquares = (deviationSumMps ** 2 * count) / (recentCount * (count - recentCount));
-    if (explainedSquares > strongest.explainedSquares)
+    if (explainedSquares > strongest.explainedSquares) {
       strongest = { recentCount, explainedSquares };
+    }
   }
   return strongest;
 }
@@ -44,7 +45,7 @@ function findChangePoint(speedsMps: number[], meanMps: number): ChangePoint {
 /** Averages the speeds after a change, without the transition once enough speeds follow it. */
 function getSettledSpeedMps(speedsMps: number[], { recentCount }: ChangePoint): number {
   const settledCount = Math.max(recentCount - TRANSITION_SAMPLE_COUNT, MIN_SETTLED_SAMPLE_COUNT);
-  return averageLast(speedsMps, Math.min(settledCount, recentCount));
+  return averageLastSpeeds(speedsMps, Math.min(settledCount, recentCount));
 }
 
 /**
@@ -58,7 +59,7 @@ export function smoothSpeeds(
   thresholds: ChangeThresholds,
 ): number {
   const { minScore, fullScore } = thresholds;
-  const meanMps = averageLast(speedsMps, speedsMps.length);
+  const meanMps = averageLastSpeeds(speedsMps, speedsMps.length);
   const changePoint = findChangePoint(speedsMps, meanMps);
   const totalSquares = speedsMps.reduce((sum, speedMps) => sum + (speedMps - meanMps) ** 2, 0);
   const noiseVariance = (totalSquares - changePoint.explainedSquares) / speedsMps.length;

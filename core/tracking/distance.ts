@@ -14,7 +14,7 @@ const MIN_CHORD_M = 9;
 /** Noisier positions need longer chords. */
 const CHORD_TO_ACCURACY_RATIO = 3;
 /** The position of a standing runner stays within this radius. */
-const MAX_DRIFT_M = 25;
+const MAX_STANDING_OFFSET_M = 25;
 
 const ZERO_OFFSET: Offset = { eastM: 0, northM: 0 };
 
@@ -41,7 +41,8 @@ export function accumulateDistance(state: DistanceState, movement: Movement): Di
   const { distanceM, chord } = state;
   const pendingOffset = addOffsets(state.pendingOffset, movement.offset);
   const pendingM = getLengthM(pendingOffset);
-  if (!movement.isMoving && pendingM <= MAX_DRIFT_M) return { distanceM, chord, pendingOffset };
+  if (!movement.isMoving && pendingM <= MAX_STANDING_OFFSET_M)
+    return { distanceM, chord, pendingOffset };
 
   const fullChordM = Math.max(MIN_CHORD_M, CHORD_TO_ACCURACY_RATIO * movement.accuracyM);
   const extendedChord = addOffsets(chord, pendingOffset);
@@ -54,10 +55,12 @@ export function accumulateDistance(state: DistanceState, movement: Movement): Di
   return { distanceM: distanceM + gainM, chord: extendedChord, pendingOffset: ZERO_OFFSET };
 }
 
-/** Counts the straight line across a GPS gap, which is the least that the runner has covered. */
+/** Counts the straight line across a GPS gap, which is a lower bound of the distance covered. */
 export function bridgeGap({ distanceM }: DistanceState, gap: Displacement): DistanceState {
   const lengthM = getLengthM(gap);
   const speedMps = getSpeedMps(gap);
-  const isDrift = speedMps < MIN_MOVING_SPEED_MPS && lengthM <= MAX_DRIFT_M;
-  return startChord(isDrift || speedMps > MAX_RUNNING_SPEED_MPS ? distanceM : distanceM + lengthM);
+  const isStanding = speedMps < MIN_MOVING_SPEED_MPS && lengthM <= MAX_STANDING_OFFSET_M;
+  return startChord(
+    isStanding || speedMps > MAX_RUNNING_SPEED_MPS ? distanceM : distanceM + lengthM,
+  );
 }

@@ -12,12 +12,12 @@ const REPORTED_SPEED_THRESHOLDS: ChangeThresholds = { minScore: 2, fullScore: 3.
 /** Chords overlap and so share their errors, which inflates the score of a change. */
 const CHORD_SPEED_THRESHOLDS: ChangeThresholds = { minScore: 2.3, fullScore: 5.3 };
 
-/** Even under an open sky, a measured speed wanders by about this much. */
+/** The error of a measured speed with ideal reception. */
 const BASE_NOISE_MPS = 0.18;
 /** The reception that degrades the position degrades the speed too. */
 const NOISE_MPS_PER_ACCURACY_M = 0.02;
 
-/** Positions replace the speed channel after this many consecutive samples without a speed. */
+/** Positions replace the reported speed after this many consecutive samples without one. */
 const MISSING_SPEED_SAMPLE_COUNT = 3;
 /** A reported speed of 0 is a receiver fault when the position moves faster than a walk. */
 const MAX_ZERO_SPEED_ERROR_MPS = 1.8;
@@ -62,20 +62,20 @@ function estimateSpeedFromPositions(window: SampleDelta[], noiseFloorMps: number
     : smoothSpeeds(speedsMps, noiseFloorMps, CHORD_SPEED_THRESHOLDS);
 }
 
-function estimateSpeedFromChannel(window: SampleDelta[], noiseFloorMps: number): number {
+function estimateSpeedFromReports(window: SampleDelta[], noiseFloorMps: number): number {
   const speedsMps = window.filter(hasValidSpeed).map((delta) => delta.reportedSpeedMps);
   return smoothSpeeds(speedsMps, noiseFloorMps, REPORTED_SPEED_THRESHOLDS);
 }
 
 /**
  * Returns the speed at the end of `window`, or null when it is unknown or the runner stands. The
- * speed channel is preferred: it comes from the Doppler shift and is less noisy than positions.
+ * reported speed is preferred: it comes from the Doppler shift and is less noisy than positions.
  */
 export function estimateSpeedMps(window: SampleDelta[], accuracyM: number): number | null {
   const noiseFloorMps = BASE_NOISE_MPS + NOISE_MPS_PER_ACCURACY_M * accuracyM;
-  const hasSpeedChannel = window.slice(-MISSING_SPEED_SAMPLE_COUNT).some(hasValidSpeed);
-  const speedMps = hasSpeedChannel
-    ? estimateSpeedFromChannel(window, noiseFloorMps)
+  const hasReportedSpeed = window.slice(-MISSING_SPEED_SAMPLE_COUNT).some(hasValidSpeed);
+  const speedMps = hasReportedSpeed
+    ? estimateSpeedFromReports(window, noiseFloorMps)
     : estimateSpeedFromPositions(window, noiseFloorMps);
   return speedMps < MIN_MOVING_SPEED_MPS ? null : speedMps;
 }

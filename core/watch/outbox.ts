@@ -50,7 +50,11 @@ export function isOutboxFile({ outbox }: WatchState, fileName: string): boolean 
 }
 
 /** The history supplies the header and the totals that a damaged log or a full disk has lost. */
-function restoreRun({ history }: WatchState, runId: string, logText: string): RunRecord | null {
+function assembleOutboxRun(
+  { history }: WatchState,
+  runId: string,
+  logText: string,
+): RunRecord | null {
   const { header, series } = parseRunLog(logText);
   const summary = history.savedRuns.find(({ id }) => id === runId);
   if (!summary) return header && assembleRun(header, series);
@@ -65,7 +69,7 @@ export function resendRun(
   { fileName, text }: EventOfType<'fileRead'>,
 ): Transition {
   const runId = getRunId(fileName);
-  const run = restoreRun(state, runId, text);
+  const run = assembleOutboxRun(state, runId, text);
   if (run) return { state, effects: [sendRun(run)] };
   return {
     state: dequeueRun(state, runId),

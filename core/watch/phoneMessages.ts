@@ -7,11 +7,11 @@ import {
 } from './messages';
 import { acknowledgeRun } from './outbox';
 import { type EventOfType } from './protocol/events';
+import { receiveDocument } from './receiveDocument';
 import { startWorkout } from './screens/home';
 import { type Screen, type WatchState } from './state';
 import { updateHistory } from './storage/history';
 import { hasTimedOut } from './timeout';
-import { receiveDocument } from './training';
 import { addEffects, chainTransitions, keepState, type Transition } from './transition';
 
 /** A request that took longer to arrive waits on the home screen instead of starting by itself. */

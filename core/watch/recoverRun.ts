@@ -14,7 +14,7 @@ import { readRunLog } from './storage/runLog';
 import { hasTimedOut } from './timeout';
 import { addEffects, showScreen, type Transition } from './transition';
 
-/** After a shorter interruption the runner is still running, so the run continues unasked. */
+/** After a shorter interruption the runner is still running, so the run resumes at once. */
 const AUTORESUME_TIMEOUT_MS = 60_000;
 
 /** Applies the sensor events since the checkpoint. Applying an event twice changes nothing. */

@@ -3,16 +3,17 @@ import { isDoubleTap } from './doubleTap';
 import { createOutbox, isOutboxFile, readDueRuns, resendRun } from './outbox';
 import { receivePhoneMessage } from './phoneMessages';
 import { getEventDate, type WatchEvent } from './protocol/events';
+import { receiveDocument } from './receiveDocument';
 import { reduceHome } from './screens/home';
 import { reduceCountdown, reduceFindingGps, reducePermissions } from './screens/preparation';
 import { reducePaused, reduceRunning } from './screens/running';
 import { reduceEnded, reduceSaving, reduceSummary } from './screens/summary';
 import { endUtterance, expireUtterance } from './speech';
 import { type HomeScreen, type WatchState } from './state';
-import { publishSnapshot, receiveDocument } from './training';
+import { publishSnapshot } from './training';
 import { chainTransitions, keepState, type Transition } from './transition';
 
-/** Handles what an event means on every screen. */
+/** Handles the events that do not depend on the screen. */
 function reduceSharedState(state: WatchState, event: WatchEvent): Transition {
   switch (event.type) {
     case 'tick':

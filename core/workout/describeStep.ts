@@ -5,6 +5,8 @@ import { translate } from '@/i18n';
 import { type StepDefinition, type WorkoutKind } from './schema';
 import { isSteadyKind } from './steps';
 
+const TRACK_DISTANCE_LIMIT_M = 2000;
+
 /** What the runner does in a step. It depends on the step's type and the workout's kind. */
 export type StepActivity = StepDefinition['type'] | 'surge' | 'walk';
 
@@ -20,7 +22,7 @@ export function getStepName(step: StepDefinition, kind: WorkoutKind): string {
 
 /** Runners count track distances in meters, also where they count other distances in miles. */
 export function isTrackDistance(distanceM: number): boolean {
-  return distanceM < 2000;
+  return distanceM < TRACK_DISTANCE_LIMIT_M;
 }
 
 /** Runners say "90 seconds", not "1 minute 30 seconds". */

@@ -69,7 +69,7 @@ export function addFix(odometer: Odometer, fix: LocationSample): Odometer {
   return { ...odometer, measurement, tracker, lastFix: fix, uncountedPedometerM: 0 };
 }
 
-/** Gives a restarted receiver time to bridge the gap before the pedometer takes over. */
+/** Delays the fallback to the pedometer by `GPS_GAP_S`, so that a restarted receiver gets a fix. */
 export function restartGpsTimeout(odometer: Odometer, elapsedS: number): Odometer {
   return { ...odometer, lastFix: odometer.lastFix && { ...odometer.lastFix, elapsedS } };
 }

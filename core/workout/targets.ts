@@ -9,11 +9,12 @@ import {
 } from './schema';
 import { isRunWalk } from './steps';
 
+const MIN_RUN_WALK_FIVE_K_SECONDS = 40 * 60;
 const NO_TARGET = { paceMin: null, paceMax: null };
 
 /** From a 5K time of 40:00 the easy zone is near walking speed and is reached only with walks. */
 export function isEasyZoneNearWalking(fiveKSeconds: number | null): boolean {
-  return fiveKSeconds !== null && fiveKSeconds >= 2400;
+  return fiveKSeconds !== null && fiveKSeconds >= MIN_RUN_WALK_FIVE_K_SECONDS;
 }
 
 function getRunStepTarget(
@@ -63,7 +64,7 @@ export interface WorkoutTarget {
   isAverage: boolean;
 }
 
-/** Returns the pace that summarizes `workout`, or null when it is run by feel. */
+/** Returns the pace that summarizes `workout`, or null when it has no target. */
 export function getWorkoutTarget(
   workout: Workout,
   fiveKSeconds: number | null,

@@ -39,7 +39,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
         connection ??= await openConnection();
         return runAtomically(connection, async (transaction) => {
           const result = await work(transaction);
-          if (!isCallerWaiting) throw new Error('work finished after the timeout');
+          if (!isCallerWaiting)
+            throw new Error('The transaction exceeded its timeout before COMMIT');
           return result;
         });
       });

@@ -38,7 +38,7 @@ function getWorkoutPermission(): Permission {
   return PERMISSIONS[authorizationStatusFor('HKWorkoutTypeIdentifier')];
 }
 
-/** A query fails until the runner has been asked. After a refusal to save, reading may still work. */
+/** A query fails while the permission is undetermined. A denial to save may allow reading. */
 function canQueryHealth(): boolean {
   return isHealthDataAvailable() && getWorkoutPermission() !== 'undetermined';
 }

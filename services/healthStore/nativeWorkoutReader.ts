@@ -5,18 +5,18 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import sortBy from 'lodash/sortBy';
 import { parseHealthMetadata } from '@/core/runs/healthMetadata';
-import { type ClockInterval, type HealthRecording, restoreRun } from '@/core/runs/restoreRun';
+import { type EpochInterval, type HealthRecording, restoreRun } from '@/core/runs/restoreRun';
 import { type RunRecord } from '@/core/runs/schema';
 
 export const NO_LIMIT = 0;
 
-function getInterval({ startDate, endDate }: { startDate: Date; endDate: Date }): ClockInterval {
+function getInterval({ startDate, endDate }: { startDate: Date; endDate: Date }): EpochInterval {
   return { startEpochMs: startDate.getTime(), endEpochMs: endDate.getTime() };
 }
 
 /** A run is paused before it is ended, so a pause that is never resumed marks its end. */
-function readTimeline(workout: WorkoutProxyTyped): ClockInterval & { pauses: ClockInterval[] } {
-  const pauses: ClockInterval[] = [];
+function readTimeline(workout: WorkoutProxyTyped): EpochInterval & { pauses: EpochInterval[] } {
+  const pauses: EpochInterval[] = [];
   let pauseDate: Date | null = null;
   for (const event of workout.events ?? []) {
     if (event.type === WorkoutEventType.pause) {

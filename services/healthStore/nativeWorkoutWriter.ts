@@ -16,7 +16,7 @@ const NOT_MEASURED = -1;
 /** A stored route is filtered already and keeps no accuracies, but Health requires one. */
 const ROUTE_ACCURACY_M = 10;
 
-/** The library cannot save pauses. Leaving their time out keeps the duration and the pace true. */
+/** The library cannot save pauses. Omitting their time keeps the duration and the pace correct. */
 function getDate(run: RunRecord, elapsedS: number): Date {
   return new Date(getEpochMs(run.start) + elapsedS * MS_PER_SECOND);
 }
@@ -48,7 +48,7 @@ export async function writeWorkout(run: RunRecord): Promise<WorkoutProxyTyped> {
       HKMetadataKeySyncVersion: SYNC_VERSION,
     },
   );
-  // The runner can refuse either of these alone, and the workout is saved all the same.
+  // Each of these has its own permission, and a denial must not fail the saved workout.
   await Promise.allSettled([
     workoutEffortModule.relateEffortScore(workout.uuid, run.effort),
     run.route.length > 0 && workout.saveWorkoutRoute(createLocations(run)),

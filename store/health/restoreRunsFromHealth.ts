@@ -77,7 +77,7 @@ function importLateRoutes(runIds: string[]): AppThunk<Promise<void>> {
 /** Imports the Pacenote workouts that this device lacks. After a failure, the next call retries. */
 export function restoreRunsFromHealth(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database, healthStore }) => {
-    // After a refusal to save, reading may still be allowed.
+    // Reading can be allowed although saving is denied.
     if (selectHealthPermission(getState()) === null) return;
     const weekStart = getCalendarWeekStart(selectToday(getState()));
     const stored = await database.runTransaction((transaction) =>

@@ -12,7 +12,7 @@ import {
 import { restoreRunsFromHealth } from './restoreRunsFromHealth';
 import { saveRunsToHealth } from './saveRunsToHealth';
 
-/** Keeps the runs in the app and in Health alike. The first read of the permission starts it. */
+/** Synchronizes the stored runs with Health. The first read of the permission starts it. */
 export function startHealthSync(context: ListenerContext): Unsubscribe[] {
   const { store, services } = context;
   const selectors = [selectHealthPermission, selectHealthRetryCount];

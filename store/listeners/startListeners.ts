@@ -11,7 +11,7 @@ import { startRequestExpiry } from '@/store/watch/startRequestExpiry';
 import { startWatchSync } from '@/store/watch/startWatchSync';
 import { type ListenerContext } from './ListenerContext';
 
-/** Starts the work that follows the state and the services. Call it once stored data is loaded. */
+/** Starts every background task. Call it after the stored data has loaded. */
 export function startListeners(context: ListenerContext): Unsubscribe {
   const subscriptions = [
     ...startDateTracking(context),

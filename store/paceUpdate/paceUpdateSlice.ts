@@ -29,7 +29,7 @@ export const { paceUpdateChanged, paceUpdatePostponed, paceUpdateReopened } =
   paceUpdateSlice.actions;
 export const { selectIsPaceUpdatePostponed } = paceUpdateSlice.selectors;
 
-/** An update is withdrawn when its run is deleted, or when the 5K time has overtaken it. */
+/** Returns null when the update's run is deleted, or when it no longer improves on the 5K time. */
 export function selectPendingPaceUpdate(state: RootState): PaceUpdate | null {
   const update = state.paceUpdate.unanswered;
   if (!update || selectTraining(state).deletedRunIds.includes(update.runId)) return null;

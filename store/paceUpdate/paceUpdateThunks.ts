@@ -33,7 +33,7 @@ function writePaceUpdate(
   };
 }
 
-/** Makes `candidate` the pending update if it deserves a prompt. */
+/** Makes `candidate` the pending update if it should be offered and outranks the pending one. */
 export function proposePaceUpdate(
   transaction: Transaction,
   candidate: PaceUpdate,

@@ -21,7 +21,7 @@ async function cancelUnexpectedReminders(notifier: Notifier, expected: Reminder[
   }
 }
 
-/** Keeps the pending reminders equal to those that the plan and the settings call for. */
+/** Keeps the pending reminders equal to those that the plan and the settings require. */
 export function startReminderSync(context: ListenerContext): Unsubscribe[] {
   const { store, services } = context;
   const { clock, notifier } = services;

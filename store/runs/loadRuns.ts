@@ -9,7 +9,7 @@ import { attemptAction } from '@/store/toast/attemptAction';
 import { readRunPage, readRunsById, readRunsSince } from './runQueries';
 import {
   RUN_PAGE_SIZE,
-  type RunBatch,
+  type LoadedRuns,
   runPageLoaded,
   runsLoaded,
   selectHasMoreRuns,
@@ -22,7 +22,7 @@ import { readPeriodTotals } from './runTotals';
 async function readListedRuns(
   transaction: Transaction,
   page: { offset: number; limit: number },
-): Promise<RunBatch> {
+): Promise<LoadedRuns> {
   const runs = await readRunPage(transaction, page);
   const oldestRun = runs.at(-1);
   if (!oldestRun) return { runs, monthTotals: {} };

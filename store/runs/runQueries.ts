@@ -73,7 +73,7 @@ async function readIds(
   return rows.map((row) => row.id);
 }
 
-/** Returns those of `runIds` that are not stored, in the same order. */
+/** Returns the `runIds` that are not stored, in the same order. */
 export function readMissingRunIds(connection: SqlConnection, runIds: string[]): Promise<string[]> {
   return readIds(
     connection,

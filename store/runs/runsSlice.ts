@@ -18,12 +18,12 @@ import { EMPTY_TOTAL, type RunTotal } from './runTotals';
 export const RUN_PAGE_SIZE = 30;
 
 /** Runs, with the totals of their months by start date. */
-export interface RunBatch {
+export interface LoadedRuns {
   runs: StoredRun[];
   monthTotals: Record<CalendarDate, RunTotal>;
 }
 
-interface HistoryState extends Pick<RunBatch, 'monthTotals'> {
+interface RunListState extends Pick<LoadedRuns, 'monthTotals'> {
   /** The Runs list shows at most this many of the newest runs. */
   listLimit: number;
   statistics: RunStatistics;
@@ -35,7 +35,7 @@ const runsAdapter = createEntityAdapter<StoredRun>({
     descending(getEpochMs(left.start), getEpochMs(right.start)) || descending(left.id, right.id),
 });
 
-const initialState = runsAdapter.getInitialState<HistoryState>({
+const initialState = runsAdapter.getInitialState<RunListState>({
   listLimit: RUN_PAGE_SIZE,
   monthTotals: {},
   statistics: {
@@ -50,7 +50,7 @@ export const runsSlice = createSlice({
   name: 'runs',
   initialState,
   reducers: {
-    runsLoaded(state, { payload }: PayloadAction<RunBatch & { statistics: RunStatistics }>) {
+    runsLoaded(state, { payload }: PayloadAction<LoadedRuns & { statistics: RunStatistics }>) {
       // Unlike `setAll`, this keeps the identity of unchanged runs, so their rows do not render.
       const loadedIds = payload.runs.map((run) => run.id);
       runsAdapter.removeMany(state, difference(state.ids, loadedIds));
@@ -58,7 +58,7 @@ export const runsSlice = createSlice({
       state.monthTotals = payload.monthTotals;
       state.statistics = payload.statistics;
     },
-    runPageLoaded(state, { payload }: PayloadAction<RunBatch>) {
+    runPageLoaded(state, { payload }: PayloadAction<LoadedRuns>) {
       runsAdapter.upsertMany(state, payload.runs);
       Object.assign(state.monthTotals, payload.monthTotals);
       state.listLimit += RUN_PAGE_SIZE;

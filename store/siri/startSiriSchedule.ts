@@ -14,7 +14,7 @@ function publishSchedule(): AppThunk<Promise<void>> {
   };
 }
 
-/** Keeps Siri's answers in step with the plan and the date. */
+/** Publishes Siri's schedule whenever the training data or the date changes. */
 export function startSiriSchedule(context: ListenerContext): Unsubscribe[] {
   return startBackgroundTask(context, {
     thunk: publishSchedule(),

@@ -1,7 +1,7 @@
 import { type Plan, type Program } from '@/core/plan/schema';
 import { type TrainingEdit } from './trainingStorage';
 
-/** Returns an edit that replaces the plan. It changes nothing without a plan, or with the same. */
+/** The edit changes nothing when there is no plan, or when `editPlan` returns the same object. */
 export function createPlanEdit(editPlan: (program: Program) => Plan): TrainingEdit {
   return (training) => {
     const { program } = training;

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { listPlanWeeks } from '@/core/plan/planWeeks';
-import { shouldOfferRebuild } from '@/core/plan/rebuildPlan';
 import { type Session } from '@/core/plan/schema';
+import { shouldOfferRebuild } from '@/core/plan/shouldOfferRebuild';
 import { findLongestRecentRun } from '@/core/runs/findLongestRecentRun';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type RootState } from '@/store/createStore';

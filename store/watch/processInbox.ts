@@ -32,14 +32,16 @@ async function acknowledgeMessage(watchLink: WatchLink, message: WatchMessage): 
 function processMessage({ id, text }: InboxMessage): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { system, watchLink }) => {
     const result = parseWatchMessage(text);
-    // A newer message waits for an update. The watch resends a run whose message was damaged.
+    // A message from a newer release stays in the inbox until this app is updated.
+    if (!result.success && result.error === 'newerVersion') return;
+
+    // A damaged message is deleted without an acknowledgement, so the watch resends its run.
     if (result.success) await dispatch(storeMessage(result.data));
-    else if (result.error === 'newerVersion') return;
     try {
       if (result.success) await acknowledgeMessage(watchLink, result.data);
       await withTimeout(watchLink.deleteInboxMessage(id));
     } catch (error) {
-      // The runner misses nothing, and the next pass over the inbox repeats both calls.
+      // No data is lost, and the next pass over the inbox repeats both calls.
       system.logError(error);
     }
   };

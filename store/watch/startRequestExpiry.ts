@@ -5,7 +5,7 @@ import { subscribeToSelector } from '@/store/listeners/subscribeToSelector';
 import { selectLoadedRuns } from '@/store/runs/runsSlice';
 import { workoutRequestChanged } from './watchSlice';
 
-/** Clears the status of the last workout sent to the watch once it is no longer news. */
+/** Clears the last workout request on foreground, on a new day and after a new run. */
 export function startRequestExpiry({ store, services }: ListenerContext): Unsubscribe[] {
   function clearRequest(): void {
     store.dispatch(workoutRequestChanged(null));

@@ -9,14 +9,14 @@ interface WorkoutRequest {
   status: RequestStatus;
 }
 
-interface WatchState {
+interface WatchLinkState {
   /** Null until the link has answered. */
   pairing: WatchPairing | null;
   /** The last workout that the runner sent to the watch. */
   request: WorkoutRequest | null;
 }
 
-const initialState: WatchState = { pairing: null, request: null };
+const initialState: WatchLinkState = { pairing: null, request: null };
 
 export const watchSlice = createSlice({
   name: 'watch',

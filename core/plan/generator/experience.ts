@@ -13,7 +13,7 @@ const RUN_WALK_STEP_DURATIONS_S = [60, 120, 180, 300, 420, 540];
 const CONTINUOUS_LEVEL = RUN_WALK_STEP_DURATIONS_S.length;
 
 /** The level from which each kind of hard session is planned. */
-export const MIN_LEVELS = {
+export const MIN_EXPERIENCE_LEVELS = {
   fartlek: CONTINUOUS_LEVEL + 1,
   tempo: CONTINUOUS_LEVEL + 3,
   intervals: CONTINUOUS_LEVEL + 6,
@@ -21,19 +21,19 @@ export const MIN_LEVELS = {
 
 /** `slowLevel` applies from a 5K time of 40:00. */
 const INITIAL_LEVELS = [
-  { minLongestRunM: 5000, level: MIN_LEVELS.intervals, slowLevel: 3 },
+  { minLongestRunM: 5000, level: MIN_EXPERIENCE_LEVELS.intervals, slowLevel: 3 },
   { minLongestRunM: 3000, level: CONTINUOUS_LEVEL, slowLevel: 2 },
   { minLongestRunM: 2000, level: 1, slowLevel: 1 },
 ];
 
 /** A 5K at this time or faster was run without walking breaks. */
-const MAX_CONTINUOUS_FIVE_K_S = 30 * 60;
+const MAX_CONTINUOUS_FIVE_K_SECONDS = 30 * 60;
 
 /** A runner with such a time and no recent distance is returning, and needs two weeks of walks. */
 const RETURNING_LEVEL = CONTINUOUS_LEVEL - 2;
 
 export function isContinuousFiveK(fiveKSeconds: number | null): boolean {
-  return fiveKSeconds !== null && fiveKSeconds <= MAX_CONTINUOUS_FIVE_K_S;
+  return fiveKSeconds !== null && fiveKSeconds <= MAX_CONTINUOUS_FIVE_K_SECONDS;
 }
 
 export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number | null): number {
@@ -46,7 +46,7 @@ export function getInitialLevel(longestRecentRunM: number, fiveKSeconds: number 
 export function getWorkoutLevel(workout: Workout): number {
   const { kind, steps } = workout;
   if (kind === 'trial' || kind === 'race') return 0;
-  if (!isSteadyKind(kind)) return MIN_LEVELS[kind];
+  if (!isSteadyKind(kind)) return MIN_EXPERIENCE_LEVELS[kind];
   if (!isRunWalk(workout)) return CONTINUOUS_LEVEL;
   const runStep = steps.find(({ type, measure }) => type === 'run' && measure === 'time');
   return sortedIndex(RUN_WALK_STEP_DURATIONS_S, runStep?.amount ?? 0);

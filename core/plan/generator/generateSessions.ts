@@ -9,7 +9,7 @@ import { type TranslationKey } from '@/i18n';
 import { needsComfortableTrial } from './fixedWorkouts';
 import { type Runner } from './runner';
 import { type ScheduledWorkout } from './sizedWorkout';
-import { isOpenDay, type Timeline } from './timeline';
+import { isPlannableDay, type Timeline } from './timeline';
 import { scheduleWeek } from './weekDays';
 import { outlineWeeks, type WeekOutline } from './weekOutline';
 import { getWeekVolume } from './weekVolume';
@@ -21,7 +21,7 @@ interface PlannedWorkout extends ScheduledWorkout {
 
 /**
  * Runs the four stages in one forward pass: outline, days, volume, workouts. A week that has
- * already begun is sized whole, so that its remaining days keep their usual share.
+ * already begun is sized whole, so that its remaining days keep their usual distances.
  */
 export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout[] {
   const plannedWeeks: PlannedWorkout[][] = [];
@@ -32,7 +32,7 @@ export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout
     const workouts = createWeekWorkouts({ ...context, volume }, days);
     plannedWeeks.push(workouts.map((workout) => ({ ...workout, week })));
   }
-  return plannedWeeks.flat().filter(({ dayIndex }) => isOpenDay(timeline, dayIndex));
+  return plannedWeeks.flat().filter(({ dayIndex }) => isPlannableDay(timeline, dayIndex));
 }
 
 function getPlannedPurposeKey({ fiveKSeconds }: Runner, workout: PlannedWorkout): TranslationKey {

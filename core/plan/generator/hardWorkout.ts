@@ -1,5 +1,5 @@
 import { createTimeStep } from '@/core/workout/steps';
-import { MIN_LEVELS } from './experience';
+import { MIN_EXPERIENCE_LEVELS } from './experience';
 import { type HardKind } from './hardKinds';
 import { createMainSet } from './mainSets';
 import { type Runner } from './runner';
@@ -7,16 +7,16 @@ import { createSizedWorkout, type SizedWorkout } from './sizedWorkout';
 import { type WeekOutline } from './weekOutline';
 
 /**
- * The fast running of a full-size session: `durationS`, or `weekShare` of the week if that is more.
- * Tempo and intervals stay a point below their limits of 10% and 8%, as rounding shortens a week.
+ * The fast running of a full-size session: the larger of `durationS` and `weekFraction` of a week.
+ * Tempo and intervals stay below their limits of 10% and 8%, because rounding shortens a week.
  */
-const FULL_WORK: Record<HardKind, { durationS: number; weekShare: number }> = {
-  tempo: { durationS: 20 * 60, weekShare: 0.09 },
-  intervals: { durationS: 16 * 60, weekShare: 0.07 },
-  fartlek: { durationS: 16 * 60, weekShare: 0.07 },
+const FULL_WORK: Record<HardKind, { durationS: number; weekFraction: number }> = {
+  tempo: { durationS: 20 * 60, weekFraction: 0.09 },
+  intervals: { durationS: 16 * 60, weekFraction: 0.07 },
+  fartlek: { durationS: 16 * 60, weekFraction: 0.07 },
 };
-const STARTING_WORK_SHARE = 0.5;
-const CUTBACK_WORK_SHARE = 0.375;
+const STARTING_WORK_FRACTION = 0.5;
+const CUTBACK_WORK_FRACTION = 0.375;
 
 /** A runner who is new to a kind of session reaches its full size after this many levels. */
 const LEVEL_COUNT_TO_FULL_WORK = 4;
@@ -44,18 +44,23 @@ interface HardWorkoutRequest {
   maxDistanceM: number;
 }
 
-function getWorkShare(kind: HardKind, week: WeekOutline): number {
+function getWorkFraction(kind: HardKind, week: WeekOutline): number {
   const { load, experienceLevel, workProgress } = week;
-  if (load.type === 'cutback') return CUTBACK_WORK_SHARE;
-  const readiness = (experienceLevel - MIN_LEVELS[kind]) / LEVEL_COUNT_TO_FULL_WORK;
-  const share = STARTING_WORK_SHARE + (1 - STARTING_WORK_SHARE) * Math.min(workProgress, readiness);
-  return load.type === 'taper' ? Math.max(share * load.share, STARTING_WORK_SHARE) : share;
+  if (load.type === 'cutback') return CUTBACK_WORK_FRACTION;
+  const readiness = (experienceLevel - MIN_EXPERIENCE_LEVELS[kind]) / LEVEL_COUNT_TO_FULL_WORK;
+  const fraction =
+    STARTING_WORK_FRACTION + (1 - STARTING_WORK_FRACTION) * Math.min(workProgress, readiness);
+  return load.type === 'taper'
+    ? Math.max(fraction * load.fraction, STARTING_WORK_FRACTION)
+    : fraction;
 }
 
 function getMaxWorkS(runner: Runner, { kind, week, weekDistanceM }: HardWorkoutRequest): number {
-  const { durationS, weekShare } = FULL_WORK[kind];
+  const { durationS, weekFraction } = FULL_WORK[kind];
   const speedMps = runner.speedsMps[kind === 'tempo' ? 'tempo' : 'intervals'];
-  return Math.max(durationS, (weekDistanceM * weekShare) / speedMps) * getWorkShare(kind, week);
+  return (
+    Math.max(durationS, (weekDistanceM * weekFraction) / speedMps) * getWorkFraction(kind, week)
+  );
 }
 
 /** Returns null when no session of this kind fits within `maxDistanceM`. */

@@ -56,7 +56,7 @@ const REPEAT_DURATIONS_S: Record<GoalType, Record<Phase, number[]>> = {
 };
 const MAX_REPEAT_S = 5 * 60;
 const TRACK_DISTANCES_M = [200, 300, 400, 600, 800, 1000, 1200, 1600];
-const INTERVAL_RECOVERY_SHARE = 0.6;
+const INTERVAL_RECOVERY_FRACTION = 0.6;
 const MIN_REPEAT_COUNT = 3;
 const MAX_REPEAT_COUNT = 10;
 
@@ -87,7 +87,7 @@ function createTempoSet({ speedsMps }: Runner, request: MainSetRequest): StepDef
 function selectRepeatM({ goal, speedsMps }: Runner, request: MainSetRequest): number {
   const { maxWorkS, maxDistanceM, week } = request;
   const variantS = selectVariant(REPEAT_DURATIONS_S[goal.type][week.phase], week.weekIndex);
-  const distancePerWorkSecondM = speedsMps.intervals + INTERVAL_RECOVERY_SHARE * speedsMps.easy;
+  const distancePerWorkSecondM = speedsMps.intervals + INTERVAL_RECOVERY_FRACTION * speedsMps.easy;
   const workS = Math.min(maxWorkS, maxDistanceM / distancePerWorkSecondM);
   const maxRepeatM = Math.min(workS / MIN_REPEAT_COUNT, MAX_REPEAT_S) * speedsMps.intervals;
   const nearestM = minBy(
@@ -102,7 +102,7 @@ function createIntervalSet(runner: Runner, request: MainSetRequest): StepDefinit
   const { maxWorkS, maxDistanceM } = request;
   const repeatM = selectRepeatM(runner, request);
   const repeatS = repeatM / speedsMps.intervals;
-  const recoveryS = Math.ceil((repeatS * INTERVAL_RECOVERY_SHARE) / 30) * 30;
+  const recoveryS = Math.ceil((repeatS * INTERVAL_RECOVERY_FRACTION) / 30) * 30;
   const recoveryM = recoveryS * speedsMps.easy;
   const repeatCount = Math.floor(
     Math.min(

@@ -1,4 +1,4 @@
-/** Keeps a floating-point error just below a multiple from costing a whole increment. */
+/** Prevents a floating-point error just below a multiple from rounding down a whole increment. */
 const TOLERANCE = 1e-9;
 
 /** Returns the largest multiple of `increment` that does not exceed `value`. */

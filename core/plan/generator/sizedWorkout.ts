@@ -14,13 +14,16 @@ export interface ScheduledWorkout extends SizedWorkout {
   dayIndex: number;
 }
 
-export function addDistance({ fiveKSeconds }: Runner, { kind, steps }: Workout): SizedWorkout {
+export function addEstimatedDistance(
+  { fiveKSeconds }: Runner,
+  { kind, steps }: Workout,
+): SizedWorkout {
   return { kind, steps, distanceM: estimateWorkout({ kind, steps }, fiveKSeconds).distanceM };
 }
 
 export function createSizedWorkout(runner: Runner, definition: WorkoutDefinition): SizedWorkout {
   const steps = applyTargets(definition, runner.fiveKSeconds);
-  return addDistance(runner, { kind: definition.kind, steps });
+  return addEstimatedDistance(runner, { kind: definition.kind, steps });
 }
 
 export function sumDistanceM(workouts: SizedWorkout[]): number {

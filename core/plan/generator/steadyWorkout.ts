@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { MIN_SESSION_DURATION_S } from '@/core/plan/runLimits';
 import { type SteadyKind, type StepDefinition } from '@/core/workout/schema';
 import { createDistanceStep, createTimeStep } from '@/core/workout/steps';
@@ -19,7 +20,7 @@ interface SteadyWorkoutRequest {
 function createRunWalkSteps(durationS: number, runStepDurationS: number): StepDefinition[] {
   const cycle = [createTimeStep('run', runStepDurationS), WALK_STEP];
   const cycleDurationS = runStepDurationS + WALK_STEP.amount;
-  const steps = Array.from({ length: durationS / cycleDurationS }, () => cycle).flat();
+  const steps = times(Math.floor(durationS / cycleDurationS), () => cycle).flat();
   const remainderS = durationS % cycleDurationS;
   return remainderS > 0 ? [...steps, createTimeStep('run', remainderS)] : steps;
 }

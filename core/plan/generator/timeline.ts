@@ -37,8 +37,8 @@ export function createTimeline(
   };
 }
 
-/** Makes `timeline` start with an easy week, and fit around the done ones of `sessions`. */
-export function addRestart(timeline: Timeline, sessions: Session[]): Timeline {
+/** Excludes hard sessions from the first week, and reserves the days of the done `sessions`. */
+export function addRebuildConstraints(timeline: Timeline, sessions: Session[]): Timeline {
   const { startDate, firstDayIndex, spans } = timeline;
   const secondWeekDayIndex = spans.at(1)?.firstDayIndex ?? Infinity;
   return {
@@ -50,7 +50,7 @@ export function addRestart(timeline: Timeline, sessions: Session[]): Timeline {
   };
 }
 
-/** Returns the trial that opened the plan, once it is done. */
+/** Returns the trial on the plan's first day, if it is done. */
 export function findDoneFirstTrial({ doneDays }: Timeline): Workout | undefined {
   return doneDays.find(({ dayIndex, kind }) => dayIndex === 0 && kind === 'trial');
 }
@@ -59,6 +59,6 @@ export function isDoneDay({ doneDays }: Timeline, dayIndex: number): boolean {
   return doneDays.some((day) => day.dayIndex === dayIndex);
 }
 
-export function isOpenDay(timeline: Timeline, dayIndex: number): boolean {
+export function isPlannableDay(timeline: Timeline, dayIndex: number): boolean {
   return dayIndex >= timeline.firstDayIndex && !isDoneDay(timeline, dayIndex);
 }

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import {
   getPhaseBoundaries,
-  getTaperShares,
+  getTaperFractions,
   isLastWeekOfBlock,
   WEEKS_PER_BLOCK,
 } from '@/core/plan/phases';
@@ -12,9 +12,11 @@ import { type Runner } from './runner';
 // Stage 1: what each week aims for, before the safety limits apply.
 
 type WeekLoad =
-  { type: 'loading' } | { type: 'cutback' } | { type: 'taper'; share: number; isRaceWeek: boolean };
+  | { type: 'loading' }
+  | { type: 'cutback' }
+  | { type: 'taper'; fraction: number; isRaceWeek: boolean };
 
-interface LoadedWeek extends WeekSpan {
+interface WeekWithLoad extends WeekSpan {
   load: WeekLoad;
 }
 
@@ -25,7 +27,7 @@ interface Progression {
   workProgress: number;
 }
 
-export interface WeekOutline extends LoadedWeek, Progression {
+export interface WeekOutline extends WeekWithLoad, Progression {
   experienceLevel: number;
 }
 
@@ -37,35 +39,35 @@ const MIN_PEAK_LONG_RUNS_M: Record<RaceType, number> = {
   marathon: 32_000,
 };
 
-/** Where training for a far-off race levels off. The share is of `Runner.maxRunM`. */
-const LEVEL_BASE = { longRunShare: 0.7, workProgress: 0.5 };
+/** The plateau before the final build. `longRunFraction` is relative to `Runner.maxRunM`. */
+const BASE_PLATEAU = { longRunFraction: 0.7, workProgress: 0.5 };
 
-/** Leaves an experienced runner room to build. It is a share of `Runner.maxRunM`. */
-const MAX_STARTING_LONG_RUN_SHARE = 0.8;
+/** Relative to `Runner.maxRunM`. Below 1, so that an experienced runner's long run still grows. */
+const MAX_STARTING_LONG_RUN_FRACTION = 0.8;
 
-/** A long run that has stopped growing cycles through these shares, by week of the block. */
-const LEVEL_CYCLE_SHARES = [0.9, 0.95, 1, 1];
+/** A long run that has stopped growing cycles through these fractions, by week of the block. */
+const PLATEAU_CYCLE_FRACTIONS = [0.9, 0.95, 1, 1];
 
-/** With no race near, the hard sessions take at least this many weeks to level off. */
-const LEVEL_WORK_WEEK_COUNT = 16;
+/** Outside the final build, `workProgress` takes at least this many weeks to reach its plateau. */
+const MIN_WEEK_COUNT_TO_PLATEAU = 16;
 
-/** The last loading weeks have full-size hard sessions, unless that takes steps above the limit. */
+/** The last loading weeks have full-size hard sessions, if `MAX_WORK_INCREMENT` allows it. */
 const FULL_WORK_WEEK_COUNT = 2;
-const MAX_WORK_STEP = 0.4;
+const MAX_WORK_INCREMENT = 0.4;
 
 function getWeekLoad({ goal }: Runner, weekIndex: number, weekCount: number): WeekLoad {
-  const taperShares = isRaceGoal(goal) ? getTaperShares(goal.type, weekCount) : [];
-  const taperIndex = weekCount - taperShares.length;
+  const taperFractions = isRaceGoal(goal) ? getTaperFractions(goal.type, weekCount) : [];
+  const taperIndex = weekCount - taperFractions.length;
   if (weekIndex >= taperIndex) {
-    const share = taperShares[weekIndex - taperIndex];
-    return { type: 'taper', share, isRaceWeek: weekIndex === weekCount - 1 };
+    const fraction = taperFractions[weekIndex - taperIndex];
+    return { type: 'taper', fraction, isRaceWeek: weekIndex === weekCount - 1 };
   }
   // The taper gives the recovery that a cutback just before it would.
-  const precedesTaper = taperShares.length > 0 && weekIndex === taperIndex - 1;
+  const precedesTaper = taperFractions.length > 0 && weekIndex === taperIndex - 1;
   return { type: isLastWeekOfBlock(weekIndex) && !precedesTaper ? 'cutback' : 'loading' };
 }
 
-function countLoadingWeeks(weeks: LoadedWeek[], lastWeekIndex = Infinity): number {
+function countLoadingWeeks(weeks: WeekWithLoad[], lastWeekIndex = Infinity): number {
   return weeks.filter(
     ({ weekIndex, load }) => weekIndex <= lastWeekIndex && load.type === 'loading',
   ).length;
@@ -75,63 +77,74 @@ function getStartingLongRunM({ longestRecentRunM, minRunM }: Runner): number {
   return Math.max(longestRecentRunM, minRunM);
 }
 
-/** Grows gently to `level` and stays there. */
-function planLevelWeeks(runner: Runner, weeks: LoadedWeek[], level: Progression): Progression[] {
+/** Grows by `runner.longRunGrowthM` in each loading week, up to `plateau`. */
+function planPlateauWeeks(
+  runner: Runner,
+  weeks: WeekWithLoad[],
+  plateau: Progression,
+): Progression[] {
   return weeks.map(({ weekIndex }) => {
     const longRunM = Math.min(
       getStartingLongRunM(runner) + runner.longRunGrowthM * countLoadingWeeks(weeks, weekIndex),
-      level.longRunM * LEVEL_CYCLE_SHARES[weekIndex % WEEKS_PER_BLOCK],
+      plateau.longRunM * PLATEAU_CYCLE_FRACTIONS[weekIndex % WEEKS_PER_BLOCK],
     );
-    const share = Math.min(weekIndex / LEVEL_WORK_WEEK_COUNT, longRunM / level.longRunM);
-    return { longRunM, workProgress: level.workProgress * share };
+    const fraction = Math.min(weekIndex / MIN_WEEK_COUNT_TO_PLATEAU, longRunM / plateau.longRunM);
+    return { longRunM, workProgress: plateau.workProgress * fraction };
   });
 }
 
-/** Grows in equal steps from `start` to the peak, which is the last loading week. */
+/** Grows in equal increments from `start` to the peak, which is the last loading week. */
 function planFinalBuild(
   runner: Runner,
   raceType: RaceType,
-  weeks: LoadedWeek[],
+  weeks: WeekWithLoad[],
   start: Progression,
 ): Progression[] {
-  const stepCount = countLoadingWeeks(weeks);
+  const loadingWeekCount = countLoadingWeeks(weeks);
   const peakM = Math.min(
-    Math.max(start.longRunM + runner.longRunGrowthM * stepCount, MIN_PEAK_LONG_RUNS_M[raceType]),
+    Math.max(
+      start.longRunM + runner.longRunGrowthM * loadingWeekCount,
+      MIN_PEAK_LONG_RUNS_M[raceType],
+    ),
     runner.maxRunM,
   );
-  const longRunStepM = (peakM - start.longRunM) / Math.max(1, stepCount);
+  const longRunIncrementM = (peakM - start.longRunM) / Math.max(1, loadingWeekCount);
 
   // Hard sessions keep their starting size until the second loading week after the base phase.
   const workWeeks = weeks.filter(({ phase }) => phase !== 'base');
-  const workStepCount = Math.max(1, countLoadingWeeks(workWeeks) - FULL_WORK_WEEK_COUNT);
-  const workStep = Math.min((1 - start.workProgress) / workStepCount, MAX_WORK_STEP);
+  const workIncrementCount = Math.max(1, countLoadingWeeks(workWeeks) - FULL_WORK_WEEK_COUNT);
+  const workIncrement = Math.min((1 - start.workProgress) / workIncrementCount, MAX_WORK_INCREMENT);
 
   return weeks.map(({ weekIndex }) => ({
-    longRunM: start.longRunM + longRunStepM * countLoadingWeeks(weeks, weekIndex),
+    longRunM: start.longRunM + longRunIncrementM * countLoadingWeeks(weeks, weekIndex),
     workProgress: clamp(
-      start.workProgress + workStep * (countLoadingWeeks(workWeeks, weekIndex) - 1),
+      start.workProgress + workIncrement * (countLoadingWeeks(workWeeks, weekIndex) - 1),
       start.workProgress,
       1,
     ),
   }));
 }
 
-function planProgression(runner: Runner, weeks: LoadedWeek[], weekCount: number): Progression[] {
+function planProgression(runner: Runner, weeks: WeekWithLoad[], weekCount: number): Progression[] {
   const { goal, maxRunM } = runner;
-  if (!isRaceGoal(goal))
-    return planLevelWeeks(runner, weeks, { longRunM: maxRunM, workProgress: 1 });
+  if (!isRaceGoal(goal)) {
+    return planPlateauWeeks(runner, weeks, { longRunM: maxRunM, workProgress: 1 });
+  }
 
   const { finalBuildIndex } = getPhaseBoundaries(goal.type, weekCount);
-  const levelBase = planLevelWeeks(
+  const plateauWeeks = planPlateauWeeks(
     runner,
     weeks.filter(({ weekIndex }) => weekIndex < finalBuildIndex),
-    { longRunM: maxRunM * LEVEL_BASE.longRunShare, workProgress: LEVEL_BASE.workProgress },
+    { longRunM: maxRunM * BASE_PLATEAU.longRunFraction, workProgress: BASE_PLATEAU.workProgress },
   );
-  const start = levelBase.at(-1) ?? {
-    longRunM: Math.min(getStartingLongRunM(runner), maxRunM * MAX_STARTING_LONG_RUN_SHARE),
+  const start = plateauWeeks.at(-1) ?? {
+    longRunM: Math.min(getStartingLongRunM(runner), maxRunM * MAX_STARTING_LONG_RUN_FRACTION),
     workProgress: 0,
   };
-  return [...levelBase, ...planFinalBuild(runner, goal.type, weeks.slice(levelBase.length), start)];
+  return [
+    ...plateauWeeks,
+    ...planFinalBuild(runner, goal.type, weeks.slice(plateauWeeks.length), start),
+  ];
 }
 
 /** `spans` are the weeks to plan, through the plan's last. */

@@ -6,7 +6,7 @@ import { isFullWeek, isTrainingRun } from '@/core/plan/sessionKinds';
 import { createTrialWorkout } from './fixedWorkouts';
 import { type Runner } from './runner';
 import { getLongestRunM, type ScheduledWorkout, sumDistanceM } from './sizedWorkout';
-import { isDoneDay, isOpenDay } from './timeline';
+import { isDoneDay, isPlannableDay } from './timeline';
 import { type WeekContext } from './weekContext';
 import { type TrainingDay } from './weekDays';
 
@@ -18,44 +18,44 @@ interface VolumeContext extends WeekContext {
 }
 
 export interface WeekVolume {
-  /** The distance to share among the week's sessions, without the race. */
+  /** The distance to distribute among the week's sessions, without the race. */
   totalM: number;
   longRunM: number;
   /** No training run of the week may be longer. */
   runLimitM: number;
 }
 
-/** The long run's largest share of a week, by `daysPerWeek`. */
-const MAX_LONG_RUN_SHARES: Record<number, number> = { 3: 0.55, 4: 0.5, 5: 0.45, 6: 0.4 };
+/** The long run's largest fraction of a week, by `daysPerWeek`. */
+const MAX_LONG_RUN_FRACTIONS: Record<number, number> = { 3: 0.55, 4: 0.5, 5: 0.45, 6: 0.4 };
 
-const MAX_WEEK_GROWTH_SHARE = 0.15;
+const MAX_WEEK_GROWTH_FRACTION = 0.15;
 const MAX_WEEK_GROWTH_M = 3000;
-const CUTBACK_SHARE = 0.8;
+const CUTBACK_FRACTION = 0.8;
 
 /** In the taper the long run shrinks more than the week does, by this factor. */
 const TAPER_LONG_RUN_FACTOR = 0.9;
 
-/** A midweek run lasts `baseDurationS` plus a share of the long run. */
-const MIDWEEK_RUN = { baseDurationS: 30 * 60, longRunShare: 0.18 };
+/** A midweek run lasts `baseDurationS` plus a fraction of the long run. */
+const MIDWEEK_RUN = { baseDurationS: 30 * 60, longRunFraction: 0.18 };
 
-/** The average midweek run's largest share of the long run, by `daysPerWeek`. */
-const MAX_MIDWEEK_RUN_SHARES: Record<number, number> = { 3: 0.75, 4: 0.72, 5: 0.66, 6: 0.6 };
+/** The average midweek run's largest fraction of the long run, by `daysPerWeek`. */
+const MAX_MIDWEEK_RUN_FRACTIONS: Record<number, number> = { 3: 0.75, 4: 0.72, 5: 0.66, 6: 0.6 };
 
-/** Covers what rounding takes from the midweek runs, which would otherwise limit the long run. */
+/** Compensates for rounding the midweek runs down, which would otherwise limit the long run. */
 const ROUNDING_MARGIN_M = 500;
 
 /** Returns the longest long run that the week's other sessions, of `otherRunsM` in all, allow. */
 export function getBalancedLongRunM({ goal }: Runner, otherRunsM: number): number {
-  const share = MAX_LONG_RUN_SHARES[goal.daysPerWeek];
-  return (otherRunsM * share) / (1 - share);
+  const fraction = MAX_LONG_RUN_FRACTIONS[goal.daysPerWeek];
+  return (otherRunsM * fraction) / (1 - fraction);
 }
 
 function getMidweekRunM({ goal, speedsMps, minRunM }: Runner, longRunM: number): number {
   const typicalM = Math.min(
-    MIDWEEK_RUN.baseDurationS * speedsMps.easy + longRunM * MIDWEEK_RUN.longRunShare,
-    longRunM * MAX_MIDWEEK_RUN_SHARES[goal.daysPerWeek],
+    MIDWEEK_RUN.baseDurationS * speedsMps.easy + longRunM * MIDWEEK_RUN.longRunFraction,
+    longRunM * MAX_MIDWEEK_RUN_FRACTIONS[goal.daysPerWeek],
   );
-  const minWeekM = longRunM / MAX_LONG_RUN_SHARES[goal.daysPerWeek] + ROUNDING_MARGIN_M;
+  const minWeekM = longRunM / MAX_LONG_RUN_FRACTIONS[goal.daysPerWeek] + ROUNDING_MARGIN_M;
   return Math.max(typicalM, (minWeekM - longRunM) / (goal.daysPerWeek - 1), minRunM);
 }
 
@@ -74,7 +74,7 @@ function getRunLimitM({ runner, week, timeline, earlierWeeks }: VolumeContext): 
   const recentWorkouts = earlierWeeks
     .slice(-Math.ceil(RECENT_DAY_COUNT / DAYS_PER_WEEK))
     .flat()
-    .filter(({ dayIndex }) => dayIndex >= windowDayIndex && isOpenDay(timeline, dayIndex));
+    .filter(({ dayIndex }) => dayIndex >= windowDayIndex && isPlannableDay(timeline, dayIndex));
   const beforePlanM = windowDayIndex <= timeline.firstDayIndex ? runner.longestRecentRunM : 0;
   const longestM = Math.max(getLongestRunM(recentWorkouts), beforePlanM);
   return Math.min(getSafeRunLimitM(longestM), runner.maxRunM);
@@ -83,14 +83,16 @@ function getRunLimitM({ runner, week, timeline, earlierWeeks }: VolumeContext): 
 function getWeekLimitM({ runner, timeline, earlierWeeks }: VolumeContext): number {
   const fullWeeks = earlierWeeks
     .map((week) =>
-      week.filter(({ dayIndex }) => isOpenDay(timeline, dayIndex) || isDoneDay(timeline, dayIndex)),
+      week.filter(
+        ({ dayIndex }) => isPlannableDay(timeline, dayIndex) || isDoneDay(timeline, dayIndex),
+      ),
     )
     .filter((week) => isFullWeek(runner.goal, week));
   const distancesM =
     fullWeeks.length > 0 ? fullWeeks.map(sumDistanceM) : runner.earlierWeekDistancesM;
   if (distancesM.length === 0) return Infinity;
   const highestM = Math.max(...distancesM);
-  return highestM + Math.max(highestM * MAX_WEEK_GROWTH_SHARE, MAX_WEEK_GROWTH_M);
+  return highestM + Math.max(highestM * MAX_WEEK_GROWTH_FRACTION, MAX_WEEK_GROWTH_M);
 }
 
 function getLoadingVolume(context: VolumeContext): WeekVolume {
@@ -101,7 +103,7 @@ function getLoadingVolume(context: VolumeContext): WeekVolume {
   const longRunM = Math.min(
     week.longRunM,
     runLimitM,
-    (weekLimitM - ROUNDING_MARGIN_M) * MAX_LONG_RUN_SHARES[runner.goal.daysPerWeek],
+    (weekLimitM - ROUNDING_MARGIN_M) * MAX_LONG_RUN_FRACTIONS[runner.goal.daysPerWeek],
   );
   return { totalM: Math.min(getLoadingWeekM(context, longRunM), weekLimitM), longRunM, runLimitM };
 }
@@ -123,14 +125,14 @@ export function getWeekVolume(context: VolumeContext): WeekVolume {
   if (load.type === 'taper') {
     const { totalM, longRunM, runLimitM } = getPeakVolume(context);
     // Race week has no long run, so there `longRunM` only bounds the other sessions.
-    const longRunShare = load.isRaceWeek ? 1 : load.share * TAPER_LONG_RUN_FACTOR;
-    return { totalM: totalM * load.share, longRunM: longRunM * longRunShare, runLimitM };
+    const longRunFraction = load.isRaceWeek ? 1 : load.fraction * TAPER_LONG_RUN_FACTOR;
+    return { totalM: totalM * load.fraction, longRunM: longRunM * longRunFraction, runLimitM };
   }
   const previousWeek = context.earlierWeeks.at(-1);
   if (load.type === 'cutback' && previousWeek) {
     return {
-      totalM: sumDistanceM(previousWeek) * CUTBACK_SHARE,
-      longRunM: getLongestRunM(previousWeek) * CUTBACK_SHARE,
+      totalM: sumDistanceM(previousWeek) * CUTBACK_FRACTION,
+      longRunM: getLongestRunM(previousWeek) * CUTBACK_FRACTION,
       runLimitM: getRunLimitM(context),
     };
   }

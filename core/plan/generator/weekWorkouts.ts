@@ -11,16 +11,16 @@ import { type WeekContext } from './weekContext';
 import { type TrainingDay } from './weekDays';
 import { getBalancedLongRunM, type WeekVolume } from './weekVolume';
 
-// Stage 4: shares a week's distance among its hard sessions, its easy runs and its long run.
+// Stage 4: distributes a week's distance among its hard sessions, its easy runs and its long run.
 
 /** The distance of a hard session, as a multiple of the week's average midweek run. */
 const HARD_SESSION_FACTORS = { typical: 1.12, max: 1.35 };
 
-/** Shares of the long run, which keep it the longest of the week. */
-const MAX_HARD_SESSION_SHARE = 0.95;
-const MAX_EASY_RUN_SHARE = 0.85;
+/** Fractions of the long run, which keep it the longest of the week. */
+const MAX_HARD_SESSION_FRACTION = 0.95;
+const MAX_EASY_RUN_FRACTION = 0.85;
 
-/** A short easy run takes this much of the spare distance for each unit that another takes. */
+/** The weight of a short easy run in distributing the spare distance. Other easy runs have 1. */
 const SHORT_EASY_WEIGHT = 0.6;
 
 interface WorkoutContext extends WeekContext {
@@ -53,7 +53,7 @@ function createHardSessions(
   const maxDistanceM = Math.min(
     averageM * HARD_SESSION_FACTORS.max,
     (budgetM - easyDayCount * runner.minRunM) / (days.length - easyDayCount),
-    longRunM * MAX_HARD_SESSION_SHARE,
+    longRunM * MAX_HARD_SESSION_FRACTION,
   );
   const limits = { weekDistanceM: volume.totalM, typicalDistanceM, maxDistanceM };
   return days.flatMap(({ kind, dayIndex }) => {
@@ -70,7 +70,7 @@ function getEasyWeight({ slot }: TrainingDay): number {
   return slot === 'shortEasy' ? SHORT_EASY_WEIGHT : 1;
 }
 
-/** Sizes the longer runs first. What rounding takes from one run is left for the next. */
+/** Sizes the longer runs first. The rounding remainder of one run carries over to the next. */
 function createEasyRuns(
   context: WorkoutContext,
   days: TrainingDay[],
@@ -84,7 +84,7 @@ function createEasyRuns(
     const spareM = budgetM - sumDistanceM(runs) - remainingDays.length * runner.minRunM;
     const distanceM = Math.min(
       runner.minRunM + (spareM * getEasyWeight(day)) / sumBy(remainingDays, getEasyWeight),
-      volume.longRunM * MAX_EASY_RUN_SHARE,
+      volume.longRunM * MAX_EASY_RUN_FRACTION,
     );
     runs.push({ ...createSteadyRun(context, 'easy', distanceM), dayIndex: day.dayIndex });
   }
@@ -105,7 +105,7 @@ function createMidweekRuns(context: WorkoutContext, days: TrainingDay[]): Schedu
   return [...hardSessions, ...easyRuns];
 }
 
-/** The long run takes what the other sessions left of the week. */
+/** The long run gets the week's distance minus `midweekM`. */
 function createLongRun(
   context: WorkoutContext,
   days: TrainingDay[],

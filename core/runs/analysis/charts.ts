@@ -12,7 +12,7 @@ import {
 import { getBestPace, getPaceQuantile, type SeriesPoint } from './series';
 import { type TargetBand } from './targets';
 
-/** The pace axis covers this share of the distance, so that a stop does not flatten the line. */
+/** The pace axis covers this fraction of the distance, so that a stop does not flatten the line. */
 const PACE_AXIS_QUANTILE = 0.97;
 
 /** With less of its time in motion, most of a run would collapse on a distance axis. */

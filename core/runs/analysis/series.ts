@@ -1,7 +1,7 @@
 import { bisector, min, quantile, range } from 'd3-array';
 import { getAverageHeartRateBpm } from '@/core/runs/createRunRecord';
 import { RUN_START, type RunDetails, type RunSample } from '@/core/runs/schema';
-import { getSmoothedPace, PACE_WINDOW_S } from './smoothedPace';
+import { getSmoothedPace, SMOOTHING_WINDOW_S } from './smoothedPace';
 import { getDistanceAtTimeM, sliceByTime } from './timeline';
 
 /** Samples at only the start and the finish are totals, with nothing to plot between them. */
@@ -20,14 +20,14 @@ export interface SeriesPoint extends RunSample {
   paceSecondsPerKm: number | null;
 }
 
-/** Resamples `run` at equal intervals of time. Both charts and the cursor share these points. */
+/** Resamples `run` at equal intervals of time. Both charts and the cursor use these points. */
 export function createSeries(run: RunDetails): SeriesPoint[] {
   const { samples } = run;
   if (samples.length < MIN_SAMPLE_COUNT) return [];
   const pointCount = Math.min(samples.length, MAX_POINT_COUNT);
   const durationS = samples[samples.length - 1].elapsedS;
   const intervalS = durationS / (pointCount - 1);
-  const paceWindowS = Math.max(PACE_WINDOW_S, SMOOTHING_POINT_COUNT * intervalS);
+  const paceWindowS = Math.max(SMOOTHING_WINDOW_S, SMOOTHING_POINT_COUNT * intervalS);
   return range(pointCount).map((index) => {
     const elapsedS = durationS * (index / (pointCount - 1));
     const heartRateWindow = { startS: elapsedS - intervalS, endS: elapsedS + intervalS };

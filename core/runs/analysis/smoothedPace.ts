@@ -6,7 +6,7 @@ import { RUN_START, type RunDetails } from '@/core/runs/schema';
 import { getDistanceAtTimeM, getStepEndS, type TimeRange } from './timeline';
 
 /** Long enough to average out GPS noise, and short enough to show a surge. */
-export const PACE_WINDOW_S = 45;
+export const SMOOTHING_WINDOW_S = 45;
 
 /** The window is divided into equal intervals, and those near its center count most. */
 const INTERVAL_WEIGHTS = [1, 2, 3, 4, 3, 2, 1];
@@ -15,7 +15,7 @@ const CENTER_INDEX = 3;
 /** A shorter step, such as a skipped one, has too few samples for a pace of its own. */
 const MIN_STEP_DURATION_S = 15;
 
-const MIN_MOVING_SPEED_MPS = 0.5;
+const MAX_STANDING_SPEED_MPS = 0.5;
 
 const stepEndBisector = bisector(getStepEndS);
 
@@ -43,7 +43,7 @@ function measureIntervals(run: RunDetails, timeS: number, windowS: number): Spli
 }
 
 function isMoving({ distanceM, durationS }: Split): boolean {
-  return distanceM > MIN_MOVING_SPEED_MPS * durationS;
+  return distanceM > MAX_STANDING_SPEED_MPS * durationS;
 }
 
 /**
@@ -54,7 +54,7 @@ function isMoving({ distanceM, durationS }: Split): boolean {
 export function getSmoothedPace(
   run: RunDetails,
   elapsedS: number,
-  windowS = PACE_WINDOW_S,
+  windowS = SMOOTHING_WINDOW_S,
 ): number | null {
   const intervals = measureIntervals(run, elapsedS, windowS);
   if (!isMoving(intervals[CENTER_INDEX])) return null;

@@ -32,7 +32,7 @@ export function listTargetBands({ stepResults, samples }: RunDetails): TargetBan
 }
 
 /**
- * Returns the share of the time in target bands that was within the watch's drift margin of the
+ * Returns the fraction of the time in target bands that was within the watch's drift margin of the
  * target, or null when the run had no target.
  */
 export function getOnTargetFraction(run: RunDetails): number | null {

@@ -24,7 +24,7 @@ import {
 } from './recording';
 import { type SensorReadings, updateReadings } from './sensorReadings';
 
-/** A system clock that is set back does not take time off the run. */
+/** A system clock that is set back does not reduce `elapsedMs`. */
 function advanceClock(clock: RunClock, nowEpochMs: number): RunClock {
   const addedMs = Math.max(0, Math.round(nowEpochMs) - Math.round(clock.epochMs));
   return { epochMs: nowEpochMs, elapsedMs: clock.elapsedMs + addedMs };

@@ -34,8 +34,9 @@ function getScheduledContent({ today }: WatchState, program: Program | null): Ho
   if (!program) return { state: 'noPlan', isPlanFinished: false };
   const schedule = getDaySchedule(program.plan, today);
   if (schedule.type === 'finished') return { state: 'noPlan', isPlanFinished: true };
-  if (schedule.type === 'rest')
+  if (schedule.type === 'rest') {
     return { state: 'rest', program, nextSession: schedule.nextSession };
+  }
   const { session } = schedule;
   return session.status === 'done'
     ? { state: 'done', session }

@@ -21,7 +21,7 @@ export const COUNTDOWN_S = 3;
 
 /** Ticks are not aligned with the start of the countdown, so an early one is not counted. */
 const MIN_FIRST_COUNT_MS = 500;
-/** Keeps a forgotten search from draining the battery. */
+/** Limits the battery use of a search that the runner has abandoned. */
 const GPS_SEARCH_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 
 const COUNTDOWN_HAPTIC: Effect = { type: 'playHaptic', haptic: 'click' };
@@ -64,7 +64,7 @@ function cancelPreparation(state: WatchState): Transition {
   ]);
 }
 
-/** Leads to the run through permissions, the search for GPS and the countdown, as each is needed. */
+/** Shows the first screen that the run needs: permissions, the GPS search or the countdown. */
 export function prepareRun(state: WatchState, setup: RunSetup, epochMs: number): Transition {
   return Object.values(state.permissions).includes('undetermined')
     ? showScreen(state, { name: 'permissions', setup })

@@ -70,7 +70,7 @@ export function beginRun(
 }
 
 /**
- * A workout session keeps the ticks coming, so a long time without an event means that the system
+ * A workout session guarantees regular ticks, so a long time without an event means that the system
  * clock was changed. Without Health access there is no session, and the app may have been suspended.
  */
 function skipClockJump({ permissions }: WatchState, run: ActiveRun, epochMs: number): ActiveRun {
@@ -90,7 +90,7 @@ export function reduceRunning(state: WatchState, screen: RunScreen, event: Watch
       return addEffects(commitRun(state, name, paused, event), [{ type: 'pauseHealthWorkout' }]);
     }
     case 'nextStep': {
-      // A step that ended by itself just before the tap must not take the next one with it.
+      // If `advanceRun` has just completed the step, the tap must not skip the next one too.
       const skipped = run.progress === screen.run.progress ? skipCurrentStep(run) : run;
       return commitRun(state, 'running', announceSkippedStep(skipped), event);
     }
@@ -107,7 +107,7 @@ export function reduceRunning(state: WatchState, screen: RunScreen, event: Watch
   }
 }
 
-/** Serves the paused screen and the two prompts that appear over a paused run. */
+/** Handles the paused screen and the two prompts that appear over a paused run. */
 export function reducePaused(
   state: WatchState,
   { name, run }: RunScreen,

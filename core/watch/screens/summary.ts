@@ -40,7 +40,7 @@ function changeEffort(screen: SummaryScreen, change: number): SummaryScreen {
   return { ...screen, record: { ...screen.record, effort } };
 }
 
-/** Without a checkpoint the log counts as a saved run, whatever becomes of the Health workout. */
+/** Without a checkpoint the log counts as a saved run, even if the Health save fails. */
 function saveRun(state: WatchState, screen: SummaryScreen): Transition {
   return chainTransitions(recordSavedRun(state, screen.record), (next) =>
     showScreen(next, { ...screen, name: 'saving' }, [
@@ -51,7 +51,7 @@ function saveRun(state: WatchState, screen: SummaryScreen): Transition {
   );
 }
 
-/** The log goes first: a log that outlived its checkpoint would be sent as a saved run. */
+/** Deletes the log first, because a log without a checkpoint would be sent as a saved run. */
 function discardRun(state: WatchState, runId: string): Transition {
   return showScreen(state, { name: 'home' }, [
     deleteRunLog(runId),

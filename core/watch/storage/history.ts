@@ -25,7 +25,7 @@ const historySchema = z.object({
   ),
 });
 
-/** What happened on this watch and must outlast a restart. */
+/** The watch's own state that persists across launches. */
 export type History = z.infer<typeof historySchema>;
 
 export function parseHistory(text = ''): History {

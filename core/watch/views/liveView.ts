@@ -69,6 +69,9 @@ const listStepLabels = memoize(({ workout, settings }: RunSetup) =>
   }),
 );
 
+// The default cache would retain the setup of every run until the app is terminated.
+listStepLabels.cache = new WeakMap();
+
 function getLiveState(run: ActiveRun, paceSecondsPerKm: number | null): LiveState {
   const { workout, isIndoor, fiveKSeconds } = run.setup;
   const step = workout.steps.at(run.progress.stepIndex);

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { addDays } from '@/core/calendar/calendarDate';
 import { completeSession } from '@/core/plan/editSession';
 import { moveSession } from '@/core/plan/moveSession';
-import { rebuildPlan, rebuildPlanAfterBreak, shouldOfferRebuild } from '@/core/plan/rebuildPlan';
+import { rebuildPlan, rebuildPlanAfterBreak } from '@/core/plan/rebuildPlan';
 import { programSchema } from '@/core/plan/schema';
+import { shouldOfferRebuild } from '@/core/plan/shouldOfferRebuild';
 import { createIdGenerator } from '@/test/support/ids';
 import {
   completeSessionsBefore,
