@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import { addDays } from '@/core/calendar/calendarDate';
 import { formatDate } from '@/core/format/date';
 import { selectPlanWeeks } from '@/store/training/planSelectors';
+import { createServicesOn } from '@/test/support/createTestServices';
 import {
   chooseGoal,
   chooseRaceDate,
@@ -10,8 +11,7 @@ import {
   skipOnboarding,
   typeFiveKTime,
 } from '@/test/support/goalSetup';
-import { launchStore } from '@/test/support/launchStore';
-import { createServicesOn } from '@/test/support/planScreens';
+import { readStoredState } from '@/test/support/launchStore';
 import { openTab, pressButton, pressControl, renderApp } from '@/test/support/renderApp';
 
 const MONDAY = '2027-01-11';
@@ -40,8 +40,8 @@ describe.each(START_DAYS)('a 10K ten weeks from a $weekday', ({ today }) => {
   });
 
   it('stores 10 weeks of 4 sessions', async () => {
-    const { store } = await launchStore(await setUpTenWeekPlan(today));
-    const sessionCounts = selectPlanWeeks(store.getState()).map((week) => week.sessions.length);
+    const state = await readStoredState(await setUpTenWeekPlan(today));
+    const sessionCounts = selectPlanWeeks(state).map((week) => week.sessions.length);
     expect(sessionCounts).toEqual(Array(10).fill(4));
   });
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createStep } from '@/test/support/launchWatch';
 import { pairWatch } from '@/test/support/pairWatch';
 import { openTab, pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+import { createStep } from '@/test/support/workouts';
 
 async function saveThreeKilometerRun(watchOptions = {}) {
   const services = createTestServices();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { unpackTrainingData } from '@/core/sync/syncDocument';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createStep } from '@/test/support/launchWatch';
 import { pairWatch } from '@/test/support/pairWatch';
 import { createProgram } from '@/test/support/plans';
 import { pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+import { createStep } from '@/test/support/workouts';
 
 const TODAY = '2027-01-11';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createTempoWorkout } from '@/test/support/launchWatch';
 import { pairWatch } from '@/test/support/pairWatch';
 import { openTab, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 it('lists a run that is saved while Health access is denied, below the banner', async () => {
   const services = createTestServices();

@@ -1,13 +1,11 @@
-import { createTestServices } from '@/test/support/createTestServices';
-import { launchStore, seedDatabase } from '@/test/support/launchStore';
+import { launchStoreOn } from '@/test/support/launchStore';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
 
 const program = createProgram();
 
 async function listRemindersForSevenOClock() {
-  const services = createTestServices({ now: `${PLAN_START_DATE}T06:00:00-05:00` });
-  await seedDatabase(services, { program, settings: { reminderTime: '07:00' } });
-  await launchStore(services);
+  const settings = { reminderTime: '07:00' };
+  const { services } = await launchStoreOn(PLAN_START_DATE, { program, settings });
   return services.notifier.listPendingReminders();
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
-import { launchStore } from '@/test/support/launchStore';
+import { readStoredState } from '@/test/support/launchStore';
 import { createProgram, findSessionOfKind } from '@/test/support/plans';
 import { pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
 
@@ -19,8 +19,7 @@ it('previews a received plan and installs it with the recipient’s own paces', 
   expect(await screen.findByRole('heading', { name: 'Half marathon in 12 weeks' })).toBeVisible();
   await pressButton('Replace my plan');
 
-  const { store } = await launchStore(services);
-  const { program } = store.getState().training;
+  const { program } = (await readStoredState(services)).training;
   expect(program).toMatchObject({ goal: { type: 'half' }, plan: { sharedFrom: 'Half.pacenote' } });
   expect(findSessionOfKind(program, 'easy').steps[0]).toMatchObject({ paceMin: 375, paceMax: 405 });
   expect(screen.queryByRole('button', { name: 'Replace my plan' })).toBeNull();

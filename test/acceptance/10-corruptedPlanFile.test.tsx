@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
-import { launchStore } from '@/test/support/launchStore';
+import { readStoredState } from '@/test/support/launchStore';
 import { createProgram } from '@/test/support/plans';
 import { renderSeededApp, runAndSettle } from '@/test/support/renderApp';
 
@@ -12,6 +12,6 @@ it('refuses a corrupted plan file and keeps the existing plan', async () => {
   await runAndSettle(() => services.files.openFile('5K plan.pacenote', corruptedText));
 
   expect(await screen.findByText('This plan file can’t be read')).toBeVisible();
-  const { store } = await launchStore(services);
-  expect(store.getState().training.program).toEqual(program);
+  const { training } = await readStoredState(services);
+  expect(training.program).toEqual(program);
 });

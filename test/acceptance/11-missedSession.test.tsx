@@ -1,7 +1,7 @@
 import { addDays } from '@/core/calendar/calendarDate';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
-import { querySessionRow, renderAppOn } from '@/test/support/planScreens';
-import { openTab } from '@/test/support/renderApp';
+import { openTab, renderAppOn } from '@/test/support/renderApp';
+import { querySessionRow } from '@/test/support/sessionRows';
 
 // The race is on a Sunday, so each week ends with its Sunday long run.
 const program = createProgram({ daysToRace: 69 });

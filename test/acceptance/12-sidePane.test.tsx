@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
-import { openSession, querySessionRow, renderAppOn } from '@/test/support/planScreens';
-import { resizeWindow, TABLET_LANDSCAPE, TABLET_PORTRAIT } from '@/test/support/renderApp';
+import {
+  renderAppOn,
+  resizeWindow,
+  TABLET_LANDSCAPE,
+  TABLET_PORTRAIT,
+} from '@/test/support/renderApp';
+import { openSession, querySessionRow } from '@/test/support/sessionRows';
 
 const program = createProgram();
 const longRun = findSessionOfKind(program, 'long');

@@ -1,8 +1,7 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
-import { renderAppOn } from '@/test/support/planScreens';
-import { pressButton, runAndSettle } from '@/test/support/renderApp';
+import { pressButton, renderAppOn, runAndSettle } from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
 import { motion } from '@/theme/motion';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { injectFault } from '@/test/faults/injectFault';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createDailyRuns } from '@/test/support/history';
+import { injectFault } from '@/test/support/injectFault';
 import { openTab, pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+import { createDailyRuns } from '@/test/support/runs';
 
 async function openRunsWithOneRun(permission, services = createTestServices()) {
   services.healthStore.setPermission(permission);

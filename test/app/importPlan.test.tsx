@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
 import { createTestServices } from '@/test/support/createTestServices';
-import { launchStore } from '@/test/support/launchStore';
+import { readStoredState } from '@/test/support/launchStore';
 import { createLargePlanFile } from '@/test/support/planFiles';
 import { createProgram } from '@/test/support/plans';
 import {
@@ -28,8 +28,7 @@ async function openFileInApp(text, storedData = {}) {
 }
 
 async function readStoredTraining(services) {
-  const { store } = await launchStore(services);
-  return store.getState().training;
+  return (await readStoredState(services)).training;
 }
 
 describe('the preview', () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
 import { createTestServices } from '@/test/support/createTestServices';
 import { skipOnboarding } from '@/test/support/goalSetup';
-import { launchStore, seedDatabase } from '@/test/support/launchStore';
+import { launchSeededStore } from '@/test/support/launchStore';
 import { createProgram } from '@/test/support/plans';
 import { pressButton, renderApp } from '@/test/support/renderApp';
 
@@ -44,9 +44,7 @@ it('is not shown again after a restart', async () => {
 });
 
 it('offers the plan that another device put in iCloud', async () => {
-  const oldPhone = createTestServices();
-  await seedDatabase(oldPhone, { program: createProgram() });
-  await launchStore(oldPhone);
+  const { services: oldPhone } = await launchSeededStore({ program: createProgram() });
   await renderApp({
     ...createTestServices(),
     planSync: createFakePlanSync(oldPhone.planSync.cloud),

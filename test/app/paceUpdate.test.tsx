@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { saveRun } from '@/store/runs/runThunks';
-import { createTrialRun } from '@/test/support/history';
 import { launchStore } from '@/test/support/launchStore';
 import { createProgram } from '@/test/support/plans';
 import { openTab, pressButton, renderApp, renderSeededApp } from '@/test/support/renderApp';
+import { createTrialRun } from '@/test/support/runs';
 
 const program = createProgram();
 

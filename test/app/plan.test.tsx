@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '@/core/calendar/calendarDate';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
-import { renderAppOn } from '@/test/support/planScreens';
-import { openTab, pressButton } from '@/test/support/renderApp';
+import { openTab, pressButton, renderAppOn } from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
 
 const program = createProgram();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/support/createTestServices';
+import { recordPhoneMessages } from '@/test/support/phoneEvents';
 import { pressButton, renderSeededApp } from '@/test/support/renderApp';
 
 let services;
@@ -20,8 +21,7 @@ it('shows the workouts at the runner’s paces without a plan', async () => {
 
 it('sends the tapped workout to the watch', async () => {
   await openQuickStart();
-  const messages = [];
-  services.watchLink.subscribeToDeliveries((text) => messages.push(JSON.parse(text)));
+  const messages = recordPhoneMessages(services);
   await pressButton(/Tempo/);
   expect(messages).toMatchObject([
     { type: 'workoutRequest', sessionId: null, workout: { kind: 'tempo' } },

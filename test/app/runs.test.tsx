@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createDailyRuns, createRunOn } from '@/test/support/history';
 import {
   openTab,
   pressButton,
@@ -7,6 +6,7 @@ import {
   runAndSettle,
   TABLET_LANDSCAPE,
 } from '@/test/support/renderApp';
+import { createDailyRuns, createRunOn } from '@/test/support/runs';
 
 const runs = [
   createRunOn('2027-01-11', 5100, { effort: 3 }),

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createServicesOn } from '@/test/support/createTestServices';
 import { typeFiveKTime } from '@/test/support/goalSetup';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
-import { createServicesOn } from '@/test/support/planScreens';
 import {
   openTab,
   pressButton,

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '@/core/calendar/calendarDate';
+import { createServicesOn } from '@/test/support/createTestServices';
 import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
-import { createServicesOn, renderAppOn } from '@/test/support/planScreens';
-import { pressButton, renderApp, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  renderAppOn,
+  renderSeededApp,
+  runAndSettle,
+} from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
 
 const program = createProgram();

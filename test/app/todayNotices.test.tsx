@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
-import { renderAppOn } from '@/test/support/planScreens';
-import { pressButton } from '@/test/support/renderApp';
+import { pressButton, renderAppOn } from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
 
 describe('a Quick Start run on a training day', () => {

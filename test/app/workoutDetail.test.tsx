@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { addDays } from '@/core/calendar/calendarDate';
 import { formatDate } from '@/core/format/date';
 import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
-import { openSession, querySessionRow, renderAppOn } from '@/test/support/planScreens';
-import { pressButton, pressControl, runAndSettle } from '@/test/support/renderApp';
+import { pressButton, pressControl, renderAppOn, runAndSettle } from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
+import { openSession, querySessionRow } from '@/test/support/sessionRows';
 
 const program = createProgram();
 const intervals = findSessionOfKind(program, 'intervals');

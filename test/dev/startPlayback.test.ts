@@ -20,8 +20,7 @@ function startTestPlayback(getSpeed: (secondCount: number) => number) {
   return { clock, reportedEpochsMs };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(0));
 
 it('reports 60 seconds in one real second at speed 60', () => {
   const { reportedEpochsMs } = startTestPlayback(() => 60);

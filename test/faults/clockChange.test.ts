@@ -1,5 +1,6 @@
-import { createTempoWorkout, launchWatch, launchWorkout } from '@/test/support/launchWatch';
+import { launchWatch, launchWorkout } from '@/test/support/launchWatch';
 import { createProgram, PLAN_START_DATE } from '@/test/support/plans';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 describe.each([
   ['back', -3600],

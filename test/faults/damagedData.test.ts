@@ -2,14 +2,11 @@ import { exportAllRuns } from '@/store/export/exportThunks';
 import { selectRunCount } from '@/store/runs/runsSlice';
 import { selectToastMessage } from '@/store/toast/toastSlice';
 import { selectProgram } from '@/store/training/trainingSlice';
-import {
-  createDailyRuns,
-  createTrialRun,
-  executeSql,
-  launchSeededStore,
-} from '@/test/support/history';
-import { launchStore } from '@/test/support/launchStore';
+import { executeSql } from '@/test/support/executeSql';
+import { launchSeededStore, launchStore } from '@/test/support/launchStore';
+import { recordPhoneMessages } from '@/test/support/phoneEvents';
 import { createProgram } from '@/test/support/plans';
+import { createDailyRuns, createTrialRun } from '@/test/support/runs';
 
 const program = createProgram();
 const trialRun = createTrialRun(1400);
@@ -23,8 +20,7 @@ async function damageDocument(key) {
 }
 
 async function listMessagesOfLaunch(services) {
-  const messages = [];
-  services.watchLink.subscribeToDeliveries((text) => messages.push(JSON.parse(text)));
+  const messages = recordPhoneMessages(services);
   await launchStore(services);
   return messages;
 }

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
-import { createTempoWorkout, launchWatch } from '@/test/support/launchWatch';
+import { launchWatch } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 /** Runs 400 m in 100 s. After `writableS` every write is lost, as the host only logs the error. */
 function runUntilDiskIsFull(writableS) {

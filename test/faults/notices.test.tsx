@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createRunOn } from '@/test/support/history';
+import { FAULTS, injectFault } from '@/test/support/injectFault';
+import { elapseTimeouts } from '@/test/support/phoneEvents';
 import { createProgram } from '@/test/support/plans';
 import {
   openTab,
@@ -9,8 +10,7 @@ import {
   renderSeededApp,
   runAndSettle,
 } from '@/test/support/renderApp';
-import { FAULTS, injectFault } from './injectFault';
-import { elapseTimeouts } from './phoneEvents';
+import { createRunOn } from '@/test/support/runs';
 
 const program = createProgram({ startDate: '2027-01-11', daysToRace: 28 });
 const storedRun = createRunOn('2027-01-10', 200);

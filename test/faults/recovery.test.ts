@@ -5,26 +5,20 @@ import { selectLoadedRuns } from '@/store/runs/runsSlice';
 import { markSessionSkipped } from '@/store/training/sessionThunks';
 import { updateSettings } from '@/store/training/settingsThunks';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createRunOn, launchSeededStore } from '@/test/support/history';
-import { launchStore } from '@/test/support/launchStore';
+import { FAULTS, injectFault } from '@/test/support/injectFault';
+import { launchSeededStore, launchStore } from '@/test/support/launchStore';
+import { elapseTimeouts, receiveRun, recordPhoneMessages } from '@/test/support/phoneEvents';
 import { createProgram } from '@/test/support/plans';
-import { FAULTS, injectFault } from './injectFault';
-import { elapseTimeouts, receiveRun } from './phoneEvents';
+import { createRunOn } from '@/test/support/runs';
 
 const program = createProgram({ startDate: '2027-01-11' });
 const [todaySession, nextSession] = program.plan.sessions;
 const watchRun = createRunOn(todaySession.date, 200, { sessionId: todaySession.id });
 const healthRun = createRunOn('2027-01-09', 200);
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-});
-
 async function launchPhone() {
   const phone = await launchSeededStore({ program });
-  const watchMessages = [];
-  phone.services.watchLink.subscribeToDeliveries((text) => watchMessages.push(JSON.parse(text)));
-  return { ...phone, watchMessages };
+  return { ...phone, phoneMessages: recordPhoneMessages(phone.services) };
 }
 
 async function simulateMorning({ store, services }) {
@@ -39,14 +33,14 @@ async function simulateMorning({ store, services }) {
   await elapseTimeouts();
 }
 
-async function getOutcome({ store, services, watchMessages }) {
+async function getOutcome({ store, services, phoneMessages }) {
   const state = store.getState();
   const listStatuses = (data) => data.program.plan.sessions.slice(0, 2).map(({ status }) => status);
   return {
     statuses: listStatuses(state.training),
     cloudStatuses: listStatuses(JSON.parse(services.planSync.cloud.text)),
-    watchStatuses: listStatuses(watchMessages.findLast(({ type }) => type === 'context').document),
-    isRunAcknowledged: watchMessages.some(({ runId }) => runId === watchRun.id),
+    watchStatuses: listStatuses(phoneMessages.findLast(({ type }) => type === 'context').document),
+    isRunAcknowledged: phoneMessages.some(({ runId }) => runId === watchRun.id),
     inbox: await services.watchLink.listInboxMessages(),
     healthIds: selectLoadedRuns(state).map(({ healthId }) => healthId),
     reminderTimes: services.notifier.listPendingReminders().map(({ time }) => time),

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createDatabase } from '@/services/database/createDatabase';
 import { createTestServices } from '@/test/support/createTestServices';
-import { createRunOn, executeSql } from '@/test/support/history';
+import { executeSql } from '@/test/support/executeSql';
+import { FAULTS, injectFault } from '@/test/support/injectFault';
 import { seedDatabase } from '@/test/support/launchStore';
 import { openMemoryConnection } from '@/test/support/openMemoryConnection';
 import { RUN_ROW_NAME } from '@/test/support/openRunDetail';
+import { elapseTimeouts, receiveRun } from '@/test/support/phoneEvents';
 import { createPlanFileJson } from '@/test/support/planFiles';
 import { createProgram } from '@/test/support/plans';
 import { openTab, pressButton, renderApp, runAndSettle } from '@/test/support/renderApp';
-import { FAULTS, injectFault } from './injectFault';
-import { elapseTimeouts, receiveRun } from './phoneEvents';
+import { createRunOn } from '@/test/support/runs';
 
 const program = createProgram({ startDate: '2027-01-11', daysToRace: 28 });
 const run = createRunOn('2027-01-10');

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { createTempoWorkout } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 import { createFaultyWatch } from './faultyWatch';
 
 function openSummary() {

@@ -66,7 +66,6 @@ describe('shareFile', () => {
   });
 
   it('does not wait for a share sheet that never closes', async () => {
-    jest.useFakeTimers();
     jest.mocked(shareAsync).mockReturnValue(new Promise(() => {}));
     const sharing = nativeFiles.shareFile({ name: 'Run', type: 'gpx', chunks: [] });
     await jest.advanceTimersByTimeAsync(1000);

@@ -1,10 +1,6 @@
 import noop from 'lodash/noop';
 import { withTimeout } from '@/services/withTimeout';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 it('rejects a call that takes 15 s', async () => {
   const onRejected = jest.fn();
   withTimeout(new Promise(noop)).catch(onRejected);

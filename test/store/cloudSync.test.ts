@@ -13,14 +13,6 @@ const program = createProgram();
 const [firstSession, secondSession] = program.plan.sessions;
 const CLOUD_TEXT = JSON.stringify(packTrainingData(createTrainingData(program)));
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-});
-
-afterEach(() => {
-  jest.clearAllTimers();
-});
-
 async function launchDevice({ cloud = createFakeCloud(), hasPlan = true } = {}) {
   const services = { ...createTestServices(), planSync: createFakePlanSync(cloud) };
   if (hasPlan) await seedDatabase(services, { program });

@@ -1,8 +1,8 @@
 import { createDatabase } from '@/services/database/createDatabase';
 import { migrateDatabase } from '@/store/storage/migrations';
-import { injectFault } from '@/test/faults/injectFault';
-import { elapseTimeouts } from '@/test/faults/phoneEvents';
+import { injectFault } from '@/test/support/injectFault';
 import { openMemoryConnection } from '@/test/support/openMemoryConnection';
+import { elapseTimeouts } from '@/test/support/phoneEvents';
 
 async function createNotesDatabase() {
   const connection = await openMemoryConnection();
@@ -68,7 +68,6 @@ describe('runTransaction', () => {
 
 describe('a hung statement', () => {
   async function timeOutTwoTransactions() {
-    jest.useFakeTimers();
     const { connection, database } = await createNotesDatabase();
     const fault = injectFault(connection, 'runStatement', 'hangs');
     const results = Promise.allSettled(

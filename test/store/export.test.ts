@@ -1,8 +1,7 @@
 import { exportAllRuns, exportRun } from '@/store/export/exportThunks';
 import { deleteRun } from '@/store/runs/runThunks';
 import { selectToastMessage } from '@/store/toast/toastSlice';
-import { createTestServices } from '@/test/support/createTestServices';
-import { launchStore, seedDatabase } from '@/test/support/launchStore';
+import { launchSeededStore } from '@/test/support/launchStore';
 import { createRun } from '@/test/support/runs';
 
 const segments = [{ distanceM: 200 }];
@@ -11,10 +10,7 @@ const longRun = createRun({ segments, kind: 'long', start: '2027-01-09T07:00:00.
 const indoorRun = createRun({ segments, hasRoute: false });
 
 async function launchWithRuns(runs) {
-  const services = createTestServices();
-  await seedDatabase(services, { runs });
-  const { store, stopListeners } = await launchStore(services);
-  stopListeners();
+  const { store, services } = await launchSeededStore({ runs });
   return { store, files: services.files };
 }
 

@@ -3,22 +3,12 @@ import { selectRunById, selectRunCount } from '@/store/runs/runsSlice';
 import { deleteRun, loadRunRecord, saveRun } from '@/store/runs/runThunks';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { createTestServices } from '@/test/support/createTestServices';
-import {
-  createDailyRuns,
-  createRunOn,
-  createTrialRun,
-  launchSeededStore,
-} from '@/test/support/history';
-import { launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { launchSeededStore, launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { enterForeground } from '@/test/support/phoneEvents';
 import { createProgram } from '@/test/support/plans';
-import { createRun } from '@/test/support/runs';
+import { createDailyRuns, createRun, createRunOn, createTrialRun } from '@/test/support/runs';
 
 const NEXT_WEEK = '2027-01-18T06:00:00-05:00';
-
-async function enterForeground(services) {
-  services.system.enterForeground();
-  await waitUntilIdle();
-}
 
 async function createServicesWithWorkouts(runs) {
   const services = createTestServices();

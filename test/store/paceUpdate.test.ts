@@ -4,9 +4,9 @@ import { deleteRun, saveRun } from '@/store/runs/runThunks';
 import { createPaceProfileEdit } from '@/store/training/createPaceProfileEdit';
 import { selectFiveKSeconds, selectPaceProfile } from '@/store/training/trainingSlice';
 import { commitTrainingEdit } from '@/store/training/trainingStorage';
-import { createTrialRun, executeSql, launchSeededStore } from '@/test/support/history';
-import { launchStore } from '@/test/support/launchStore';
-import { createRun } from '@/test/support/runs';
+import { executeSql } from '@/test/support/executeSql';
+import { launchSeededStore, launchStore } from '@/test/support/launchStore';
+import { createRun, createTrialRun } from '@/test/support/runs';
 
 function createFiveKRun(durationS) {
   return createRun({ segments: [{ distanceM: 5000, durationS }] });

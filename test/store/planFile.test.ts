@@ -1,18 +1,11 @@
 import { PLAN_FILE_LIMITS } from '@/core/planFile/parsePlanFile';
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
 import { importPlan, readPlanFile, sharePlan } from '@/store/planFile/planFileThunks';
-import { createTestServices } from '@/test/support/createTestServices';
-import { launchStore, seedDatabase, waitUntilIdle } from '@/test/support/launchStore';
+import { launchSeededStore, launchStore, waitUntilIdle } from '@/test/support/launchStore';
 import { createLargePlanFile, parseValidPlanFile } from '@/test/support/planFiles';
 import { createProgram } from '@/test/support/plans';
 
 const program = createProgram();
-
-async function launchWithPlan() {
-  const services = createTestServices();
-  await seedDatabase(services, { program });
-  return launchStore(services);
-}
 
 async function readBinaryFile(sizeBytes) {
   const file = {
@@ -26,7 +19,7 @@ async function readBinaryFile(sizeBytes) {
 }
 
 it('shares the plan under the name of its goal', async () => {
-  const { store, services } = await launchWithPlan();
+  const { store, services } = await launchSeededStore({ program });
   await store.dispatch(sharePlan());
   expect(services.files.sharedFiles).toEqual([
     { name: '10K plan', type: 'plan', text: serializePlanFile(program) },
@@ -34,7 +27,7 @@ it('shares the plan under the name of its goal', async () => {
 });
 
 it('reports a plan that cannot be shared', async () => {
-  const { store, services } = await launchWithPlan();
+  const { store, services } = await launchSeededStore({ program });
   jest.spyOn(services.files, 'shareFile').mockRejectedValue(new Error('Disk full'));
   await store.dispatch(sharePlan());
   expect(store.getState().toast.message).toMatch(/couldn’t be shared/);
@@ -57,24 +50,25 @@ it('deletes its copy of a refused file', async () => {
 });
 
 describe('an imported plan at the file limits', () => {
-  let app;
-  const contexts = [];
+  const sharedPlan = parseValidPlanFile(createLargePlanFile(1000, 25));
 
-  beforeAll(async () => {
-    app = await launchWithPlan();
-    app.services.watchLink.subscribeToDeliveries((text) => contexts.push(text));
-    const sharedPlan = parseValidPlanFile(createLargePlanFile(1000, 25));
-    await app.store.dispatch(
+  async function importLargePlan(store) {
+    await store.dispatch(
       importPlan({ sharedPlan, sharedFrom: 'Large', timing: 'startToday' }, null),
     );
     await waitUntilIdle();
+  }
+
+  it('reaches the watch in a context within the size limit', async () => {
+    const { store, services } = await launchSeededStore({ program });
+    const updateContext = jest.spyOn(services.watchLink, 'updateContext');
+    await importLargePlan(store);
+    expect(Buffer.byteLength(updateContext.mock.lastCall[0])).toBeLessThanOrEqual(262_144);
   });
 
-  it('reaches the watch in a context within the size limit', () => {
-    expect(Buffer.byteLength(contexts[0])).toBeLessThanOrEqual(262_144);
-  });
-
-  it('is reported as too large for iCloud', () => {
-    expect(app.store.getState().sync.status).toBe('quotaExceeded');
+  it('is reported as too large for iCloud', async () => {
+    const { store } = await launchSeededStore({ program });
+    await importLargePlan(store);
+    expect(store.getState().sync.status).toBe('quotaExceeded');
   });
 });

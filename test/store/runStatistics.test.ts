@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { addDays } from '@/core/calendar/calendarDate';
 import { selectRunStatistics } from '@/store/runs/runsSlice';
 import { deleteRun } from '@/store/runs/runThunks';
-import { createRunOn, createTrialRun, launchSeededStore } from '@/test/support/history';
-import { waitUntilIdle } from '@/test/support/launchStore';
-import { createRun } from '@/test/support/runs';
+import { launchSeededStore } from '@/test/support/launchStore';
+import { advanceClockTo } from '@/test/support/phoneEvents';
+import { createRun, createRunOn, createTrialRun } from '@/test/support/runs';
 
 /** A Monday. */
 const TODAY = '2027-01-11';
@@ -39,9 +39,7 @@ describe('the week streak', () => {
 
   it('ends when a week passes without a run', async () => {
     const { store, services } = await launchSeededStore({ runs });
-    services.clock.setNow('2027-01-18T00:00:00-05:00');
-    services.clock.emitMinute();
-    await waitUntilIdle();
+    await advanceClockTo(services, '2027-01-18T00:00:00-05:00');
     expect(getStatistics(store).streakWeekCount).toBe(0);
   });
 

@@ -8,15 +8,10 @@ import { selectSessionById } from '@/store/training/planSelectors';
 import { updateFiveKTime } from '@/store/training/settingsThunks';
 import { commitTrainingEdit } from '@/store/training/trainingStorage';
 import { createTestServices } from '@/test/support/createTestServices';
-import {
-  createDailyRuns,
-  createRunOn,
-  executeSql,
-  launchSeededStore,
-} from '@/test/support/history';
-import { launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { executeSql } from '@/test/support/executeSql';
+import { launchSeededStore, launchStore, waitUntilIdle } from '@/test/support/launchStore';
 import { createProgram } from '@/test/support/plans';
-import { createRun } from '@/test/support/runs';
+import { createDailyRuns, createRun, createRunOn } from '@/test/support/runs';
 
 const program = createProgram();
 const [missedSession] = program.plan.sessions;

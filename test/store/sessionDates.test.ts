@@ -1,5 +1,5 @@
 import { selectProgram } from '@/store/training/trainingSlice';
-import { launchSeededStore } from '@/test/support/history';
+import { launchSeededStore } from '@/test/support/launchStore';
 import { createProgram, findSessionOn } from '@/test/support/plans';
 import { createRun } from '@/test/support/runs';
 

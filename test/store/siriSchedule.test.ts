@@ -1,41 +1,33 @@
 import { addDays } from '@/core/calendar/calendarDate';
 import { commitTrainingEdit } from '@/store/training/trainingStorage';
-import { createTestServices } from '@/test/support/createTestServices';
-import { launchStore, seedDatabase, waitUntilIdle } from '@/test/support/launchStore';
+import { launchStoreOn, waitUntilIdle } from '@/test/support/launchStore';
+import { advanceClockTo } from '@/test/support/phoneEvents';
 import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
 
 const program = createProgram();
 const longRun = findSessionOfKind(program, 'long');
 const race = findSessionOfKind(program, 'race');
 
-async function launchWithPlan() {
-  const services = createTestServices({ now: `${PLAN_START_DATE}T06:00:00-05:00` });
-  await seedDatabase(services, { program });
-  return launchStore(services);
-}
-
 it('tells Siri why the run of a coming day matters', async () => {
-  const { services } = await launchWithPlan();
+  const { services } = await launchStoreOn(PLAN_START_DATE, { program });
   expect(services.siri.getAnswer(longRun.date)).toContain(longRun.purpose);
 });
 
 it('tells Siri that the day after the long run is a rest day', async () => {
-  const { services } = await launchWithPlan();
+  const { services } = await launchStoreOn(PLAN_START_DATE, { program });
   expect(services.siri.getAnswer(addDays(longRun.date, 1))).toContain('rest day');
 });
 
 it('tells Siri when the plan is deleted', async () => {
-  const { store, services } = await launchWithPlan();
+  const { store, services } = await launchStoreOn(PLAN_START_DATE, { program });
   await store.dispatch(commitTrainingEdit((training) => ({ ...training, program: null })));
   await waitUntilIdle();
   expect(services.siri.getAnswer(longRun.date)).toContain('You don’t have a plan yet');
 });
 
 it('extends the schedule when the date changes', async () => {
-  const { services } = await launchWithPlan();
+  const { services } = await launchStoreOn(PLAN_START_DATE, { program });
   expect(services.siri.getAnswer(race.date)).not.toContain(race.purpose);
-  services.clock.setNow(`${addDays(race.date, -7)}T06:00:00-05:00`);
-  services.clock.emitMinute();
-  await waitUntilIdle();
+  await advanceClockTo(services, `${addDays(race.date, -7)}T06:00:00-05:00`);
   expect(services.siri.getAnswer(race.date)).toContain(race.purpose);
 });

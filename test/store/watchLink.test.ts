@@ -3,20 +3,19 @@ import { selectLoadedRuns } from '@/store/runs/runsSlice';
 import { updateSettings } from '@/store/training/settingsThunks';
 import { selectWatchStatus } from '@/store/watch/selectWatchStatus';
 import { createTestServices } from '@/test/support/createTestServices';
-import { launchStore, seedDatabase, waitUntilIdle } from '@/test/support/launchStore';
+import { launchSeededStore, waitUntilIdle } from '@/test/support/launchStore';
+import { recordPhoneMessages } from '@/test/support/phoneEvents';
 import { createProgram } from '@/test/support/plans';
 import { createRun } from '@/test/support/runs';
 
 let services;
 let store;
-let deliveries;
+let phoneMessages;
 
 beforeEach(async () => {
   services = createTestServices();
-  deliveries = [];
-  services.watchLink.subscribeToDeliveries((text) => deliveries.push(JSON.parse(text)));
-  await seedDatabase(services, { program: createProgram() });
-  ({ store } = await launchStore(services));
+  phoneMessages = recordPhoneMessages(services);
+  ({ store } = await launchSeededStore({ program: createProgram() }, services));
 });
 
 async function receiveFromWatch(message) {
@@ -30,19 +29,25 @@ describe('the watch status', () => {
   });
 
   it('is synced after the watch acknowledges the plan', async () => {
-    await receiveFromWatch({ type: 'contextAcknowledged', revision: deliveries.at(-1).revision });
+    await receiveFromWatch({
+      type: 'contextAcknowledged',
+      revision: phoneMessages.at(-1).revision,
+    });
     expect(selectWatchStatus(store.getState())).toBe('synced');
   });
 
   it('stays pending when the watch acknowledges an earlier revision', async () => {
-    const { revision } = deliveries.at(-1);
+    const { revision } = phoneMessages.at(-1);
     await store.dispatch(updateSettings({ units: 'mi' }));
     await receiveFromWatch({ type: 'contextAcknowledged', revision });
     expect(selectWatchStatus(store.getState())).toBe('pending');
   });
 
   it('is pending again after the watch app is reinstalled', async () => {
-    await receiveFromWatch({ type: 'contextAcknowledged', revision: deliveries.at(-1).revision });
+    await receiveFromWatch({
+      type: 'contextAcknowledged',
+      revision: phoneMessages.at(-1).revision,
+    });
     for (const pairing of ['notInstalled', 'installed']) {
       services.watchLink.setPairing(pairing);
       await waitUntilIdle();
@@ -57,7 +62,7 @@ describe('a run from the watch', () => {
 
   it('is acknowledged', async () => {
     await receiveFromWatch({ type: 'run', run });
-    expect(deliveries).toContainEqual(acknowledgement);
+    expect(phoneMessages).toContainEqual(acknowledgement);
   });
 
   it('is stored once when it arrives twice', async () => {
@@ -69,7 +74,7 @@ describe('a run from the watch', () => {
   it('is not acknowledged when it cannot be stored', async () => {
     jest.spyOn(services.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
     await receiveFromWatch({ type: 'run', run });
-    expect(deliveries).not.toContainEqual(acknowledgement);
+    expect(phoneMessages).not.toContainEqual(acknowledgement);
   });
 
   it('is stored although an earlier run cannot be acknowledged', async () => {
@@ -84,7 +89,7 @@ describe('a run from the watch', () => {
     await receiveFromWatch({ type: 'run', run });
     services.watchLink.setPairing('installed');
     await waitUntilIdle();
-    expect(deliveries).toContainEqual(acknowledgement);
+    expect(phoneMessages).toContainEqual(acknowledgement);
   });
 
   it('stays in the inbox when it comes from a newer release', async () => {

@@ -8,7 +8,11 @@ import { createFakeSystem } from '@/dev/fakes/createFakeSystem';
 import { createFakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
 import { createDatabase } from '@/services/database/createDatabase';
 import { createFakeHealthStore } from '@/test/fakes/createFakeHealthStore';
+import { createIdGenerator } from './ids';
 import { openMemoryConnection } from './openMemoryConnection';
+
+/** Shared by the devices of a test, so that their ids are distinct and reproducible. */
+const createId = createIdGenerator(55);
 
 function createFakeSpeech() {
   const spokenTexts: string[] = [];
@@ -49,8 +53,13 @@ export function createTestServices({ now = '2027-01-11T06:00:00-05:00' } = {}) {
     screenReader: createFakeScreenReader(),
     siri: createFakeSiri(),
     speech: createFakeSpeech(),
-    system: createFakeSystem(),
+    system: { ...createFakeSystem(), createId },
     TimePicker: FakeTimePicker,
     watchLink: createFakeWatchLink(),
   };
+}
+
+/** Returns a fresh install at 06:00 on `date`. */
+export function createServicesOn(date) {
+  return createTestServices({ now: `${date}T06:00:00-05:00` });
 }

@@ -5,7 +5,7 @@ import { startListeners } from '@/store/listeners/startListeners';
 import { saveRun } from '@/store/runs/runThunks';
 import { loadStoredData } from '@/store/startup/loadStoredData';
 import { commitTrainingEdit } from '@/store/training/trainingStorage';
-import { createTestServices } from './createTestServices';
+import { createServicesOn, createTestServices } from './createTestServices';
 
 /** The fakes answer in microtasks, so their work is finished after one turn of the event loop. */
 export async function waitUntilIdle() {
@@ -45,4 +45,21 @@ export async function launchStore(services = createTestServices()) {
   const stopListeners = startListeners({ store, services });
   await waitUntilIdle();
   return { store, services, stopListeners };
+}
+
+/** Launches the store after onboarding, with the stored `data` that `seedDatabase` accepts. */
+export async function launchSeededStore(data = {}, services = createTestServices()) {
+  await seedDatabase(services, data);
+  return launchStore(services);
+}
+
+/** Launches a seeded store at 06:00 on `date`. */
+export function launchStoreOn(date: string, data) {
+  return launchSeededStore(data, createServicesOn(date));
+}
+
+/** Returns the state that the next launch would read from the database of `services`. */
+export async function readStoredState(services) {
+  const store = await loadStore(services);
+  return store.getState();
 }

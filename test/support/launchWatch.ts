@@ -1,8 +1,4 @@
-import { type Program } from '@/core/plan/schema';
-import { type Settings } from '@/core/settings/schema';
-import { createEmptyTrainingData, type TrainingData } from '@/core/sync/trainingData';
 import { type WatchView } from '@/core/watch/protocol/views';
-import { type Workout, type WorkoutStep } from '@/core/workout/schema';
 import { translatePosition } from '@/dev/simulation/offset';
 import {
   createSimulatedRunner,
@@ -14,46 +10,13 @@ import {
   type HeadlessWatchOptions,
 } from '@/dev/watch/host/createHeadlessWatch';
 import { createWatchDriver } from '@/dev/watch/host/createWatchDriver';
+import { createWatchTrainingData, type TrainingOptions } from './createWatchTrainingData';
 import { createIdGenerator } from './ids';
 import { PLAN_START_DATE } from './plans';
-
-/** The tempo range of a 25:00 runner: 5:18-5:30 /km. */
-export const TEMPO_TARGET = { paceMin: 318, paceMax: 330 };
-
-export function createStep(measure, amount, overrides: Partial<WorkoutStep> = {}): WorkoutStep {
-  return { type: 'run', measure, amount, paceMin: null, paceMax: null, ...overrides };
-}
-
-export function createTempoWorkout(durationS = 1200): Workout {
-  return { kind: 'tempo', steps: [createStep('time', durationS, TEMPO_TARGET)] };
-}
-
-interface TrainingOptions {
-  program?: Program | null;
-  fiveKSeconds?: number | null;
-  settings?: Partial<Settings>;
-  editedAt?: string;
-}
-
-export function createWatchTrainingData({
-  program = null,
-  fiveKSeconds = 1500,
-  settings = {},
-  editedAt = `${PLAN_START_DATE}T06:00:00.000-05:00`,
-}: TrainingOptions = {}): TrainingData {
-  const empty = createEmptyTrainingData('km');
-  return {
-    ...empty,
-    program,
-    paceProfile:
-      fiveKSeconds === null ? null : { fiveKSeconds, source: 'typed', updatedAt: editedAt },
-    settings: { ...empty.settings, ...settings },
-    editTimes: { ...empty.editTimes, program: editedAt },
-  };
-}
+import { createTempoWorkout } from './workouts';
 
 interface WatchOptions extends Partial<HeadlessWatchOptions> {
-  /** Null leaves the watch as a fresh install that has never heard from the phone. */
+  /** Null leaves the watch as a fresh install that has received no message from the phone. */
   training?: TrainingOptions | null;
   /** Selects a winding route, and noise if given. */
   runner?: Partial<SimulatedRunnerOptions>;

@@ -1,7 +1,7 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '@/app/App';
-import { createTestServices } from './createTestServices';
+import { createServicesOn, createTestServices } from './createTestServices';
 import { seedDatabase, waitUntilIdle } from './launchStore';
 import { sqlJs } from './openMemoryConnection';
 
@@ -28,8 +28,6 @@ export async function renderApp(services = createTestServices(), windowSize = PH
   await cleanupAsync();
   // Loading SQLite takes real time, which `runAndSettle` does not wait for.
   await sqlJs;
-  // The tab bar and the lists update on timers, which must not fire outside `act`.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await resizeWindow(windowSize);
   render(<App services={services} />);
   await runAndSettle();
@@ -40,6 +38,11 @@ export async function renderApp(services = createTestServices(), windowSize = PH
 export async function renderSeededApp(data = {}, services = createTestServices(), windowSize?) {
   await seedDatabase(services, data);
   return renderApp(services, windowSize);
+}
+
+/** Launches a seeded app at 06:00 on `date`. */
+export function renderAppOn(date: string, data, windowSize?) {
+  return renderSeededApp(data, createServicesOn(date), windowSize);
 }
 
 export async function pressControl(role, name) {

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
+import { addDays } from '@/core/calendar/calendarDate';
 import { createRunRecord } from '@/core/runs/createRunRecord';
 import { type Pause, type RunRecord, type StepResult } from '@/core/runs/schema';
 import { type Position } from '@/core/tracking/geodesy';
@@ -7,6 +8,7 @@ import { type WorkoutStep } from '@/core/workout/schema';
 import { createLoopRoute } from '@/dev/simulation/loopRoute';
 import { translatePosition } from '@/dev/simulation/offset';
 import { createIdGenerator } from './ids';
+import { createStep } from './workouts';
 
 const SAMPLE_INTERVAL_S = 3;
 
@@ -63,14 +65,7 @@ function recordSegments(segments: SegmentOptions[]) {
       });
     }
     if (segment.step) {
-      const step: WorkoutStep = {
-        type: 'run',
-        measure: 'distance',
-        amount: distanceM,
-        paceMin: null,
-        paceMax: null,
-        ...segment.step,
-      };
+      const step = createStep('distance', distanceM, segment.step);
       stepResults.push({ step, startS: start.elapsedS, durationS, distanceM, isComplete: true });
     }
   }
@@ -114,4 +109,23 @@ export function createRun({
     cues: [],
   });
   return { ...run, ...overrides };
+}
+
+/** Returns a warm-up and a completed 5 km trial step of `durationS`. */
+export function createTrialRun(durationS: number, options = {}) {
+  const segments = [
+    { distanceM: 1000, paceSecondsPerKm: 400, step: { type: 'warmup' as const } },
+    { distanceM: 5000, durationS, step: {} },
+  ];
+  return createRun({ kind: 'trial', segments, ...options });
+}
+
+/** Returns a run at 07:00 in New York on `date`. */
+export function createRunOn(date: string, distanceM = 1000, options = {}) {
+  return createRun({ start: `${date}T07:00:00.000-05:00`, segments: [{ distanceM }], ...options });
+}
+
+/** Returns one 1 km run for each of `runCount` days up to January 10, 2027, newest first. */
+export function createDailyRuns(runCount: number) {
+  return range(runCount).map((index) => createRunOn(addDays('2027-01-10', -index)));
 }

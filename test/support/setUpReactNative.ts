@@ -1,4 +1,3 @@
-import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -7,8 +6,6 @@ jest.mock(
 );
 
 setUpTests();
-// The first render of a test file loads the whole app, which is slow on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
 
 // React and its libraries report misuse on the console, so any such output fails the test.
 let consoleSpies;

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
-import { createStep, launchWatch, TEMPO_TARGET } from '@/test/support/launchWatch';
+import { launchWatch } from '@/test/support/launchWatch';
 import { openRunDetail } from '@/test/support/openRunDetail';
 import { pressButton } from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
+import { createStep, TEMPO_TARGET } from '@/test/support/workouts';
 
 const RUN_START = '2027-01-10T07:00:00.000-05:00';
 

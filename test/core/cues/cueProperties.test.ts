@@ -4,7 +4,8 @@ import { listWorkoutCues } from '@/core/cues/previewCues';
 import { formatSpokenDuration } from '@/core/cues/spokenQuantities';
 import { METERS_PER_UNIT, UNITS } from '@/core/format/units';
 import { computeSplits } from '@/core/runs/computeSplits';
-import { createStep, launchWorkout, TEMPO_TARGET } from '@/test/support/launchWatch';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createStep, TEMPO_TARGET } from '@/test/support/workouts';
 
 const stepArbitrary = fc
   .tuple(

@@ -8,7 +8,7 @@ import {
   formatSpokenPace,
 } from '@/core/cues/spokenQuantities';
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
-import { createStep } from '@/test/support/launchWatch';
+import { createStep } from '@/test/support/workouts';
 
 const INTERVALS = createQuickStartWorkout('intervals', 1500);
 

@@ -1,13 +1,8 @@
 import { INITIAL_DRIFT_STATE, trackDrift } from '@/core/cues/drift';
 import { type Workout } from '@/core/workout/schema';
 import { createSimulatedRunner } from '@/dev/simulation/simulatedRunner';
-import {
-  createStep,
-  createTempoWorkout,
-  launchWatch,
-  launchWorkout,
-  TEMPO_TARGET,
-} from '@/test/support/launchWatch';
+import { launchWatch, launchWorkout } from '@/test/support/launchWatch';
+import { createStep, createTempoWorkout, TEMPO_TARGET } from '@/test/support/workouts';
 
 const ON_TARGET_PACE = 324;
 const SLOW_PACE = 360;

@@ -1,10 +1,6 @@
 import { createDefaultSettings } from '@/core/settings/schema';
-import {
-  createStep,
-  createTempoWorkout,
-  launchWorkout,
-  TEMPO_TARGET,
-} from '@/test/support/launchWatch';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createStep, createTempoWorkout, TEMPO_TARGET } from '@/test/support/workouts';
 
 const ALL_CUES = createDefaultSettings('km').cues;
 const NO_CUES = {

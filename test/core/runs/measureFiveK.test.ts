@@ -1,8 +1,7 @@
 import { cumsum, min, range } from 'd3-array';
 import fc from 'fast-check';
 import { findFastestSegmentDurationS, measureFiveK } from '@/core/runs/measureFiveK';
-import { createTrialRun } from '@/test/support/history';
-import { createRun } from '@/test/support/runs';
+import { createRun, createTrialRun } from '@/test/support/runs';
 
 function measureSegments(...segments) {
   return measureFiveK(createRun({ segments }));

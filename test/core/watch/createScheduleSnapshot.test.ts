@@ -1,7 +1,7 @@
 import { createSessionSteps } from '@/core/plan/sessionSteps';
 import { createScheduleSnapshot } from '@/core/watch/createScheduleSnapshot';
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
-import { createWatchTrainingData } from '@/test/support/launchWatch';
+import { createWatchTrainingData } from '@/test/support/createWatchTrainingData';
 import { createProgram } from '@/test/support/plans';
 
 const TODAY = '2027-01-04';

@@ -1,5 +1,6 @@
 import { MESSAGE_VERSION, serializeMessage } from '@/core/watch/messages';
-import { createTempoWorkout, launchWatch } from '@/test/support/launchWatch';
+import { launchWatch } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 function saveRuns(runCount) {
   const watch = launchWatch();

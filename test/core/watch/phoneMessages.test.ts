@@ -1,12 +1,9 @@
 import { packTrainingData } from '@/core/sync/syncDocument';
 import { createEmptyTrainingData } from '@/core/sync/trainingData';
-import {
-  createTempoWorkout,
-  createWatchTrainingData,
-  launchWatch,
-  launchWorkout,
-} from '@/test/support/launchWatch';
+import { createWatchTrainingData } from '@/test/support/createWatchTrainingData';
+import { launchWatch, launchWorkout } from '@/test/support/launchWatch';
 import { createProgram } from '@/test/support/plans';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 const program = createProgram();
 const EARLIER = '2027-01-04T05:00:00-05:00';

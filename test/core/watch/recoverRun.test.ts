@@ -1,4 +1,5 @@
-import { createTempoWorkout, launchWorkout } from '@/test/support/launchWatch';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 function launchAndRun(durationS, options = {}) {
   const watch = launchWorkout(createTempoWorkout(3600), options);

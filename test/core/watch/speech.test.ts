@@ -1,4 +1,5 @@
-import { createTempoWorkout, launchWorkout } from '@/test/support/launchWatch';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 /** Returns a watch that is still speaking its first cue. */
 function startSpeaking() {

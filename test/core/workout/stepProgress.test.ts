@@ -1,5 +1,5 @@
 import { advanceSteps, INITIAL_STEP_PROGRESS, skipStep } from '@/core/workout/stepProgress';
-import { createStep } from '@/test/support/launchWatch';
+import { createStep } from '@/test/support/workouts';
 
 const BEFORE = { elapsedS: 58, distanceM: 194 };
 const AFTER = { elapsedS: 62, distanceM: 206 };

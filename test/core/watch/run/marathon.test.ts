@@ -3,7 +3,8 @@ import { formatSpokenDuration } from '@/core/cues/spokenQuantities';
 import { METERS_PER_UNIT } from '@/core/format/units';
 import { listContinuousSegments } from '@/core/runs/analysis/continuousSegments';
 import { computeSplits } from '@/core/runs/computeSplits';
-import { createStep, launchWorkout } from '@/test/support/launchWatch';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createStep } from '@/test/support/workouts';
 
 const PACE = 180;
 const GPS_ONLY = { heartRateBpm: null, pedometerDistanceM: null };

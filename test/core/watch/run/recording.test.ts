@@ -2,7 +2,8 @@ import { range } from 'd3-array';
 import chunk from 'lodash/chunk';
 import { getDurationWithoutGpsS } from '@/core/runs/analysis/continuousSegments';
 import { translatePosition } from '@/dev/simulation/offset';
-import { createStep, launchWatch, launchWorkout } from '@/test/support/launchWatch';
+import { launchWatch, launchWorkout } from '@/test/support/launchWatch';
+import { createStep } from '@/test/support/workouts';
 
 const NO_GPS = { location: null };
 const NO_DISTANCE = { location: null, pedometerDistanceM: null };

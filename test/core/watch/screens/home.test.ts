@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween } from '@/core/calendar/calendarDate';
-import { createWatchTrainingData, launchWatch } from '@/test/support/launchWatch';
+import { createWatchTrainingData } from '@/test/support/createWatchTrainingData';
+import { launchWatch } from '@/test/support/launchWatch';
 import { createProgram } from '@/test/support/plans';
 
 const DAY_S = 86_400;

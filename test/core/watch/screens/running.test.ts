@@ -1,9 +1,7 @@
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
-import {
-  createTempoWorkout,
-  createWatchTrainingData,
-  launchWorkout,
-} from '@/test/support/launchWatch';
+import { createWatchTrainingData } from '@/test/support/createWatchTrainingData';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 const INTERVALS = createQuickStartWorkout('intervals', 1500);
 

@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
-import { createTempoWorkout, launchWorkout } from '@/test/support/launchWatch';
+import { launchWorkout } from '@/test/support/launchWatch';
+import { createTempoWorkout } from '@/test/support/workouts';
 
 /** Runs for 30 s, pauses for 20 s and runs for 31 s. */
 function openSummary(options = {}) {

@@ -1,0 +1,3 @@
+export function executeSql({ database }, sql: string) {
+  return database.runTransaction((transaction) => transaction.executeScript(sql));
+}
