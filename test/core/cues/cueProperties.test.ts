@@ -38,7 +38,7 @@ const scenarioArbitrary = fc.record({
 });
 
 // Simulating a run is slow, so every property is checked on the same sample of runs.
-const results = fc.sample(scenarioArbitrary, 20).map(({ steps, units, runner, segments }) => {
+const simulations = fc.sample(scenarioArbitrary, 20).map(({ steps, units, runner, segments }) => {
   const workout = { kind: 'intervals' as const, steps };
   const watch = launchWorkout(workout, { runner, training: { settings: { units } } });
   for (const { durationS, pace } of segments) watch.runFor(durationS, pace);
@@ -46,7 +46,7 @@ const results = fc.sample(scenarioArbitrary, 20).map(({ steps, units, runner, se
 });
 
 /** Returns when each step that the run reached was announced. */
-function listStepCueTimesS({ run, workout, units }: (typeof results)[number]) {
+function listStepCueTimesS({ run, workout, units }: (typeof simulations)[number]) {
   const stepCues = listWorkoutCues(workout, units);
   return run.stepResults.map(
     ({ startS }, stepIndex) =>
@@ -58,32 +58,32 @@ function listStepCueTimesS({ run, workout, units }: (typeof results)[number]) {
 
 describe('on random workouts and noisy runs', () => {
   it('starts cues at least 10 s apart', () => {
-    for (const { run } of results) {
+    for (const { run } of simulations) {
       const withoutEndReply = run.cues.slice(0, -1);
-      const tooClose = pairs(withoutEndReply).filter(
+      const closeCuePairs = pairs(withoutEndReply).filter(
         ([before, after]) => after.elapsedS - before.elapsedS < 10,
       );
-      expect(tooClose).toEqual([]);
+      expect(closeCuePairs).toEqual([]);
     }
   });
 
   it('speaks each stored split once, with its stored time', () => {
-    for (const { run, units } of results) {
+    for (const { run, units } of simulations) {
       const speech = run.cues.map(({ text }) => text).join(' ');
-      const spoken = [...speech.matchAll(/(\d+) \w+\. Split pace (.+?) per/g)].map((match) =>
+      const spokenSplits = [...speech.matchAll(/(\d+) \w+\. Split pace (.+?) per/g)].map((match) =>
         match.slice(1),
       );
-      const stored = computeSplits(run.samples, METERS_PER_UNIT[units])
+      const storedSplits = computeSplits(run.samples, METERS_PER_UNIT[units])
         .filter(({ distanceM }) => distanceM === METERS_PER_UNIT[units])
         .map(({ durationS }, index) => [String(index + 1), formatSpokenDuration(durationS)]);
-      expect(spoken).toEqual(stored);
+      expect(spokenSplits).toEqual(storedSplits);
     }
   });
 
   it('announces the step after a timed step within a second', () => {
-    for (const result of results) {
-      const { stepResults } = result.run;
-      listStepCueTimesS(result).forEach((cueS, stepIndex) => {
+    for (const simulation of simulations) {
+      const { stepResults } = simulation.run;
+      listStepCueTimesS(simulation).forEach((cueS, stepIndex) => {
         if (stepResults[stepIndex - 1]?.step.measure === 'distance') return;
         expect(cueS).toBe(Math.ceil(stepResults[stepIndex].startS));
       });
@@ -91,9 +91,9 @@ describe('on random workouts and noisy runs', () => {
   });
 
   it('announces every step by the first route point after its start', () => {
-    for (const result of results) {
-      const { stepResults, route, durationS } = result.run;
-      listStepCueTimesS(result).forEach((cueS, stepIndex) => {
+    for (const simulation of simulations) {
+      const { stepResults, route, durationS } = simulation.run;
+      listStepCueTimesS(simulation).forEach((cueS, stepIndex) => {
         const nextPoint = route.find(({ t }) => t >= stepResults[stepIndex].startS);
         expect(cueS).toBeLessThanOrEqual(nextPoint?.t ?? durationS);
       });
@@ -101,10 +101,11 @@ describe('on random workouts and noisy runs', () => {
   });
 
   it('stores each completed step with exactly its planned amount', () => {
-    const completed = results
+    const completedSteps = simulations
       .flatMap(({ run }) => run.stepResults)
       .filter(({ isComplete }) => isComplete);
-    for (const { step, durationS, distanceM } of completed) {
+    expect(completedSteps).not.toHaveLength(0);
+    for (const { step, durationS, distanceM } of completedSteps) {
       expect(step.measure === 'time' ? durationS : distanceM).toBeCloseTo(step.amount, 6);
     }
   });

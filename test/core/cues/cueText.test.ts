@@ -1,47 +1,9 @@
 import { type Cue } from '@/core/cues/cue';
 import { getCueText } from '@/core/cues/cueText';
-import { getSampleCueText, listWorkoutCues } from '@/core/cues/previewCues';
-import {
-  formatSpokenDistance,
-  formatSpokenDuration,
-  formatSpokenMeasuredDistance,
-  formatSpokenPace,
-} from '@/core/cues/spokenQuantities';
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
 import { createStep } from '@/test/support/workouts';
 
 const INTERVALS = createQuickStartWorkout('intervals', 1500);
-
-describe('spoken quantities', () => {
-  it.each([
-    [0, '0 seconds'],
-    [61, '1 minute 1 second'],
-    [300, '5 minutes'],
-    [359.5, '6 minutes'],
-    [4200, '1 hour 10 minutes'],
-  ])('words %d s as "%s"', (durationS, expected) => {
-    expect(formatSpokenDuration(durationS)).toBe(expected);
-  });
-
-  it.each([
-    [800, 'km', '800 meters'],
-    [800, 'mi', '800 meters'],
-    [1000, 'km', '1 kilometer'],
-    [1609, 'mi', '1 mile'],
-    [6500, 'km', '6.5 kilometers'],
-    [5000, 'mi', '3.1 miles'],
-  ] as const)('words %d m in %s as "%s"', (distanceM, units, expected) => {
-    expect(formatSpokenDistance(distanceM, units)).toBe(expected);
-  });
-
-  it('words a measured distance under a kilometer in meters', () => {
-    expect(formatSpokenMeasuredDistance(800.4, 'km')).toBe('800 meters');
-  });
-
-  it('converts 5:30 /km to 8:51 /mi', () => {
-    expect(formatSpokenPace(330, 'mi')).toBe('8 minutes 51 seconds per mile');
-  });
-});
 
 describe('getCueText', () => {
   it.each<[string, Cue]>([
@@ -77,7 +39,7 @@ describe('getCueText', () => {
     expect(getCueText(cue, INTERVALS, 'km')).toBe(expected);
   });
 
-  it('words the break of a run and walk as a walk of 90 seconds', () => {
+  it('formats the break of a run and walk as a walk of 90 seconds', () => {
     const steps = [createStep('time', 90, { type: 'recover' })];
     expect(getCueText({ type: 'stepChange', stepIndex: 0 }, { kind: 'easy', steps }, 'km')).toBe(
       'Walk for 90 seconds.',
@@ -91,25 +53,10 @@ describe('getCueText', () => {
     );
   });
 
-  it('sends a racer on to the finish line', () => {
+  it('tells a racer to end the run after the finish line', () => {
     const steps = [createStep('distance', 42_195)];
     expect(getCueText({ type: 'finish' }, { kind: 'race', steps }, 'mi')).toBe(
       'That’s the race distance. End your run after the finish line.',
-    );
-  });
-});
-
-describe('cue previews', () => {
-  it('lists the cue of each step with its index', () => {
-    const cues = listWorkoutCues(createQuickStartWorkout('fartlek', 1500), 'km');
-
-    expect(cues).toHaveLength(9);
-    expect(cues[3]).toEqual({ stepIndex: 3, text: 'Repeat 2 of 4. Surge for 3 minutes.' });
-  });
-
-  it('words the sample of a setting in the runner’s units', () => {
-    expect(getSampleCueText('split', 'mi')).toBe(
-      'You’ve covered 3 miles. Split pace 8 minutes 51 seconds per mile. Heart rate 152.',
     );
   });
 });

@@ -1,17 +1,18 @@
-import { INITIAL_DRIFT_STATE, trackDrift } from '@/core/cues/drift';
+import { getDriftTarget, INITIAL_DRIFT_STATE, trackDrift } from '@/core/cues/drift';
 import { type Workout } from '@/core/workout/schema';
 import { createSimulatedRunner } from '@/dev/simulation/simulatedRunner';
 import { launchWatch, launchWorkout } from '@/test/support/launchWatch';
+import { createProgram, findSessionOfKind } from '@/test/support/plans';
 import { createStep, createTempoWorkout, TEMPO_TARGET } from '@/test/support/workouts';
 
 const ON_TARGET_PACE = 324;
 const SLOW_PACE = 360;
-const CORRECTIONS = /Speed up|Ease off/;
+const CORRECTION_PATTERN = /Speed up|Ease off/;
 
 function listCorrectionTimesS(watch) {
   return watch
     .finishRun()
-    .cues.flatMap(({ text, elapsedS }) => (CORRECTIONS.test(text) ? elapsedS : []));
+    .cues.flatMap(({ text, elapsedS }) => (CORRECTION_PATTERN.test(text) ? elapsedS : []));
 }
 
 /** Runs at `pace` for `durationS` with a receiver that reports `locationOverrides`. */
@@ -34,19 +35,19 @@ describe('drift cues', () => {
   ])('corrects %d s/km, which is just outside the margin', (pace, expected) => {
     const watch = launchWorkout();
     watch.runFor(30, pace);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([expected]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([expected]);
   });
 
   it.each([313, 335])('accepts %d s/km, which is inside the margin', (pace) => {
     const watch = launchWorkout();
     watch.runFor(120, pace);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('waits for 20 s of drift', () => {
     const watch = launchWorkout();
     watch.runFor(19, SLOW_PACE);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it.each([
@@ -86,7 +87,7 @@ describe('drift cues', () => {
     watch.runFor(12, SLOW_PACE);
     interruptDrift(watch);
     watch.runFor(18, SLOW_PACE);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('counts 20 s from the start of a step that the runner enters too slowly', () => {
@@ -102,14 +103,14 @@ describe('drift cues', () => {
     const watch = launchWorkout({ kind: 'intervals', steps: [recovery, repeat] });
     watch.runFor(120, 480);
     watch.runFor(240, 300);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('is silent in the last 15 s of a step', () => {
     const cues = { stepChange: true, stepWarning: false, halfway: false, split: true, drift: true };
     const watch = launchWorkout(createTempoWorkout(35), { training: { settings: { cues } } });
     watch.runFor(35, SLOW_PACE);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('drops a cue that became stale while another one was spoken', () => {
@@ -138,12 +139,12 @@ describe('drift cues', () => {
   ])('is silent in %s', (_name, workout) => {
     const watch = launchWorkout(workout);
     watch.runFor(120, SLOW_PACE);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('is silent when the distance contradicts a speed channel that reads 5% low', () => {
     const watch = runWithReceiver(90, ON_TARGET_PACE, { speedMps: 950 / ON_TARGET_PACE });
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('waits longer before it corrects a small drift under poor reception', () => {
@@ -166,7 +167,7 @@ describe('drift cues', () => {
   it('is silent while the 5K time is unknown', () => {
     const watch = launchWorkout(createTempoWorkout(), { training: { fiveKSeconds: null } });
     watch.runFor(120, SLOW_PACE);
-    expect(watch.listSpokenTexts(CORRECTIONS)).toEqual([]);
+    expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 });
 
@@ -188,5 +189,13 @@ describe('trackDrift', () => {
 
   it('restarts after 10 s on target', () => {
     expect(getExcursionStartS([SLOW_PACE, ...Array(10).fill(ON_TARGET_PACE), SLOW_PACE])).toBe(11);
+  });
+});
+
+describe('getDriftTarget', () => {
+  it('is null for the 5K race of a 45:00 runner, who takes walking breaks', () => {
+    const program = createProgram({ fiveKSeconds: 2700, goal: { type: '5k' } });
+    const race = findSessionOfKind(program, 'race');
+    expect(getDriftTarget(race, race.steps[0], 2700)).toBeNull();
   });
 });

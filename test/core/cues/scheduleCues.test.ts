@@ -30,7 +30,7 @@ function runWithCueSettings(cues) {
   return watch;
 }
 
-describe('heads-up', () => {
+describe('the step warning', () => {
   it('comes 10 s before the end of a timed step', () => {
     expect(
       listCues([createStep('time', 60), createStep('time', 300)], 70, /in 10 seconds/),
@@ -57,7 +57,7 @@ describe('heads-up', () => {
   });
 });
 
-describe('halfway', () => {
+describe('the halfway cue', () => {
   it('comes at half the distance when every step is a distance', () => {
     const steps = [createStep('distance', 200), createStep('distance', 1010, TEMPO_TARGET)];
     expect(listCues(steps, 300, /halfway/)).toMatchObject([{ elapsedS: 182 }]);
@@ -81,7 +81,7 @@ describe('halfway', () => {
 });
 
 describe('cues that collide', () => {
-  it('joins a split to the heads-up that follows within 10 s', () => {
+  it('joins a split to the step warning that follows within 10 s', () => {
     expect(listCues([createStep('time', 315)], 330, /Split/)).toEqual([
       {
         elapsedS: 305,
@@ -99,7 +99,7 @@ describe('cues that collide', () => {
     expect(listCues([createStep('distance', 3000)], 905, /Split/)).toHaveLength(3);
   });
 
-  it('speaks a waiting split when the runner ends the run', () => {
+  it('speaks a queued split when the runner ends the run', () => {
     const [cue] = listCues([createStep('time', 297), createStep('time', 900)], 303, /Split/);
     expect(cue.text).toMatch(/^Run paused\. You’ve covered 1 kilometer\./);
   });

@@ -31,12 +31,15 @@ describe('assessPlan', () => {
     expect(assessRace('marathon', 28, longestM)).toMatchObject({ shorterRaceType });
   });
 
+  it.each([
+    [84, false],
+    [91, true],
+  ])('rates %i days for a half from 5 km as long enough: %s', (daysToRace, expected) => {
+    expect(assessRace('half', daysToRace, 5000).isLongEnough).toBe(expected);
+  });
+
   it('offers the first later week that is long enough', () => {
-    const dayCounts = [70, 77, 84, 91, 98, 105, 112];
-    const dayCount = dayCounts.find((count) => assessRace('half', count, 5000).isLongEnough);
-    expect(assessRace('half', 42, 5000)).toMatchObject({
-      laterRaceDate: addDays(PLAN_START_DATE, Number(dayCount)),
-    });
+    expect(assessRace('half', 42, 5000).laterRaceDate).toBe(addDays(PLAN_START_DATE, 91));
   });
 
   it('offers no later date when the time limit of a run is what stops the build', () => {

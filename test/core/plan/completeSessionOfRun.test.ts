@@ -8,8 +8,8 @@ const hardSession = findSessionOn(program, '2027-01-12');
 const easySession = findSessionOn(program, '2027-01-15');
 const longSession = findSessionOn(program, '2027-01-17');
 
-function runSessionOn(date, { id }, subject = program) {
-  return completeSessionOfRun(subject, {
+function runSessionOn(date, { id }, initialProgram = program) {
+  return completeSessionOfRun(initialProgram, {
     id: runId,
     sessionId: id,
     start: `${date}T21:00:00-05:00`,

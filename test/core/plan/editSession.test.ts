@@ -11,17 +11,17 @@ const { plan } = createProgram();
 const sessionId = plan.sessions[0].id;
 const createRunId = createIdGenerator(1);
 const runId = createRunId();
-const completed = completeSession(plan, sessionId, runId);
+const completedPlan = completeSession(plan, sessionId, runId);
 
 describe('skipSession', () => {
   it('replaces only the skipped session', () => {
     const { sessions } = skipSession(plan, sessionId);
-    const changed = sessions.filter((session) => !plan.sessions.includes(session));
-    expect(changed).toMatchObject([{ id: sessionId, status: 'skipped' }]);
+    const changedSessions = sessions.filter((session) => !plan.sessions.includes(session));
+    expect(changedSessions).toMatchObject([{ id: sessionId, status: 'skipped' }]);
   });
 
   it('leaves a done session done', () => {
-    expect(skipSession(completed, sessionId)).toBe(completed);
+    expect(skipSession(completedPlan, sessionId)).toBe(completedPlan);
   });
 });
 
@@ -31,7 +31,7 @@ describe('restoreSession', () => {
   });
 
   it('leaves a session done when its run arrived after the skip', () => {
-    expect(restoreSession(completed, sessionId)).toBe(completed);
+    expect(restoreSession(completedPlan, sessionId)).toBe(completedPlan);
   });
 });
 
@@ -40,13 +40,13 @@ describe('completeSession', () => {
     ['planned', plan],
     ['skipped', skipSession(plan, sessionId)],
     ['marked as done', completeSession(plan, sessionId, null)],
-  ])('links a run to a session that is %s', (_status, subject) => {
-    const [session] = completeSession(subject, sessionId, runId).sessions;
+  ])('links a run to a session that is %s', (_status, initialPlan) => {
+    const [session] = completeSession(initialPlan, sessionId, runId).sessions;
     expect(session).toMatchObject({ status: 'done', runId });
   });
 
   it('keeps the first run of a session', () => {
-    expect(completeSession(completed, sessionId, createRunId())).toBe(completed);
+    expect(completeSession(completedPlan, sessionId, createRunId())).toBe(completedPlan);
   });
 
   it('ignores an unknown session id', () => {
@@ -56,10 +56,10 @@ describe('completeSession', () => {
 
 describe('reopenSessionOfRun', () => {
   it('plans the session of a deleted run again', () => {
-    expect(reopenSessionOfRun(completed, runId)).toEqual(plan);
+    expect(reopenSessionOfRun(completedPlan, runId)).toEqual(plan);
   });
 
   it('ignores a run that has no session', () => {
-    expect(reopenSessionOfRun(completed, createRunId())).toBe(completed);
+    expect(reopenSessionOfRun(completedPlan, createRunId())).toBe(completedPlan);
   });
 });

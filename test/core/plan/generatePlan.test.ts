@@ -100,7 +100,7 @@ describe('a new runner', () => {
 
   it('keeps the walks throughout when the easy zone is near walking speed', () => {
     const { plan } = createProgram({ fiveKSeconds: 3000, daysToRace: 168 });
-    expect(filterByKind(plan.sessions, 'long').every(isRunWalk)).toBe(true);
+    expect(uniq(filterByKind(plan.sessions, 'long').map(isRunWalk))).toEqual([true]);
   });
 });
 
@@ -108,23 +108,26 @@ describe('hard sessions', () => {
   const marathon = createProgram(MARATHON);
 
   it.each([
-    ['tempo', 1200],
-    ['intervals', 960],
-  ])('start %s at about half of %i s', (kind, limitS) => {
-    expect(Math.abs(listWorkDurationsS(marathon, kind)[0] / limitS - 0.5)).toBeLessThan(0.1);
+    ['tempo', 480, 720],
+    ['intervals', 384, 576],
+  ])('start %s with %i to %i s of work, about half of its limit', (kind, minS, maxS) => {
+    const [firstDurationS] = listWorkDurationsS(marathon, kind);
+    expect(firstDurationS).toBeGreaterThan(minS);
+    expect(firstDurationS).toBeLessThan(maxS);
   });
 
   it.each([
-    ['tempo', 1200],
-    ['intervals', 960],
-  ])('build %s up to about %i s or more', (kind, limitS) => {
-    expect(Math.max(...listWorkDurationsS(marathon, kind))).toBeGreaterThan(limitS * 0.9);
+    ['tempo', 1080],
+    ['intervals', 864],
+  ])('build %s to over %i s of work, near its limit', (kind, minS) => {
+    expect(Math.max(...listWorkDurationsS(marathon, kind))).toBeGreaterThan(minS);
   });
 
   it('never repeat a tempo session before the marathon taper', () => {
     const names = filterByKind(marathon.plan.sessions, 'tempo')
       .filter(({ phase }) => phase !== 'taper')
       .map((session) => getWorkoutName(session, 'km'));
+    expect(names.length).toBeGreaterThan(1);
     expect(names).toEqual(uniq(names));
   });
 

@@ -14,7 +14,7 @@ import { createOptionsArbitrary } from './planArbitraries';
 const LAST_WEEK_DATE = '2027-01-25';
 const program = createProgram({ goal: { type: 'habit' } });
 
-function extendOn(habit, today, fiveKSeconds: number | null = 1500) {
+function extendHabitOn(habit, today, fiveKSeconds: number | null = 1500) {
   return extendHabitPlan({ program: habit, fiveKSeconds, today });
 }
 
@@ -22,7 +22,7 @@ function extendOn(habit, today, fiveKSeconds: number | null = 1500) {
 function followPlan(habit, blockCount, fiveKSeconds: number | null = 1500) {
   return range(blockCount).reduce((current) => {
     const today = addDays(current.plan.endDate, -6);
-    return extendOn(completeSessionsBefore(current, today), today, fiveKSeconds);
+    return extendHabitOn(completeSessionsBefore(current, today), today, fiveKSeconds);
   }, habit);
 }
 
@@ -38,33 +38,33 @@ describe('extendHabitPlan', () => {
   });
 
   it('returns the same program before the last week of the block', () => {
-    expect(extendOn(program, '2027-01-24')).toBe(program);
+    expect(extendHabitOn(program, '2027-01-24')).toBe(program);
   });
 
   it('returns the same program for a race plan', () => {
     const race = createProgram();
-    expect(extendOn(race, '2027-03-14')).toBe(race);
+    expect(extendHabitOn(race, '2027-03-14')).toBe(race);
   });
 
   it('adds four weeks a week before the block ends', () => {
-    const { plan } = extendOn(program, LAST_WEEK_DATE);
+    const { plan } = extendHabitOn(program, LAST_WEEK_DATE);
     expect([plan.endDate, plan.sessions.length]).toEqual(['2027-02-28', 32]);
   });
 
   it('grows when 9 of the 12 due sessions were done', () => {
-    const extended = extendOn(completeSessionsBefore(program, '2027-01-20'), LAST_WEEK_DATE);
+    const extended = extendHabitOn(completeSessionsBefore(program, '2027-01-20'), LAST_WEEK_DATE);
     expect(getBlockDistanceM(extended, 1)).toBeGreaterThan(getBlockDistanceM(extended, 0));
   });
 
   it('does not grow when 8 of the 12 due sessions were done', () => {
-    const extended = extendOn(completeSessionsBefore(program, '2027-01-19'), LAST_WEEK_DATE);
+    const extended = extendHabitOn(completeSessionsBefore(program, '2027-01-19'), LAST_WEEK_DATE);
     expect(getBlockDistanceM(extended, 1)).toBeLessThanOrEqual(getBlockDistanceM(extended, 0));
   });
 
   it('creates the same ids on two devices that add the block on different days', () => {
     const listIds = ({ plan }) => plan.sessions.map(({ id }) => id);
-    const phone = extendOn(completeSessionsBefore(program, LAST_WEEK_DATE), LAST_WEEK_DATE);
-    expect(listIds(extendOn(program, '2027-01-30'))).toEqual(listIds(phone));
+    const phone = extendHabitOn(completeSessionsBefore(program, LAST_WEEK_DATE), LAST_WEEK_DATE);
+    expect(listIds(extendHabitOn(program, '2027-01-30'))).toEqual(listIds(phone));
   });
 
   it('takes a new runner from walking breaks to continuous running', () => {
@@ -94,21 +94,23 @@ describe('extendHabitPlan', () => {
     );
   });
 
-  it('never needs a second call on the same day', () => {
+  it('is idempotent on any date', () => {
     fc.assert(
       fc.property(fc.nat(800), (dayCount) => {
         const today = addDays(program.plan.startDate, dayCount);
-        const extended = extendOn(program, today);
-        expect(extendOn(extended, today)).toBe(extended);
+        const extended = extendHabitOn(program, today);
+        expect(extendHabitOn(extended, today)).toBe(extended);
       }),
     );
   });
 });
 
-describe('after months away', () => {
+describe('a habit that is extended after months without a run', () => {
   const today = '2027-09-15';
   const trained = followPlan(program, 3);
-  const newSessions = extendOn(trained, today).plan.sessions.slice(trained.plan.sessions.length);
+  const newSessions = extendHabitOn(trained, today).plan.sessions.slice(
+    trained.plan.sessions.length,
+  );
 
   it('adds no missed sessions', () => {
     expect(newSessions[0].date).toBe(today);
@@ -119,7 +121,7 @@ describe('after months away', () => {
   });
 
   it('starts again within 3 km', () => {
-    const { sessions } = measureProgram(extendOn(trained, today), 1500);
+    const { sessions } = measureProgram(extendHabitOn(trained, today), 1500);
     const longRun = sessions.find(({ date, kind }) => date >= today && kind === 'long');
     expect(longRun.distanceM).toBeLessThanOrEqual(3000);
   });

@@ -41,7 +41,7 @@ export function findMisplacedSessions({ goal, sessions }) {
   );
 }
 
-export function findRunJumps({ goal, sessions }) {
+export function findExcessRunIncreases({ goal, sessions }) {
   const runs = sessions.filter(({ isExempt }) => !isExempt);
   return describeSessions(
     runs.filter((run) => {
@@ -58,7 +58,7 @@ export function findRunJumps({ goal, sessions }) {
   );
 }
 
-export function findWeekJumps({ weeks }) {
+export function findExcessWeekIncreases({ weeks }) {
   return describeWeeks(
     weeks.filter((week) => {
       const fullWeeks = weeks.filter(({ index, isFull }) => index < week.index && isFull);
@@ -69,8 +69,8 @@ export function findWeekJumps({ weeks }) {
   );
 }
 
-export function findRunsOverCap({ goal, sessions }) {
-  const [capKm, capMinutes] = {
+export function findRunsOverLimit({ goal, sessions }) {
+  const [maxKm, maxMinutes] = {
     '5k': [14, 90],
     habit: [14, 90],
     '10k': [16, 105],
@@ -81,7 +81,7 @@ export function findRunsOverCap({ goal, sessions }) {
     sessions.filter(
       ({ isExempt, distanceM, durationS }) =>
         !isExempt &&
-        (exceedsLimit(distanceM, capKm * 1000) || exceedsLimit(durationS, capMinutes * 60)),
+        (exceedsLimit(distanceM, maxKm * 1000) || exceedsLimit(durationS, maxMinutes * 60)),
     ),
   );
 }
@@ -135,10 +135,10 @@ export function findExcessWork({ weeks }) {
         if (!(kind in limits)) return false;
         const { share, totalS, repeatS } = limits[kind];
         const work = steps.filter(({ type }) => type === 'run');
-        const isTooMuch =
+        const exceedsTotal =
           exceedsLimit(sumBy(work, 'durationS'), totalS) &&
           exceedsLimit(sumBy(work, 'distanceM'), week.distanceM * share);
-        return isTooMuch || work.some(({ durationS }) => exceedsLimit(durationS, repeatS));
+        return exceedsTotal || work.some(({ durationS }) => exceedsLimit(durationS, repeatS));
       }),
     ),
   );
@@ -147,10 +147,10 @@ export function findExcessWork({ weeks }) {
 /** Every fourth week is expected to cut back, unless the taper follows it directly. */
 export function findMissingCutbacks({ weeks }) {
   return describeWeeks(
-    weeks.filter((week, position) => {
-      const isNearTaper = week.taperPercent !== null || weeks[position + 1]?.taperPercent;
-      if (position === 0 || week.index % 4 !== 3 || isNearTaper) return false;
-      const share = week.distanceM / weeks[position - 1].distanceM;
+    weeks.filter((week, arrayIndex) => {
+      const isNearTaper = week.taperPercent !== null || weeks[arrayIndex + 1]?.taperPercent;
+      if (arrayIndex === 0 || week.index % 4 !== 3 || isNearTaper) return false;
+      const share = week.distanceM / weeks[arrayIndex - 1].distanceM;
       return exceedsLimit(0.7, share) || (exceedsLimit(share, 0.85) && !week.hasShortestSession);
     }),
   );

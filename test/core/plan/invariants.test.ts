@@ -9,9 +9,9 @@ describe('every generated plan', () => {
   it.each([
     ['has daysPerWeek sessions a week, in proportion if shorter', checks.findWrongSessionCounts],
     ['1: has one session a date from today, and the race last', checks.findMisplacedSessions],
-    ['2: lengthens a run by at most 10% or 1 km in 30 days', checks.findRunJumps],
-    ['3: lengthens a week by at most 15% or 3 km', checks.findWeekJumps],
-    ['4: stops each run at the distance and time of its goal', checks.findRunsOverCap],
+    ['2: lengthens a run by at most 10% or 1 km in 30 days', checks.findExcessRunIncreases],
+    ['3: lengthens a week by at most 15% or 3 km', checks.findExcessWeekIncreases],
+    ['4: stops each run at the distance and time of its goal', checks.findRunsOverLimit],
     ['5: keeps the long run within its share of the week', checks.findOversizedLongRuns],
     ['5: has one long run a week on longRunDay', checks.findMisplacedLongRuns],
     ['6: never has hard days or long runs on adjacent dates', checks.findAdjacentHardDays],
@@ -54,16 +54,24 @@ describe('every generated plan', () => {
     ['10k', 6000, 10_000, 70],
     ['half', 9000, 17_000, 84],
     ['marathon', 13_000, 29_000, 126],
-  ] as const)('10: builds a %s runner from %i m to %i m in %i days', (type, fromM, toM, days) => {
-    fc.assert(
-      fc.property(createOptionsArbitrary(), ({ startDate, goal: { longRunDay } }) => {
-        const goal = { type, longRunDay, daysPerWeek: 4, longestRecentRunM: fromM };
-        const { plan } = createProgram({ goal, startDate, daysToRace: days, fiveKSeconds: 1500 });
-        const longRuns = plan.sessions.filter(({ kind }) => kind === 'long');
-        expect(Math.max(...longRuns.map(({ steps }) => steps[0].amount))).toBeGreaterThanOrEqual(
-          toM,
-        );
-      }),
-    );
-  });
+  ] as const)(
+    '10: builds a %s runner from %i m to %i m in %i days',
+    (type, fromM, toM, dayCount) => {
+      fc.assert(
+        fc.property(createOptionsArbitrary(), ({ startDate, goal: { longRunDay } }) => {
+          const goal = { type, longRunDay, daysPerWeek: 4, longestRecentRunM: fromM };
+          const { plan } = createProgram({
+            goal,
+            startDate,
+            daysToRace: dayCount,
+            fiveKSeconds: 1500,
+          });
+          const longRuns = plan.sessions.filter(({ kind }) => kind === 'long');
+          expect(Math.max(...longRuns.map(({ steps }) => steps[0].amount))).toBeGreaterThanOrEqual(
+            toM,
+          );
+        }),
+      );
+    },
+  );
 });

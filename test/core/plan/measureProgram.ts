@@ -34,7 +34,7 @@ function getTaperPercents(goalType, weekCount) {
   return { habit: [], '5k': [40], '10k': [40], half: [75, 40], marathon }[goalType];
 }
 
-/** Adds the distances, durations and weeks that the rules speak of. */
+/** Adds the distances, durations and weeks that the rules refer to. */
 export function measureProgram({ goal, plan }, fiveKSeconds) {
   const startWeekday = new Date(plan.startDate).getUTCDay();
   const sessions = plan.sessions.map((session) => {

@@ -14,12 +14,12 @@ const missedFartlek = findSessionOn(program, '2027-01-12');
 const easyRun = findSessionOn(program, '2027-01-15');
 const longRun = findSessionOn(program, '2027-01-17');
 
-function getOption(session, date, subject = program) {
-  return getMoveOption(subject, session.id, date, TODAY);
+function getOption(session, date, initialProgram = program) {
+  return getMoveOption(initialProgram, session.id, date, TODAY);
 }
 
-function moveTo(session, date, subject = program) {
-  return { ...subject, plan: moveSession(subject, session.id, date, TODAY) };
+function applyMove(session, date, initialProgram = program) {
+  return { ...initialProgram, plan: moveSession(initialProgram, session.id, date, TODAY) };
 }
 
 describe('getMoveDateRange', () => {
@@ -53,8 +53,8 @@ describe('getMoveOption', () => {
     ['moving a done session', missedFartlek, '2027-01-14', doneToday],
     ['a day with a done session', easyRun, TODAY, doneToday],
     ['an unknown session', { id: 'unknown' }, '2027-01-14', program],
-  ])('refuses %s', (_name, session, date, subject) => {
-    expect(getOption(session, date, subject)).toEqual({ type: 'unavailable' });
+  ])('refuses %s', (_name, session, date, initialProgram) => {
+    expect(getOption(session, date, initialProgram)).toEqual({ type: 'unavailable' });
   });
 
   it('lets a missed session take the day of a skipped one', () => {
@@ -78,43 +78,43 @@ describe('getMoveOption', () => {
 
 describe('moveSession', () => {
   it('exchanges the dates of swapped sessions', () => {
-    const moved = moveTo(easyRun, longRun.date);
+    const moved = applyMove(easyRun, longRun.date);
     const ids = [easyRun.date, longRun.date].map((date) => findSessionOn(moved, date).id);
     expect(ids).toEqual([longRun.id, easyRun.id]);
   });
 
   it('keeps the sessions in date order', () => {
-    const dates = moveTo(easyRun, '2027-03-01').plan.sessions.map(({ date }) => date);
+    const dates = applyMove(easyRun, '2027-03-01').plan.sessions.map(({ date }) => date);
     expect(dates).toEqual([...dates].sort());
   });
 
   it('takes the week, phase and purpose of the new date', () => {
     const { weekIndex, phase, purpose } = findSessionOn(program, '2027-03-13');
-    const session = findSessionOn(moveTo(easyRun, '2027-03-12'), '2027-03-12');
+    const session = findSessionOn(applyMove(easyRun, '2027-03-12'), '2027-03-12');
     expect(session).toMatchObject({ id: easyRun.id, weekIndex, phase, purpose });
   });
 
   it('keeps the purpose of an imported session', () => {
     const sessions = [{ ...easyRun, purpose: 'Meet at the park.' }];
     const imported = { ...program, plan: { ...program.plan, sessions } };
-    expect(moveTo(easyRun, '2027-03-12', imported).plan.sessions[0].purpose).toBe(
+    expect(applyMove(easyRun, '2027-03-12', imported).plan.sessions[0].purpose).toBe(
       'Meet at the park.',
     );
   });
 
   it('plans a skipped session again', () => {
     const skipped = { ...program, plan: skipSession(program.plan, easyRun.id) };
-    expect(findSessionOn(moveTo(easyRun, '2027-01-16', skipped), '2027-01-16').status).toBe(
+    expect(findSessionOn(applyMove(easyRun, '2027-01-16', skipped), '2027-01-16').status).toBe(
       'planned',
     );
   });
 
   it('keeps every other session as the same object', () => {
-    const { sessions } = moveTo(easyRun, '2027-01-16').plan;
+    const { sessions } = applyMove(easyRun, '2027-01-16').plan;
     expect(sessions.filter((session) => !program.plan.sessions.includes(session))).toHaveLength(1);
   });
 
   it('returns the same plan for an unavailable date', () => {
-    expect(moveTo(easyRun, '2027-01-11').plan).toBe(program.plan);
+    expect(applyMove(easyRun, '2027-01-11').plan).toBe(program.plan);
   });
 });

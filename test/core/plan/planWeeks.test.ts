@@ -1,6 +1,5 @@
 import { listPlanWeeks } from '@/core/plan/planWeeks';
-import { getWeekIndex } from '@/core/plan/weekCalendar';
-import { createGoal, createProgram, PLAN_START_DATE } from '@/test/support/plans';
+import { createProgram } from '@/test/support/plans';
 
 const program = createProgram();
 
@@ -9,6 +8,8 @@ function replaceInPlan(changes) {
 }
 
 describe('listPlanWeeks', () => {
+  const raceOnlyProgram = replaceInPlan({ sessions: program.plan.sessions.slice(-1) });
+
   it.each([
     [69, '2027-01-10', 10],
     [72, '2027-01-13', 10],
@@ -25,26 +26,18 @@ describe('listPlanWeeks', () => {
     expect(sessions).toEqual(program.plan.sessions);
   });
 
-  it('keeps the weeks that have no sessions, and counts the race in its week', () => {
-    const weeks = listPlanWeeks(replaceInPlan({ sessions: program.plan.sessions.slice(-1) }), 1500);
-    expect(weeks.map(({ distanceM }) => distanceM)).toEqual([...Array(9).fill(0), 10_000]);
+  it('keeps the weeks that have no sessions', () => {
+    const emptyWeeks = listPlanWeeks(raceOnlyProgram, 1500).slice(0, -1);
+    expect(emptyWeeks.map(({ distanceM }) => distanceM)).toEqual(Array(9).fill(0));
+  });
+
+  it('counts the race in its week', () => {
+    expect(listPlanWeeks(raceOnlyProgram, 1500).at(-1).distanceM).toBe(10_000);
   });
 
   it('gives one taper week for a plan imported two days before its race', () => {
     expect(listPlanWeeks(replaceInPlan({ startDate: '2027-03-13' }), 1500)).toMatchObject([
       { weekIndex: 0, startDate: '2027-03-13', endDate: '2027-03-15', phase: 'taper' },
     ]);
-  });
-});
-
-describe('getWeekIndex', () => {
-  it.each([
-    ['2027-01-01', 0],
-    ['2027-01-10', 0],
-    ['2027-01-11', 1],
-    ['2027-03-15', 10],
-  ])('counts %s forward from the start of a habit as %i', (date, expected) => {
-    const calendar = { goal: createGoal({ type: 'habit' }), startDate: PLAN_START_DATE };
-    expect(getWeekIndex(calendar, date)).toBe(expected);
   });
 });

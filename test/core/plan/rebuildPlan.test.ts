@@ -19,9 +19,9 @@ import { createOptionsArbitrary, longestRunArbitrary } from './planArbitraries';
 const RACE_TYPES = ['5k', '10k', 'half', 'marathon'] as const;
 
 const SAFETY_CHECKS = [
-  checks.findRunJumps,
-  checks.findWeekJumps,
-  checks.findRunsOverCap,
+  checks.findExcessRunIncreases,
+  checks.findExcessWeekIncreases,
+  checks.findRunsOverLimit,
   checks.findOversizedLongRuns,
   checks.findExcessWork,
   checks.findMissingCutbacks,
@@ -31,7 +31,7 @@ const SAFETY_CHECKS = [
   checks.findExcessHardDays,
 ];
 
-function rebuildOn(program, today, overrides = {}) {
+function rebuildProgramOn(program, today, overrides = {}) {
   const createId = createIdGenerator(1);
   return rebuildPlan({
     program,
@@ -61,7 +61,7 @@ function sliceFromDay({ goal, sessions, weeks }, firstDay) {
 describe('rebuildPlan', () => {
   const today = '2027-02-01';
   const program = completeSessionsBefore(createProgram(), '2027-01-15');
-  const rebuilt = rebuildOn(program, today);
+  const rebuilt = rebuildProgramOn(program, today);
 
   it('keeps the past sessions with their ids and statuses', () => {
     const expected = program.plan.sessions
@@ -86,7 +86,7 @@ describe('rebuildPlan', () => {
 
   it('keeps a future session that was done early', () => {
     const early = completeSessionsBefore(program, '2027-02-03');
-    const sessions = rebuildOn(early, today).plan.sessions;
+    const sessions = rebuildProgramOn(early, today).plan.sessions;
     expect(sessions.filter(({ date }) => date === '2027-02-02')).toMatchObject([
       { status: 'done' },
     ]);
@@ -96,7 +96,7 @@ describe('rebuildPlan', () => {
     const original = createProgram({ fiveKSeconds: null });
     const trialId = original.plan.sessions[0].id;
     const moved = moveSession(original, trialId, '2027-01-09', PLAN_START_DATE);
-    const { plan } = rebuildOn(
+    const { plan } = rebuildProgramOn(
       { ...original, plan: completeSession(moved, trialId, null) },
       '2027-01-09',
     );
@@ -104,7 +104,7 @@ describe('rebuildPlan', () => {
   });
 
   it('plans a new trial while the 5K time is unknown', () => {
-    const { plan } = rebuildOn(createProgram({ fiveKSeconds: null }), '2027-01-20', {
+    const { plan } = rebuildProgramOn(createProgram({ fiveKSeconds: null }), '2027-01-20', {
       fiveKSeconds: null,
     });
     const trials = plan.sessions.filter(({ kind }) => kind === 'trial');
@@ -113,12 +113,12 @@ describe('rebuildPlan', () => {
 
   it('plans valid sessions for a plan imported under four weeks before its race', () => {
     fc.assert(
-      fc.property(createOptionsArbitrary(RACE_TYPES), fc.nat(27), (options, daysLeft) => {
+      fc.property(createOptionsArbitrary(RACE_TYPES), fc.nat(27), (options, remainingDayCount) => {
         const { fiveKSeconds } = options;
         const { goal, plan } = createProgram({ ...options, daysToRace: 28 });
-        const startDate = addDays(plan.endDate, -daysLeft);
+        const startDate = addDays(plan.endDate, -remainingDayCount);
         const imported = { goal, plan: { ...plan, startDate, sessions: plan.sessions.slice(-1) } };
-        const result = programSchema.parse(rebuildOn(imported, startDate, { fiveKSeconds }));
+        const result = programSchema.parse(rebuildProgramOn(imported, startDate, { fiveKSeconds }));
         const measured = measureProgram(result, fiveKSeconds);
         expect(SAFETY_CHECKS.flatMap((check) => check(measured))).toEqual([]);
       }),
@@ -128,7 +128,7 @@ describe('rebuildPlan', () => {
   it('keeps the walking breaks of a runner who covered the longest run with them', () => {
     const options = { fiveKSeconds: 2160, goal: { longestRecentRunM: 0 } };
     const original = completeSessionsBefore(createProgram(options), '2027-01-25');
-    const result = rebuildOn(original, '2027-01-25', {
+    const result = rebuildProgramOn(original, '2027-01-25', {
       fiveKSeconds: 2160,
       longestRecentRunM: 4500,
     });
@@ -137,11 +137,11 @@ describe('rebuildPlan', () => {
   });
 
   it('adds nothing after the race', () => {
-    expect(rebuildOn(program, '2027-04-01').plan.sessions).toHaveLength(40);
+    expect(rebuildProgramOn(program, '2027-04-01').plan.sessions).toHaveLength(40);
   });
 
   it('rejects a negative longestRecentRunM', () => {
-    expect(() => rebuildOn(program, today, { longestRecentRunM: -1 })).toThrow(RangeError);
+    expect(() => rebuildProgramOn(program, today, { longestRecentRunM: -1 })).toThrow(RangeError);
   });
 
   it('keeps every invariant when the first trial gives a time', () => {
@@ -150,7 +150,10 @@ describe('rebuildPlan', () => {
       fc.property(createOptionsArbitrary(), timeArbitrary, (options, fiveKSeconds) => {
         const original = completeFirstSession(createProgram({ ...options, fiveKSeconds: null }));
         const { longestRecentRunM } = options.goal;
-        const result = rebuildOn(original, options.startDate, { fiveKSeconds, longestRecentRunM });
+        const result = rebuildProgramOn(original, options.startDate, {
+          fiveKSeconds,
+          longestRecentRunM,
+        });
         const measured = measureProgram(result, fiveKSeconds);
         const allChecks = [
           ...SAFETY_CHECKS,
@@ -164,16 +167,16 @@ describe('rebuildPlan', () => {
   });
 
   it('keeps the safety limits with any number of days left', () => {
-    const raceOptions = createOptionsArbitrary(RACE_TYPES);
+    const raceOptionsArbitrary = createOptionsArbitrary(RACE_TYPES);
     fc.assert(
       fc.property(
-        raceOptions,
+        raceOptionsArbitrary,
         fc.nat(),
         longestRunArbitrary,
         (options, seed, longestRecentRunM) => {
           const { fiveKSeconds, startDate, daysToRace } = options;
           const day = daysToRace - (seed % daysToRace);
-          const result = rebuildOn(createProgram(options), addDays(startDate, day), {
+          const result = rebuildProgramOn(createProgram(options), addDays(startDate, day), {
             fiveKSeconds,
             longestRecentRunM,
           });

@@ -15,9 +15,9 @@ describe('updatePlanPaces', () => {
   });
 
   it('keeps the session that was done today', () => {
-    const done = completeSessionsBefore(program, '2027-01-14');
-    const plan = updatePlanPaces(done.plan, 1440, TODAY);
-    expect(findSessionOn({ plan }, TODAY)).toBe(findSessionOn(done, TODAY));
+    const completedProgram = completeSessionsBefore(program, '2027-01-14');
+    const plan = updatePlanPaces(completedProgram.plan, 1440, TODAY);
+    expect(findSessionOn({ plan }, TODAY)).toBe(findSessionOn(completedProgram, TODAY));
   });
 
   it('returns the same plan for the same 5K time', () => {

@@ -10,10 +10,10 @@ describe('getTypicalWeek', () => {
 
   it.each([3, 4, 5, 6])('matches a generated build week of %i days', (daysPerWeek) => {
     const { goal, plan } = createProgram({ goal: { daysPerWeek, longRunDay: 3 } });
-    const kinds = Array(7).fill(null);
+    const generatedKinds = Array(7).fill(null);
     for (const { date, kind } of plan.sessions.filter(({ weekIndex }) => weekIndex === 5)) {
-      kinds[getWeekday(date)] = kind;
+      generatedKinds[getWeekday(date)] = kind;
     }
-    expect(getTypicalWeek(goal)).toEqual(kinds);
+    expect(getTypicalWeek(goal)).toEqual(generatedKinds);
   });
 });

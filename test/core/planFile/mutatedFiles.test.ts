@@ -35,7 +35,7 @@ const fieldMutationArbitrary = fc.oneof(
   createFieldMutation(/type|measure/, fc.constantFrom('habit', 'marathon', 'recover', 'time')),
 );
 
-const textWithMutatedFields = fc
+const mutatedFieldsArbitrary = fc
   .array(fieldMutationArbitrary, { minLength: 1, maxLength: 3 })
   .map((mutations) => {
     const json = createPlanFileJson();
@@ -43,27 +43,27 @@ const textWithMutatedFields = fc
     return JSON.stringify(json);
   });
 
-const textWithMutatedCharacters = fc
+const mutatedCharactersArbitrary = fc
   .tuple(fc.nat(VALID_TEXT.length), fc.nat(3), fc.string({ unit: 'binary', maxLength: 3 }))
   .map(
     ([index, deleteCount, insertion]) =>
       VALID_TEXT.slice(0, index) + insertion + VALID_TEXT.slice(index + deleteCount),
   );
 
-const mutatedText = fc.oneof(textWithMutatedFields, textWithMutatedCharacters);
+const mutatedTextArbitrary = fc.oneof(mutatedFieldsArbitrary, mutatedCharactersArbitrary);
 
-const acceptedProgram = mutatedText
+const acceptedProgramArbitrary = mutatedTextArbitrary
   .map(parsePlanFile)
   .filter((result) => 'data' in result)
   .map(({ data }) => adoptSharedPlan(data));
 
 function assertForAcceptedPrograms(assertion) {
-  fc.assert(fc.property(acceptedProgram, assertion), { numRuns: 300 });
+  fc.assert(fc.property(acceptedProgramArbitrary, assertion), { numRuns: 300 });
 }
 
 it('returns a result for any mutation', () => {
   fc.assert(
-    fc.property(mutatedText, (text) => {
+    fc.property(mutatedTextArbitrary, (text) => {
       expect(parsePlanFile(text)).toHaveProperty('success');
     }),
     { numRuns: 2000 },
@@ -90,7 +90,7 @@ it('shows each accepted session in a week with a finite distance', () => {
   });
 });
 
-it('speaks a proper amount for each accepted step', () => {
+it('speaks a finite decimal amount for each accepted step', () => {
   assertForAcceptedPrograms(({ plan }) => {
     const cues = plan.sessions.flatMap((session) => listWorkoutCues(session, 'km'));
     expect(cues.map(({ text }) => text).join()).not.toMatch(

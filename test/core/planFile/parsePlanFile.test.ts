@@ -89,7 +89,7 @@ describe('a valid file', () => {
 });
 
 describe('a refused file', () => {
-  it('is incomplete wherever it is cut short', () => {
+  it('is incomplete when it is truncated at any length', () => {
     for (let length = 0; length < VALID_TEXT.length; length += 1) {
       expect(parsePlanFile(VALID_TEXT.slice(0, length))).toEqual({
         success: false,

@@ -9,14 +9,14 @@ const parser = new XMLParser({
 });
 
 /** Throws unless the export is well-formed XML. */
-async function exportAndParse(...runs) {
+async function parseExportedGpx(...runs) {
   let text = '';
   for await (const chunk of serializeGpx(runs)) text += chunk;
   return parser.parse(text, true).gpx;
 }
 
 async function listSegments(run) {
-  const { trk } = await exportAndParse(run);
+  const { trk } = await parseExportedGpx(run);
   return trk[0].trkseg.map((segment) => segment.trkpt);
 }
 
@@ -31,7 +31,7 @@ describe('serializeGpx', () => {
   });
 
   it('declares GPX 1.1 and the heart-rate extension', async () => {
-    expect(await exportAndParse(pausedRun)).toMatchObject({
+    expect(await parseExportedGpx(pausedRun)).toMatchObject({
       version: '1.1',
       creator: 'Pacenote',
       xmlns: 'http://www.topografix.com/GPX/1/1',
@@ -42,7 +42,7 @@ describe('serializeGpx', () => {
   it('writes a named track for each run', async () => {
     const eveningRun = createRun({ kind: 'tempo', start: '2027-02-24T20:00:00.000-05:00' });
 
-    expect((await exportAndParse(pausedRun, eveningRun)).trk).toMatchObject([
+    expect((await parseExportedGpx(pausedRun, eveningRun)).trk).toMatchObject([
       { name: 'Easy run 2027-01-10', type: 'running' },
       { name: 'Tempo 2027-02-24', type: 'running' },
     ]);

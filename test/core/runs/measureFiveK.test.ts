@@ -17,7 +17,7 @@ describe('findFastestSegmentDurationS', () => {
     expect(findFastestSegmentDurationS(samples, 5000)).toBe(1500);
   });
 
-  it('agrees with a search from every meter', () => {
+  it('matches a brute-force search from every meter', () => {
     const legArbitrary = fc.record({
       lengthM: fc.integer({ min: 1, max: 40 }),
       secondsPerMeter: fc.integer({ min: 1, max: 9 }),

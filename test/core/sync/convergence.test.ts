@@ -79,12 +79,17 @@ function applyEdits(training, edits, idPrefix): TrainingData {
 
 /** Calls `assertion` with the data of two devices that shared some edits and then went offline. */
 function assertForOfflineDevices(assertion: (left: TrainingData, right: TrainingData) => void) {
-  const edits = fc.array(editArbitrary, { maxLength: 6 });
+  const editsArbitrary = fc.array(editArbitrary, { maxLength: 6 });
   fc.assert(
-    fc.property(edits, edits, edits, (sharedEdits, leftEdits, rightEdits) => {
-      const shared = applyEdits(base, sharedEdits, 1);
-      assertion(applyEdits(shared, leftEdits, 2), applyEdits(shared, rightEdits, 3));
-    }),
+    fc.property(
+      editsArbitrary,
+      editsArbitrary,
+      editsArbitrary,
+      (sharedEdits, leftEdits, rightEdits) => {
+        const sharedData = applyEdits(base, sharedEdits, 1);
+        assertion(applyEdits(sharedData, leftEdits, 2), applyEdits(sharedData, rightEdits, 3));
+      },
+    ),
   );
 }
 

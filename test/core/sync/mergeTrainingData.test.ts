@@ -18,10 +18,12 @@ import {
 
 const base = createTrainingData();
 const runId = createIdGenerator(1)();
-const [first, second, third] = base.program.plan.sessions.filter(({ kind }) => kind === 'long');
+const [firstSession, secondSession, thirdSession] = base.program.plan.sessions.filter(
+  ({ kind }) => kind === 'long',
+);
 
 /** The day after a long run is a rest day. */
-const freeDate = addDays(second.date, 1);
+const freeDate = addDays(secondSession.date, 1);
 
 function applyMove(timeOfDay, { id }, date, training = base) {
   return editPlan(training, timeOfDay, (program) =>
@@ -43,75 +45,99 @@ function listDates(training, sessions) {
 
 describe('edits to one plan', () => {
   it('keeps edits to different sessions', () => {
-    const merged = mergeTrainingData(applySkip('08:00', first), applyRun('09:00', second));
-    const statuses = [first, second].map(({ id }) => findSession(merged, id).status);
+    const merged = mergeTrainingData(
+      applySkip('08:00', firstSession),
+      applyRun('09:00', secondSession),
+    );
+    const statuses = [firstSession, secondSession].map(({ id }) => findSession(merged, id).status);
     expect(statuses).toEqual(['skipped', 'done']);
   });
 
   it('takes the later edit of one session', () => {
     const merged = mergeTrainingData(
-      applySkip('08:00', first),
-      applyMove('09:00', first, freeDate),
+      applySkip('08:00', firstSession),
+      applyMove('09:00', firstSession, freeDate),
     );
-    expect(findSession(merged, first.id)).toMatchObject({ status: 'planned', date: freeDate });
+    expect(findSession(merged, firstSession.id)).toMatchObject({
+      status: 'planned',
+      date: freeDate,
+    });
   });
 
   it('takes an edit from a slow clock over the edit that its device had seen', () => {
-    const skipped = applySkip('12:00', first);
-    const restored = editPlan(skipped, '07:00', ({ plan }) => restoreSession(plan, first.id));
-    expect(findSession(mergeTrainingData(skipped, restored), first.id).status).toBe('planned');
+    const skipped = applySkip('12:00', firstSession);
+    const restored = editPlan(skipped, '07:00', ({ plan }) =>
+      restoreSession(plan, firstSession.id),
+    );
+    expect(findSession(mergeTrainingData(skipped, restored), firstSession.id).status).toBe(
+      'planned',
+    );
   });
 
   it('keeps a session done despite a later skip', () => {
-    const merged = mergeTrainingData(applyRun('08:00', first), applySkip('09:00', first));
-    expect(findSession(merged, first.id)).toMatchObject({ status: 'done', runId });
+    const merged = mergeTrainingData(
+      applyRun('08:00', firstSession),
+      applySkip('09:00', firstSession),
+    );
+    expect(findSession(merged, firstSession.id)).toMatchObject({ status: 'done', runId });
   });
 
   it('keeps the run of a session that was later marked as done without one', () => {
-    const merged = mergeTrainingData(applyRun('08:00', first), applyRun('09:00', first, null));
-    expect(findSession(merged, first.id).runId).toBe(runId);
+    const merged = mergeTrainingData(
+      applyRun('08:00', firstSession),
+      applyRun('09:00', firstSession, null),
+    );
+    expect(findSession(merged, firstSession.id).runId).toBe(runId);
   });
 
   it('reopens a session whose run was deleted', () => {
-    const completed = applyRun('08:00', first);
+    const completed = applyRun('08:00', firstSession);
     const merged = mergeTrainingData(completed, deleteRun(completed, '09:00', runId));
-    expect(findSession(merged, first.id)).toMatchObject({ status: 'planned', runId: null });
+    expect(findSession(merged, firstSession.id)).toMatchObject({ status: 'planned', runId: null });
   });
 });
 
 describe('two moves to one date', () => {
   it('returns the session that was moved first to its old date', () => {
     const merged = mergeTrainingData(
-      applyMove('08:00', first, freeDate),
-      applyMove('09:00', second, freeDate),
+      applyMove('08:00', firstSession, freeDate),
+      applyMove('09:00', secondSession, freeDate),
     );
-    expect(listDates(merged, [first, second])).toEqual([first.date, freeDate]);
+    expect(listDates(merged, [firstSession, secondSession])).toEqual([firstSession.date, freeDate]);
   });
 
   it('keeps only the later of two swaps', () => {
     const merged = mergeTrainingData(
-      applyMove('08:00', first, third.date),
-      applyMove('09:00', second, third.date),
+      applyMove('08:00', firstSession, thirdSession.date),
+      applyMove('09:00', secondSession, thirdSession.date),
     );
-    expect(listDates(merged, [first, second, third])).toEqual([
-      first.date,
-      third.date,
-      second.date,
+    expect(listDates(merged, [firstSession, secondSession, thirdSession])).toEqual([
+      firstSession.date,
+      thirdSession.date,
+      secondSession.date,
     ]);
   });
 
   it('undoes a swap with a session that was done on the other device', () => {
     const merged = mergeTrainingData(
-      applyRun('08:00', first),
-      applyMove('09:00', second, first.date),
+      applyRun('08:00', firstSession),
+      applyMove('09:00', secondSession, firstSession.date),
     );
-    expect(listDates(merged, [first, second])).toEqual([first.date, second.date]);
+    expect(listDates(merged, [firstSession, secondSession])).toEqual([
+      firstSession.date,
+      secondSession.date,
+    ]);
   });
 
   it('skips the session that was moved first when its old date is taken', () => {
-    const movedTwice = applyMove('08:30', third, first.date, applyMove('08:00', first, freeDate));
-    const merged = mergeTrainingData(movedTwice, applyMove('09:00', second, freeDate));
-    expect(findSession(merged, first.id).status).toBe('skipped');
+    const movedTwice = applyMove(
+      '08:30',
+      thirdSession,
+      firstSession.date,
+      applyMove('08:00', firstSession, freeDate),
+    );
+    const merged = mergeTrainingData(movedTwice, applyMove('09:00', secondSession, freeDate));
+    expect(findSession(merged, firstSession.id).status).toBe('skipped');
   });
 });
 
@@ -120,12 +146,12 @@ describe('different plans', () => {
     const createId = createIdGenerator(2);
     const program = createProgram({ goal: { id: createId(), type: '5k' }, createId });
     const replaced = editTraining(base, '08:00', { program });
-    expect(mergeTrainingData(replaced, applyRun('09:00', first)).program).toEqual(program);
+    expect(mergeTrainingData(replaced, applyRun('09:00', firstSession)).program).toEqual(program);
   });
 
   it('keeps a plan deleted', () => {
     const deleted = editTraining(base, '08:00', { program: null });
-    expect(mergeTrainingData(deleted, applySkip('09:00', first)).program).toBeNull();
+    expect(mergeTrainingData(deleted, applySkip('09:00', firstSession)).program).toBeNull();
   });
 
   it('takes nothing from a fresh install', () => {
@@ -133,8 +159,8 @@ describe('different plans', () => {
   });
 
   it.each([
-    ['kept', first],
-    ['replaced', third],
+    ['kept', firstSession],
+    ['replaced', thirdSession],
   ])('adds a done session to a rebuilt plan that %s it', (_name, session) => {
     const rebuilt = rebuildProgram(base, '09:00', freeDate, createIdGenerator(2));
     const merged = mergeTrainingData(rebuilt, applyRun('08:00', session));
@@ -172,9 +198,9 @@ describe('paces and settings', () => {
   it('gives a moved session the paces of the other device’s new 5K time', () => {
     const merged = mergeTrainingData(
       setFiveKTime(base, '08:00', 1200),
-      applyMove('09:00', first, freeDate),
+      applyMove('09:00', firstSession, freeDate),
     );
-    expect(findSession(merged, first.id)).toMatchObject({
+    expect(findSession(merged, firstSession.id)).toMatchObject({
       date: freeDate,
       steps: [{ paceMin: 288, paceMax: 312 }],
     });

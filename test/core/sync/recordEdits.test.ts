@@ -27,7 +27,7 @@ it('raises the plan version with an edit', () => {
   expect(skipSessionAt('09:00').program.plan.version).toBe(2);
 });
 
-it('times an edit after the latest known one when the clock is behind', () => {
+it('timestamps an edit after the latest known one when the clock is behind', () => {
   expect(skipSessionAt('05:00').editTimes.sessions[sessionId]).toBe(
     '2027-01-04T06:00:00.001-05:00',
   );

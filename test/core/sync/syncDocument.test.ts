@@ -38,7 +38,7 @@ describe.each(YEAR_PLAN_OPTIONS)('a completed year for %s', (_name, options) => 
     expect(countContextBytes(document)).toBeLessThanOrEqual(MAX_WATCH_CONTEXT_BYTES);
   });
 
-  it('goes to the watch whole', () => {
+  it('is not trimmed for the watch', () => {
     expect(createWatchDocument(training, '2027-06-01')).toEqual(document);
   });
 });

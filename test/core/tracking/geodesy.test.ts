@@ -5,11 +5,11 @@ describe('getDistanceM', () => {
     ['latitude at the equator', { lat: 0, lon: 0 }, { lat: 0.01, lon: 0 }, 1105.74],
     ['longitude at the equator', { lat: 0, lon: 0 }, { lat: 0, lon: 0.01 }, 1113.19],
     ['longitude at latitude 60', { lat: 60, lon: 0 }, { lat: 60, lon: 0.01 }, 558.0],
-  ])('matches the WGS 84 length of 0.01 degrees of %s', (_, from, to, expectedM) => {
+  ])('matches the WGS 84 length of 0.01 degrees of %s', (_name, from, to, expectedM) => {
     expect(getDistanceM(from, to)).toBeCloseTo(expectedM, 1);
   });
 
-  it('takes the short way across longitude 180', () => {
+  it('wraps around at longitude 180', () => {
     expect(getDistanceM({ lat: 0, lon: 179.995 }, { lat: 0, lon: -179.995 })).toBeCloseTo(
       1113.19,
       1,

@@ -57,10 +57,12 @@ describe('createScheduleSnapshot', () => {
     expect(createSnapshot().entriesByDate['2027-01-07'].inlineText).toBe('Plan complete');
   });
 
-  it('covers six weeks, and then asks the runner to open the app', () => {
-    const { entriesByDate, fallbackEntry } = createSnapshot();
-    expect(Object.keys(entriesByDate).at(-1)).toBe('2027-02-14');
-    expect(fallbackEntry.siriAnswer).toBe('Open Pacenote to see today’s run.');
+  it('covers six weeks', () => {
+    expect(Object.keys(createSnapshot().entriesByDate).at(-1)).toBe('2027-02-14');
+  });
+
+  it('asks the runner to open the app on a date that it does not cover', () => {
+    expect(createSnapshot().fallbackEntry.siriAnswer).toBe('Open Pacenote to see today’s run.');
   });
 
   it('asks for a goal on any date when there is no plan', () => {

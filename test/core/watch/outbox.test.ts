@@ -31,7 +31,7 @@ describe('the outbox', () => {
     expect(listResentRuns()).toEqual(runs);
   });
 
-  it('sends again when the phone comes into reach', () => {
+  it('sends again when the phone becomes reachable', () => {
     const { watch, runs, listResentRuns } = saveRuns(1);
     watch.dispatchEvent({ type: 'phoneReachable' });
     expect(listResentRuns()).toEqual(runs);
@@ -65,11 +65,17 @@ describe('the outbox', () => {
     expect(listResentRuns()).toMatchObject([{ id, distanceM, durationS: 20 }]);
   });
 
-  it('keeps an unreadable log of an unknown run on disk and sends the others', () => {
+  it('keeps the unreadable log of an unknown run on disk', () => {
+    const { watch } = saveRuns(1);
+    watch.files.set('unknown.run', 'damaged');
+    watch.relaunchApp();
+    expect(watch.files.has('unknown.run')).toBe(true);
+  });
+
+  it('sends the other runs when the log of an unknown run is unreadable', () => {
     const { watch, runs, listResentRuns } = saveRuns(1);
     watch.files.set('unknown.run', 'damaged');
     watch.relaunchApp();
     expect(listResentRuns()).toEqual(runs);
-    expect(watch.files.has('unknown.run')).toBe(true);
   });
 });

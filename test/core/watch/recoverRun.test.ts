@@ -85,9 +85,8 @@ describe('an app that is killed mid-run', () => {
   });
 
   it('writes a checkpoint whose size does not grow with the run', () => {
-    const [earlyLength, lateLength] = [60, 1500].map(
-      (durationS) => launchAndRun(durationS).files.get('checkpoint.json')!.length,
-    );
+    const earlyLength = launchAndRun(60).files.get('checkpoint.json').length;
+    const lateLength = launchAndRun(1500).files.get('checkpoint.json').length;
     expect(lateLength).toBeLessThan(earlyLength * 1.1);
   });
 });
@@ -149,14 +148,23 @@ describe('damage', () => {
       expect(watch.finishRun().durationS).toBe(65);
     },
   );
+});
 
-  it('in one event is logged, and the run goes on', () => {
+describe('a malformed event', () => {
+  const malformedEvent = { type: 'fileRead' };
+
+  it('is logged', () => {
     const watch = launchAndRun(64);
-    watch.dispatchEvent(JSON.parse('{"type":"fileRead"}'));
-    watch.runFor(36, 324);
+    watch.dispatchEvent(malformedEvent);
     expect(watch.listEffects('logError')).toMatchObject([
       { message: expect.stringContaining('"fileRead" event') },
     ]);
+  });
+
+  it('does not stop the run', () => {
+    const watch = launchAndRun(64);
+    watch.dispatchEvent(malformedEvent);
+    watch.runFor(36, 324);
     expect(watch.finishRun().durationS).toBe(100);
   });
 });

@@ -13,7 +13,7 @@ it('keeps surges of different lengths apart', () => {
 });
 
 it('expands the groups of any steps to the same steps', () => {
-  const step = fc.record({
+  const stepArbitrary = fc.record({
     type: fc.constantFrom('run', 'recover', 'warmup'),
     measure: fc.constant('time'),
     amount: fc.constantFrom(60, 120),
@@ -21,7 +21,7 @@ it('expands the groups of any steps to the same steps', () => {
     paceMax: fc.constant(null),
   });
   fc.assert(
-    fc.property(fc.array(step, { maxLength: 30, size: 'max' }), (steps) => {
+    fc.property(fc.array(stepArbitrary, { maxLength: 30, size: 'max' }), (steps) => {
       expect(expandStepGroups(groupSteps(steps))).toEqual(steps);
     }),
   );

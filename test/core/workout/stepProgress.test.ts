@@ -1,21 +1,26 @@
 import { advanceSteps, INITIAL_STEP_PROGRESS, skipStep } from '@/core/workout/stepProgress';
 import { createStep } from '@/test/support/workouts';
 
-const BEFORE = { elapsedS: 58, distanceM: 194 };
-const AFTER = { elapsedS: 62, distanceM: 206 };
+const PREVIOUS_SAMPLE = { elapsedS: 58, distanceM: 194 };
+const CURRENT_SAMPLE = { elapsedS: 62, distanceM: 206 };
 
 describe('advanceSteps', () => {
   it.each([createStep('time', 60), createStep('distance', 200)])(
     'interpolates the end of a $measure step between two samples',
     (step) => {
-      const { progress } = advanceSteps([step], INITIAL_STEP_PROGRESS, BEFORE, AFTER);
+      const { progress } = advanceSteps(
+        [step],
+        INITIAL_STEP_PROGRESS,
+        PREVIOUS_SAMPLE,
+        CURRENT_SAMPLE,
+      );
       expect(progress).toEqual({ stepIndex: 1, stepStart: { elapsedS: 60, distanceM: 200 } });
     },
   );
 
   it('completes every step that ends within one GPS gap', () => {
     const steps = [createStep('distance', 200), createStep('time', 30), createStep('time', 600)];
-    const { results } = advanceSteps(steps, INITIAL_STEP_PROGRESS, BEFORE, {
+    const { results } = advanceSteps(steps, INITIAL_STEP_PROGRESS, PREVIOUS_SAMPLE, {
       elapsedS: 158,
       distanceM: 494,
     });
@@ -28,7 +33,7 @@ describe('advanceSteps', () => {
 
 describe('skipStep', () => {
   it('records the part that was run as incomplete', () => {
-    const { results } = skipStep([createStep('time', 600)], INITIAL_STEP_PROGRESS, AFTER);
+    const { results } = skipStep([createStep('time', 600)], INITIAL_STEP_PROGRESS, CURRENT_SAMPLE);
     expect(results).toMatchObject([{ durationS: 62, distanceM: 206, isComplete: false }]);
   });
 });

@@ -31,7 +31,7 @@ describe('createPaceChart', () => {
   });
 
   it('puts faster paces at the top', () => {
-    const [bottomS, topS] = createCharts({ segments: progression }).pace?.yAxis.domain ?? [0, 0];
+    const [bottomS, topS] = createCharts({ segments: progression }).pace.yAxis.domain;
 
     expect(topS).toBeLessThan(bottomS);
   });
@@ -96,7 +96,7 @@ describe('createHeartRateChart', () => {
 });
 
 describe('any mix of running, standing, pauses and skipped steps', () => {
-  const segment = fc.record({
+  const segmentArbitrary = fc.record({
     distanceM: fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 600 })),
     durationS: fc.integer({ min: 1, max: 200 }),
     isPaused: fc.boolean(),
@@ -105,7 +105,7 @@ describe('any mix of running, standing, pauses and skipped steps', () => {
 
   it('gives the charts finite values', () => {
     fc.assert(
-      fc.property(fc.array(segment, { maxLength: 6 }), (segments) => {
+      fc.property(fc.array(segmentArbitrary, { maxLength: 6 }), (segments) => {
         const values = compact(Object.values(createCharts({ segments }))).flatMap((chart) => [
           ...chart.xAxis.domain,
           ...chart.yAxis.domain,

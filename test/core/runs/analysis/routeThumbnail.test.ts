@@ -7,7 +7,7 @@ describe('createRouteThumbnail', () => {
     ['at the equator', { lat: 0, lon: 0 }],
     ['at latitude 70', { lat: 70, lon: 19 }],
     ['across longitude 180', { lat: -16.8, lon: 179.995 }],
-  ])('draws 1,000 m east and 500 m north in true proportions %s', (_, origin) => {
+  ])('draws 1,000 m east and 500 m north in true proportions %s', (_name, origin) => {
     const route = [
       { eastM: 0, northM: 0 },
       { eastM: 1000, northM: 0 },

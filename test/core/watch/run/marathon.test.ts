@@ -6,7 +6,7 @@ import { computeSplits } from '@/core/runs/computeSplits';
 import { launchWorkout } from '@/test/support/launchWatch';
 import { createStep } from '@/test/support/workouts';
 
-const PACE = 180;
+const PACE_SECONDS_PER_KM = 180;
 const GPS_ONLY = { heartRateBpm: null, pedometerDistanceM: null };
 const NO_SENSORS = { ...GPS_ONLY, location: null };
 
@@ -16,17 +16,17 @@ function runMarathon() {
     { kind: 'race', steps: [createStep('distance', 42_195)] },
     { training: { settings: { units: 'mi' } } },
   );
-  watch.runFor(7200, PACE, GPS_ONLY);
+  watch.runFor(7200, PACE_SECONDS_PER_KM, GPS_ONLY);
   for (const durationS of [20, 21, 22, 23, 24, 25]) {
-    watch.runFor(9, PACE, NO_SENSORS);
-    watch.runFor(durationS, PACE, GPS_ONLY);
+    watch.runFor(9, PACE_SECONDS_PER_KM, NO_SENSORS);
+    watch.runFor(durationS, PACE_SECONDS_PER_KM, GPS_ONLY);
   }
   watch.pressButton('Pause');
   watch.standFor(30);
   watch.pressButton('Resume');
-  watch.runFor(60, PACE, GPS_ONLY);
-  watch.runFor(30, PACE, NO_SENSORS);
-  watch.runFor(150, PACE, GPS_ONLY);
+  watch.runFor(60, PACE_SECONDS_PER_KM, GPS_ONLY);
+  watch.runFor(30, PACE_SECONDS_PER_KM, NO_SENSORS);
+  watch.runFor(150, PACE_SECONDS_PER_KM, GPS_ONLY);
   const run = watch.finishRun();
   return { run, workout: watch.listEffects('saveHealthWorkout')[0].workout };
 }
@@ -35,15 +35,18 @@ describe('a marathon in miles', () => {
   const { run, workout } = runMarathon();
 
   it('speaks the 26 splits that it stores', () => {
-    const spoken = run.cues.flatMap(
+    const spokenPaces = run.cues.flatMap(
       ({ text }) => text.match(/Split pace (.+?) per mile/)?.[1] ?? [],
     );
-    const stored = computeSplits(run.samples, METERS_PER_UNIT.mi).slice(0, 26);
-    expect(spoken).toEqual(stored.map(({ durationS }) => formatSpokenDuration(durationS)));
+    const storedSplits = computeSplits(run.samples, METERS_PER_UNIT.mi).slice(0, 26);
+    expect(spokenPaces).toHaveLength(26);
+    expect(spokenPaces).toEqual(
+      storedSplits.map(({ durationS }) => formatSpokenDuration(durationS)),
+    );
   });
 
   it('stores its 42 kilometer splits too', () => {
-    expect(run.splits.map(({ seconds }) => seconds)).toEqual(Array(42).fill(PACE));
+    expect(run.splits.map(({ seconds }) => seconds)).toEqual(Array(42).fill(PACE_SECONDS_PER_KM));
   });
 
   it('stores a position every 3 s in the first two hours', () => {
@@ -68,9 +71,9 @@ describe('a marathon in miles', () => {
 
   it('gives Health no distance during the pause', () => {
     const [pause] = workout.pauses;
-    const overlapping = workout.distanceSamples.filter(
+    const overlappingSamples = workout.distanceSamples.filter(
       (sample) => sample.endEpochMs > pause.startEpochMs && sample.startEpochMs < pause.endEpochMs,
     );
-    expect(overlapping).toEqual([]);
+    expect(overlappingSamples).toEqual([]);
   });
 });

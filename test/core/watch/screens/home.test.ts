@@ -50,7 +50,7 @@ describe('the home screen', () => {
     });
   });
 
-  it('says so when the plan is over', () => {
+  it('shows "Plan complete" after the last session', () => {
     expect(launchWithPlan('2027-06-01T07:00:00Z').getViewOfType('home').card.title).toBe(
       'Plan complete',
     );
@@ -68,7 +68,7 @@ describe('the home screen', () => {
     expect(runShownWorkout(watch).sessionId).toBe(secondSession.id);
   });
 
-  it('shows the session as done before the phone knows, also after a restart', () => {
+  it('shows the session as done before the phone has the run, also after a restart', () => {
     const watch = launchWithPlan();
     runShownWorkout(watch);
     watch.relaunchApp();
@@ -76,7 +76,7 @@ describe('the home screen', () => {
     expect(watch.getView()).toMatchObject({ state: 'done', card: { detail: '0.20 km · 1:01' } });
   });
 
-  it('tells the widget that the session is done', () => {
+  it('publishes the done session to the widget', () => {
     const watch = launchWithPlan();
     runShownWorkout(watch);
     const { snapshot } = watch.listEffects('publishSnapshot').at(-1)!;
@@ -104,7 +104,7 @@ describe('the home screen', () => {
 });
 
 describe('Quick Start', () => {
-  it('records a run on a watch that has never heard from the phone', () => {
+  it('records a run on a watch that has never synced with the phone', () => {
     const watch = launchWatch({ training: null });
     watch.pressButton('Intervals');
     expect(runShownWorkout(watch)).toMatchObject({ kind: 'intervals', sessionId: null });

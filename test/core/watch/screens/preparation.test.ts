@@ -1,7 +1,11 @@
 import { launchWatch } from '@/test/support/launchWatch';
 
 const NO_GPS = { location: null };
-const UNDETERMINED = { health: 'undetermined', location: 'undetermined', motion: 'undetermined' };
+const UNDETERMINED_PERMISSIONS = {
+  health: 'undetermined',
+  location: 'undetermined',
+  motion: 'undetermined',
+};
 
 function pressStart(permissions = {}) {
   const watch = launchWatch({ permissions });
@@ -11,22 +15,25 @@ function pressStart(permissions = {}) {
 }
 
 describe('permissions', () => {
-  it('are requested only after their explanation', () => {
-    const watch = pressStart(UNDETERMINED);
-    expect(watch.listEffects('requestPermissions')).toHaveLength(0);
+  it('are not requested before their explanation is confirmed', () => {
+    expect(pressStart(UNDETERMINED_PERMISSIONS).listEffects('requestPermissions')).toEqual([]);
+  });
+
+  it('are requested on Continue', () => {
+    const watch = pressStart(UNDETERMINED_PERMISSIONS);
     watch.pressButton('Continue');
     expect(watch.listEffects('requestPermissions')).toHaveLength(1);
   });
 
-  it('lead on to the run once they are answered', () => {
-    const watch = pressStart(UNDETERMINED);
+  it('are followed by the GPS search once they are answered', () => {
+    const watch = pressStart(UNDETERMINED_PERMISSIONS);
     const permissions = { health: 'denied', location: 'granted', motion: 'granted' } as const;
     watch.dispatchEvent({ type: 'permissions', permissions });
     expect(watch.getViewOfType('prompt').state).toBe('findingGps');
   });
 
   it('can be skipped', () => {
-    const watch = pressStart(UNDETERMINED);
+    const watch = pressStart(UNDETERMINED_PERMISSIONS);
     watch.pressButton('Run without');
     expect(watch.getView().type).toBe('countdown');
   });
@@ -77,7 +84,7 @@ describe('the countdown', () => {
     ]);
   });
 
-  it('leaves no run behind when it is cancelled', () => {
+  it('leaves no run file when it is cancelled', () => {
     const watch = pressStart();
     watch.standFor(1);
     watch.pressButton('Cancel');

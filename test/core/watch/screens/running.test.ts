@@ -46,7 +46,7 @@ describe('the live view', () => {
     });
   });
 
-  it('does not judge the pace of a warm-up', () => {
+  it('shows no pace status during a warm-up', () => {
     const watch = launchWorkout(INTERVALS);
     watch.runFor(15, 500);
     expect(watch.getViewOfType('live').state).toBe('noTarget');
@@ -78,10 +78,15 @@ describe('the live view', () => {
 });
 
 describe('the controls', () => {
-  it('pause and resume the Health workout with the run', () => {
+  it('pause the Health workout with the run', () => {
     const watch = launchWorkout();
     watch.pressButton('Pause');
     expect(watch.listEffects('pauseHealthWorkout')).toHaveLength(1);
+  });
+
+  it('resume the Health workout with the run', () => {
+    const watch = launchWorkout();
+    watch.pressButton('Pause');
     watch.pressButton('Resume');
     expect(watch.listEffects('resumeHealthWorkout')).toHaveLength(1);
   });

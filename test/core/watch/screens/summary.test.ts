@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import times from 'lodash/times';
 import { launchWorkout } from '@/test/support/launchWatch';
 import { createTempoWorkout } from '@/test/support/workouts';
 
@@ -25,15 +26,21 @@ describe('the Summary', () => {
     });
   });
 
-  it('saves the effort that the runner chose, up to 10', () => {
+  it('saves the effort that the runner chose', () => {
     const watch = openSummary();
-    Array(8).fill('Raise effort').forEach(watch.pressButton);
     watch.pressButton('Lower effort');
     watch.pressButton('Save');
-    expect(watch.listSentRuns()).toMatchObject([{ effort: 9 }]);
+    expect(watch.listSentRuns()).toMatchObject([{ effort: 4 }]);
   });
 
-  it('saves itself 5 minutes after it was last touched', () => {
+  it('limits the effort to 10', () => {
+    const watch = openSummary();
+    times(8, () => watch.pressButton('Raise effort'));
+    watch.pressButton('Save');
+    expect(watch.listSentRuns()).toMatchObject([{ effort: 10 }]);
+  });
+
+  it('autosaves 5 minutes after the last tap', () => {
     const watch = openSummary();
     watch.standFor(200);
     watch.pressButton('Discard');
@@ -71,7 +78,7 @@ describe('the Summary', () => {
   });
 });
 
-describe('the Health workout', () => {
+describe('the Health workout that Save creates', () => {
   function saveRun(options = {}) {
     const watch = openSummary(options);
     watch.pressButton('Save');
@@ -106,11 +113,11 @@ describe('the Health workout', () => {
 
   it('has no distance during the pause', () => {
     const { distanceSamples, pauses } = saveRun().workout;
-    const overlapping = distanceSamples.filter(
+    const overlappingSamples = distanceSamples.filter(
       (sample) =>
         sample.endEpochMs > pauses[0].startEpochMs && sample.startEpochMs < pauses[0].endEpochMs,
     );
-    expect(overlapping).toEqual([]);
+    expect(overlappingSamples).toEqual([]);
   });
 
   it('gives its id to the run', () => {

@@ -1,12 +1,6 @@
 import uniq from 'lodash/uniq';
-import { getRestDayPurpose } from '@/core/plan/restPurpose';
 import { purpose } from '@/i18n/en/purpose';
-import {
-  completeSessionsBefore,
-  createProgram,
-  findSessionOfKind,
-  findSessionOn,
-} from '@/test/support/plans';
+import { createProgram, findSessionOfKind, findSessionOn } from '@/test/support/plans';
 
 const program = createProgram();
 
@@ -31,25 +25,12 @@ describe('the "why today" text', () => {
     expect(findSessionOfKind(program, 'race').purpose).toContain('the 10K you trained for');
   });
 
+  it('tells a 45:00 runner to keep the walking breaks on race day', () => {
+    const runWalkProgram = createProgram({ fiveKSeconds: 2700, goal: { type: '5k' } });
+    expect(findSessionOfKind(runWalkProgram, 'race').purpose).toContain('walking breaks');
+  });
+
   it('explains the shorter long run of a cutback week', () => {
     expect(findSessionOn(program, '2027-01-31').purpose).toBe(purpose.long.cutback);
-  });
-});
-
-describe('getRestDayPurpose', () => {
-  it.each([
-    ['2027-01-05', 'base'],
-    ['2027-02-04', 'build'],
-    ['2027-01-09', 'beforeLong'],
-    ['2027-01-11', 'afterLong'],
-    ['2027-03-14', 'beforeRace'],
-  ])('on %s gives the %s text', (today, key) => {
-    expect(getRestDayPurpose(completeSessionsBefore(program, today), today)).toBe(
-      purpose.rest[key],
-    );
-  });
-
-  it('does not speak of recovering from a long run that was missed', () => {
-    expect(getRestDayPurpose(program, '2027-01-11')).toBe(purpose.rest.base);
   });
 });

@@ -66,12 +66,12 @@ describe('the tracker state', () => {
     );
   });
 
-  it('stays small over an hour', () => {
+  it('has a bounded size over an hour', () => {
     const finalState = trackSamples(simulateSamples(repeatSpeed(3, 3600), { seed: 1 }));
     expect(JSON.stringify(finalState).length).toBeLessThan(MAX_STATE_LENGTH);
   });
 
-  it('stays small at 10 samples a second', () => {
+  it('has a bounded size at 10 samples a second', () => {
     const frequentSamples = simulateSamples(repeatSpeed(0.3, 300), { seed: 1 }).map((sample) => ({
       ...sample,
       elapsedS: sample.elapsedS / 10,
