@@ -1,7 +1,7 @@
 import { launchWatch } from '@/test/support/launchWatch';
 
 const ON_TARGET_PACE = 324;
-const DRIFT_CUES = /Speed up|Ease off|Back on pace/;
+const DRIFT_CUE_PATTERN = /Speed up|Ease off|Back on pace/;
 
 /** The watch has its paces from an earlier sync. No message reaches it from here on. */
 function startTempoStepInFlightMode() {
@@ -16,15 +16,17 @@ function startTempoStepInFlightMode() {
 }
 
 describe.each([
-  { reading: 'for 30 s', durationS: 30, pace: 345 },
-  { reading: 'by 30 s/km', durationS: 60, pace: 360 },
-])('acceptance check 4: a tempo run that is too slow $reading', ({ durationS, pace }) => {
+  { deviation: 'for 30 s', durationS: 30, pace: 345 },
+  { deviation: 'by 30 s/km', durationS: 60, pace: 360 },
+])('a tempo run that is too slow $deviation', ({ durationS, pace }) => {
   it('speaks "speed up"', () => {
     const watch = startTempoStepInFlightMode();
 
     watch.runFor(durationS, pace);
 
-    expect(watch.listSpokenTexts(DRIFT_CUES)).toEqual([expect.stringMatching(/^Speed up\./)]);
+    expect(watch.listSpokenTexts(DRIFT_CUE_PATTERN)).toEqual([
+      expect.stringMatching(/^Speed up\./),
+    ]);
   });
 
   it('speaks "back on pace" once when the pace returns', () => {
@@ -33,6 +35,6 @@ describe.each([
 
     watch.runFor(180, ON_TARGET_PACE);
 
-    expect(watch.listSpokenTexts(DRIFT_CUES).slice(1)).toEqual(['Back on pace.']);
+    expect(watch.listSpokenTexts(DRIFT_CUE_PATTERN).slice(1)).toEqual(['Back on pace.']);
   });
 });

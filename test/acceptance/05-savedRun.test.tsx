@@ -29,7 +29,7 @@ describe('a finished and saved run of 3 km', () => {
     expect(services.healthStore.workouts).toEqual([]);
   });
 
-  it('is saved to Health with its route by the phone when the watch may not', async () => {
+  it('is saved to Health with its route by the phone when the watch has no access', async () => {
     const { services, watch } = await saveThreeKilometerRun({ permissions: { health: 'denied' } });
     const [{ id, route }] = watch.listSentRuns();
     expect(route.length).toBeGreaterThan(300);

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { unpackTrainingData } from '@/core/sync/syncDocument';
 import { createTestServices } from '@/test/support/createTestServices';
+import { readStoredState } from '@/test/support/launchStore';
 import { pairWatch } from '@/test/support/pairWatch';
-import { createProgram } from '@/test/support/plans';
+import { recordPhoneMessages } from '@/test/support/phoneEvents';
+import { createProgram, findSessionOn } from '@/test/support/plans';
 import { pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
 import { createStep } from '@/test/support/workouts';
 
@@ -23,13 +25,12 @@ async function completeTrialIn24Minutes() {
   return services;
 }
 
-/** Returns the sessions that the watch receives after Accept. */
+/** Returns the sessions that are stored after Accept. */
 async function acceptUpdate() {
-  const { watchLink } = await completeTrialIn24Minutes();
-  const updateContext = jest.spyOn(watchLink, 'updateContext');
+  const services = await completeTrialIn24Minutes();
   await pressButton('Accept');
-  const { document } = JSON.parse(updateContext.mock.lastCall[0]);
-  return unpackTrainingData(document).program.plan.sessions;
+  const { training } = await readStoredState(services);
+  return training.program.plan.sessions;
 }
 
 describe('a 24:00 time trial by a 25:00 runner', () => {
@@ -54,5 +55,13 @@ describe('a 24:00 time trial by a 25:00 runner', () => {
     const sessions = await acceptUpdate();
     const pastSessions = sessions.filter(({ date }) => date < TODAY);
     expect(pastSessions).toEqual(program.plan.sessions.slice(0, 4));
+  });
+
+  it('sends the new paces to the watch after Accept', async () => {
+    const messages = recordPhoneMessages(await completeTrialIn24Minutes());
+    await pressButton('Accept');
+    const sentData = unpackTrainingData(messages.at(-1).document);
+    const easyRun = findSessionOn(sentData.program, '2027-01-13');
+    expect(easyRun.steps).toMatchObject([{ paceMin: 360, paceMax: 389 }]);
   });
 });

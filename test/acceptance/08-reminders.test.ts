@@ -18,7 +18,13 @@ it('names today’s session in a reminder at 07:00', async () => {
   });
 });
 
-it('schedules reminders on training days and none on rest days', async () => {
+it('schedules one reminder for each session of the plan', async () => {
   const reminders = await listRemindersForSevenOClock();
   expect(reminders.map(({ date }) => date)).toEqual(program.plan.sessions.map(({ date }) => date));
+});
+
+it('schedules no reminder on the three rest days of the first week', async () => {
+  const reminders = await listRemindersForSevenOClock();
+  const firstWeekDates = reminders.map(({ date }) => date).filter((date) => date <= '2027-01-10');
+  expect(firstWeekDates).toEqual(['2027-01-04', '2027-01-06', '2027-01-08', '2027-01-10']);
 });

@@ -4,23 +4,45 @@ import { readStoredState } from '@/test/support/launchStore';
 import { createProgram, findSessionOfKind } from '@/test/support/plans';
 import { pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
 
-it('previews a received plan and installs it with the recipient’s own paces', async () => {
-  const senderProgram = createProgram({
-    goal: { type: 'half' },
-    fiveKSeconds: 1200,
-    startDate: '2027-01-11',
-    daysToRace: 84,
+const senderProgram = createProgram({
+  goal: { type: 'half' },
+  fiveKSeconds: 1200,
+  startDate: '2027-01-11',
+  daysToRace: 84,
+});
+
+describe('the plan file of a 20:00 runner, opened by a 25:00 runner', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderSeededApp({ program: createProgram(), fiveKSeconds: 1500 });
+    await runAndSettle(() =>
+      services.files.openFile('Half.pacenote', serializePlanFile(senderProgram)),
+    );
   });
-  const services = await renderSeededApp({ program: createProgram(), fiveKSeconds: 1500 });
 
-  await runAndSettle(() =>
-    services.files.openFile('Half.pacenote', serializePlanFile(senderProgram)),
-  );
-  expect(await screen.findByRole('heading', { name: 'Half marathon in 12 weeks' })).toBeVisible();
-  await pressButton('Replace my plan');
+  it('opens the Import preview', () => {
+    expect(screen.getByRole('heading', { name: 'Half marathon in 12 weeks' })).toBeVisible();
+  });
 
-  const { program } = (await readStoredState(services)).training;
-  expect(program).toMatchObject({ goal: { type: 'half' }, plan: { sharedFrom: 'Half.pacenote' } });
-  expect(findSessionOfKind(program, 'easy').steps[0]).toMatchObject({ paceMin: 375, paceMax: 405 });
-  expect(screen.queryByRole('button', { name: 'Replace my plan' })).toBeNull();
+  it('is installed by Replace', async () => {
+    await pressButton('Replace my plan');
+    const { training } = await readStoredState(services);
+    expect(training.program).toMatchObject({
+      goal: { type: 'half' },
+      plan: { sharedFrom: 'Half.pacenote' },
+    });
+  });
+
+  it('has the recipient’s own paces after Replace', async () => {
+    await pressButton('Replace my plan');
+    const { training } = await readStoredState(services);
+    const [easyStep] = findSessionOfKind(training.program, 'easy').steps;
+    expect(easyStep).toMatchObject({ paceMin: 375, paceMax: 405 });
+  });
+
+  it('closes its preview after Replace', async () => {
+    await pressButton('Replace my plan');
+    expect(screen.queryByRole('button', { name: 'Replace my plan' })).toBeNull();
+  });
 });

@@ -4,14 +4,23 @@ import { readStoredState } from '@/test/support/launchStore';
 import { createProgram } from '@/test/support/plans';
 import { renderSeededApp, runAndSettle } from '@/test/support/renderApp';
 
-it('refuses a corrupted plan file and keeps the existing plan', async () => {
-  const program = createProgram();
-  const corruptedText = serializePlanFile(createProgram({ goal: { type: '5k' } })).slice(0, 5000);
-  const services = await renderSeededApp({ program });
+const program = createProgram();
+const truncatedText = serializePlanFile(createProgram({ goal: { type: '5k' } })).slice(0, 5000);
 
-  await runAndSettle(() => services.files.openFile('5K plan.pacenote', corruptedText));
+describe('opening a corrupted plan file', () => {
+  let services;
 
-  expect(await screen.findByText('This plan file can’t be read')).toBeVisible();
-  const { training } = await readStoredState(services);
-  expect(training.program).toEqual(program);
+  beforeEach(async () => {
+    services = await renderSeededApp({ program });
+    await runAndSettle(() => services.files.openFile('5K plan.pacenote', truncatedText));
+  });
+
+  it('shows the error message', () => {
+    expect(screen.getByText('This plan file can’t be read')).toBeVisible();
+  });
+
+  it('leaves the existing plan unchanged', async () => {
+    const { training } = await readStoredState(services);
+    expect(training.program).toEqual(program);
+  });
 });

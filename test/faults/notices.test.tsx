@@ -16,10 +16,6 @@ const program = createProgram({ startDate: '2027-01-11', daysToRace: 28 });
 const storedRun = createRunOn('2027-01-10', 200);
 const healthRun = { ...createRunOn('2027-01-09', 200), healthId: 'workout-1' };
 
-function expectText(text) {
-  expect(screen.getByText(text, { exact: false })).toBeOnTheScreen();
-}
-
 describe.each(FAULTS)('the app explains a call that %s', (fault) => {
   it.each([
     ['healthStore', 'getPermission', 'Runs', [], 'Not saving to Health'],
@@ -45,7 +41,7 @@ describe.each(FAULTS)('the app explains a call that %s', (fault) => {
     for (const name of buttonNames) await pressButton(name);
     await runAndSettle(elapseTimeouts);
 
-    expectText(expectedText);
+    expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
   });
 
   it('for the text of an opened file', async () => {
@@ -58,7 +54,7 @@ describe.each(FAULTS)('the app explains a call that %s', (fault) => {
     subscribeToFiles.mock.lastCall[0](file);
     await runAndSettle(elapseTimeouts);
 
-    expectText('This plan file can’t be read');
+    expect(screen.getByText('This plan file can’t be read', { exact: false })).toBeOnTheScreen();
   });
 });
 
@@ -81,7 +77,7 @@ describe('the app explains a system screen that fails to open', () => {
       await openTab('Settings');
       for (const name of buttonNames) await pressButton(name);
 
-      expectText(expectedText);
+      expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
     },
   );
 });

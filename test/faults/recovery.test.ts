@@ -1,4 +1,5 @@
-// Each service that the store calls in the background is faulty during one busy morning.
+// Each service method that the store calls in the background fails or hangs while every listener
+// has work to do.
 
 import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
 import { selectLoadedRuns } from '@/store/runs/runsSlice';
@@ -21,7 +22,7 @@ async function launchPhone() {
   return { ...phone, phoneMessages: recordPhoneMessages(phone.services) };
 }
 
-async function simulateMorning({ store, services }) {
+async function triggerEveryListener({ store, services }) {
   const planSync = createFakePlanSync(services.planSync.cloud);
   const tablet = await launchStore({ ...createTestServices(), planSync });
   await tablet.store.dispatch(updateSettings({ reminderTime: '18:00' }));
@@ -66,35 +67,38 @@ const EXPECTED_OUTCOME = {
   hasWarning: false,
 };
 
-describe.each(FAULTS)('after a call that %s, the next foreground catches up', (fault) => {
-  it.each([
-    ['healthStore', 'getPermission'],
-    ['healthStore', 'saveWorkout'],
-    ['healthStore', 'listAddedRuns'],
-    ['healthStore', 'readRun'],
-    ['notifier', 'getPermission'],
-    ['notifier', 'listReminderIds'],
-    ['notifier', 'scheduleReminder'],
-    ['notifier', 'cancelReminder'],
-    ['planSync', 'getStatus'],
-    ['planSync', 'pullPlan'],
-    ['planSync', 'pushPlan'],
-    ['siri', 'publishSchedule'],
-    ['watchLink', 'getPairing'],
-    ['watchLink', 'updateContext'],
-    ['watchLink', 'sendMessage'],
-    ['watchLink', 'listInboxMessages'],
-    ['watchLink', 'deleteInboxMessage'],
-  ])('for %s.%s', async (serviceName, methodName) => {
-    const phone = await launchPhone();
-    const { restoreMethod } = injectFault(phone.services[serviceName], methodName, fault);
-    await simulateMorning(phone);
-    expect(phone.services.system.loggedErrors).not.toEqual([]);
+describe.each(FAULTS)(
+  'after a call that %s, the next return to the foreground completes the work',
+  (fault) => {
+    it.each([
+      ['healthStore', 'getPermission'],
+      ['healthStore', 'saveWorkout'],
+      ['healthStore', 'listAddedRuns'],
+      ['healthStore', 'readRun'],
+      ['notifier', 'getPermission'],
+      ['notifier', 'listReminderIds'],
+      ['notifier', 'scheduleReminder'],
+      ['notifier', 'cancelReminder'],
+      ['planSync', 'getStatus'],
+      ['planSync', 'pullPlan'],
+      ['planSync', 'pushPlan'],
+      ['siri', 'publishSchedule'],
+      ['watchLink', 'getPairing'],
+      ['watchLink', 'updateContext'],
+      ['watchLink', 'sendMessage'],
+      ['watchLink', 'listInboxMessages'],
+      ['watchLink', 'deleteInboxMessage'],
+    ])('for %s.%s', async (serviceName, methodName) => {
+      const phone = await launchPhone();
+      const { restoreMethod } = injectFault(phone.services[serviceName], methodName, fault);
+      await triggerEveryListener(phone);
+      expect(phone.services.system.loggedErrors).not.toEqual([]);
 
-    restoreMethod();
-    phone.services.system.enterForeground();
-    await elapseTimeouts();
+      restoreMethod();
+      phone.services.system.enterForeground();
+      await elapseTimeouts();
 
-    expect(await getOutcome(phone)).toEqual(EXPECTED_OUTCOME);
-  });
-});
+      expect(await getOutcome(phone)).toEqual(EXPECTED_OUTCOME);
+    });
+  },
+);

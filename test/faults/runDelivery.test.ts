@@ -23,7 +23,7 @@ type Delivery = typeof deliveryArbitrary extends fc.Arbitrary<infer Value> ? Val
 
 const runArbitrary = fc.record({
   isDiscarded: fc.constantFrom(false, false, false, true),
-  /** By the index of the runner's move: a tap or one second of running. */
+  /** By the index of the runner's action: a tap or one second of running. */
   crashes: fc.dictionary(fc.nat(RUN_DURATION_S + 5).map(String), crashArbitrary, {
     maxKeys: 12,
     size: 'max',
@@ -55,15 +55,15 @@ function recordRun({ watch }: Devices, { isDiscarded, crashes }) {
   const start = watch.getNow();
   let runS = 0;
   let isDiscardConfirmed = false;
-  for (let moveIndex = 0; watch.getView().type !== 'home'; moveIndex += 1) {
+  for (let actionIndex = 0; watch.getView().type !== 'home'; actionIndex += 1) {
     const view = watch.getView();
     const title = chooseButton(view, runS, isDiscarded);
     isDiscardConfirmed = view.type === 'prompt' && view.state === 'discardConfirmation';
     // An immediate confirmation would be ignored as a double tap.
     if (isDiscardConfirmed) watch.advanceClock(1);
     if (title === null) runS += 1;
-    const performMove = () => (title === null ? watch.runFor(1, 300) : watch.pressButton(title));
-    watch.performWithCrash(performMove, crashes[moveIndex]);
+    const performAction = () => (title === null ? watch.runFor(1, 300) : watch.pressButton(title));
+    watch.performWithCrash(performAction, crashes[actionIndex]);
   }
   return isDiscardConfirmed ? [] : [{ start, runS }];
 }

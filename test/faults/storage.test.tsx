@@ -42,7 +42,7 @@ describe.each(FAULTS)('a database that %s', (fault) => {
     expect(screen.getByRole('button', { name: 'Start on watch' })).toBeOnTheScreen();
   });
 
-  it('ends a busy button with a message', async () => {
+  it('reports a failed save and enables its button again', async () => {
     await openPlanFile();
     injectFault(connection, 'runStatement', fault);
 
@@ -55,7 +55,7 @@ describe.each(FAULTS)('a database that %s', (fault) => {
 });
 
 describe('a full disk', () => {
-  const WATCH_MESSAGE = /couldn’t sync with your watch/;
+  const SYNC_ERROR_PATTERN = /couldn’t sync with your watch/;
 
   async function receiveRunOnFullDisk() {
     // SQLite raises a limit below the current size to that size.
@@ -71,14 +71,16 @@ describe('a full disk', () => {
     expect(screen.queryByText(/free storage/)).toBeNull();
   });
 
-  it('is reported once, not on each return to the foreground', async () => {
+  it('is reported when a run cannot be stored', async () => {
     await receiveRunOnFullDisk();
-    expect(screen.getByText(WATCH_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(SYNC_ERROR_PATTERN)).toBeOnTheScreen();
+  });
 
+  it('is not reported again on a return to the foreground', async () => {
+    await receiveRunOnFullDisk();
     await pressButton('Dismiss');
     await runAndSettle(services.system.enterForeground);
-
-    expect(screen.queryByText(WATCH_MESSAGE)).toBeNull();
+    expect(screen.queryByText(SYNC_ERROR_PATTERN)).toBeNull();
   });
 
   it('delays a run from the watch until there is space', async () => {

@@ -13,7 +13,7 @@ function openSummary() {
 describe.each(range(1, 9))('an app that is killed after effect %d', (effectCount) => {
   const crash = { effectCount, truncatedFraction: 0.5, downtimeS: 0 };
 
-  /** Presses the button, and then waits until a Summary that has returned saves itself. */
+  /** Presses the button, and then waits for the autosave of a restored Summary. */
   function pressWithCrash(watch, title) {
     watch.performWithCrash(() => watch.pressButton(title), crash);
     watch.advanceClock(300);

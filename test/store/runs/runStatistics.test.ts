@@ -32,7 +32,7 @@ it('falls back to the second best 5K when the best is deleted', async () => {
 describe('the week streak', () => {
   const runs = ['2026-12-14', '2026-12-31', '2027-01-04'].map((date) => createRunOn(date));
 
-  it('holds while the current week has no run yet', async () => {
+  it('continues while the current week has no run yet', async () => {
     const { store } = await launchSeededStore({ runs });
     expect(getStatistics(store).streakWeekCount).toBe(2);
   });
@@ -52,10 +52,12 @@ describe('the week streak', () => {
         await store.dispatch(deleteRun(run.id));
       }
 
-      const weeks = entries.filter((entry) => !entry.isDeleted).map((entry) => entry.weeksAgo);
-      const lastWeek = weeks.includes(0) ? 0 : 1;
+      const weekOffsets = entries
+        .filter((entry) => !entry.isDeleted)
+        .map((entry) => entry.weeksAgo);
+      const firstOffset = weekOffsets.includes(0) ? 0 : 1;
       let expectedCount = 0;
-      while (weeks.includes(lastWeek + expectedCount)) expectedCount += 1;
+      while (weekOffsets.includes(firstOffset + expectedCount)) expectedCount += 1;
       expect(getStatistics(store).streakWeekCount).toBe(expectedCount);
     });
     await fc.assert(property, { numRuns: 40 });

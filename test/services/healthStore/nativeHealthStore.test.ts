@@ -65,10 +65,15 @@ describe('permission', () => {
     expect(await nativeHealthStore.getPermission()).toBe('denied');
   });
 
+  it('is requested for routes', async () => {
+    await nativeHealthStore.requestPermission();
+    const [{ toShare }] = library.requestAuthorization.mock.lastCall;
+    expect(toShare).toContain('HKWorkoutRouteTypeIdentifier');
+  });
+
   it('is requested for the same types to read and to share', async () => {
     await nativeHealthStore.requestPermission();
     const [{ toRead, toShare }] = library.requestAuthorization.mock.lastCall;
-    expect(toShare).toContain('HKWorkoutRouteTypeIdentifier');
     expect(toRead).toEqual(toShare);
   });
 
@@ -127,8 +132,12 @@ describe('saveWorkout', () => {
     expect(effortModule.relateEffortScore).toHaveBeenCalledWith('workout-1', 7);
   });
 
-  it('succeeds when the route and the effort score are refused', async () => {
+  it('succeeds when only the route is refused', async () => {
     workout.saveWorkoutRoute.mockRejectedValue(new Error('Not authorized'));
+    expect(await nativeHealthStore.saveWorkout(run)).toBe('workout-1');
+  });
+
+  it('succeeds when only the effort score is refused', async () => {
     effortModule.relateEffortScore.mockRejectedValue(new Error('Not authorized'));
     expect(await nativeHealthStore.saveWorkout(run)).toBe('workout-1');
   });

@@ -8,17 +8,17 @@ const program = createProgram();
 const longRun = findSessionOfKind(program, 'long');
 const race = findSessionOfKind(program, 'race');
 
-it('tells Siri why the run of a coming day matters', async () => {
+it('publishes the purpose of a future session', async () => {
   const { services } = await launchStoreOn(PLAN_START_DATE, { program });
   expect(services.siri.getAnswer(longRun.date)).toContain(longRun.purpose);
 });
 
-it('tells Siri that the day after the long run is a rest day', async () => {
+it('publishes the day after the long run as a rest day', async () => {
   const { services } = await launchStoreOn(PLAN_START_DATE, { program });
   expect(services.siri.getAnswer(addDays(longRun.date, 1))).toContain('rest day');
 });
 
-it('tells Siri when the plan is deleted', async () => {
+it('publishes that there is no plan after a deletion', async () => {
   const { store, services } = await launchStoreOn(PLAN_START_DATE, { program });
   await store.dispatch(commitTrainingEdit((training) => ({ ...training, program: null })));
   await waitUntilIdle();

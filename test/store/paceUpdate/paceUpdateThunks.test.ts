@@ -42,7 +42,7 @@ it('withdraws the update of a deleted run', async () => {
   expect(getPendingDurationS(store)).toBeNull();
 });
 
-it('withdraws an update that a typed time has overtaken', async () => {
+it('withdraws an update when a faster time is typed', async () => {
   const { store, services } = await launchSeededStore({ runs: [createFiveKRun(1440)] });
   const edit = createPaceProfileEdit({ fiveKSeconds: 1400, source: 'typed' }, services);
   await store.dispatch(commitTrainingEdit(edit));
@@ -79,7 +79,8 @@ describe('Accept', () => {
       BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
     );
     await store.dispatch(acceptPaceUpdate());
-    expect(getPendingDurationS((await launchStore(services)).store)).toBe(1440);
+    const { store: restartedStore } = await launchStore(services);
+    expect(getPendingDurationS(restartedStore)).toBe(1440);
   });
 });
 
@@ -90,7 +91,7 @@ describe('Decline', () => {
     expect(selectFiveKSeconds(store.getState())).toBe(1500);
   });
 
-  it('holds after a restart and a second delivery of the run', async () => {
+  it('persists after a restart and a second delivery of the run', async () => {
     const run = createTrialRun(1440);
     const { store, services } = await launchSeededStore({ runs: [run] });
     await store.dispatch(declinePaceUpdate());

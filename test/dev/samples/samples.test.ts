@@ -2,13 +2,10 @@ import times from 'lodash/times';
 import { addDays } from '@/core/calendar/calendarDate';
 import { getDaySchedule } from '@/core/plan/daySchedule';
 import { generateProgram } from '@/core/plan/generateProgram';
-import { createEmptyTrainingData } from '@/core/sync/trainingData';
 import { createLocalTimestamp } from '@/dev/samples/createLocalTimestamp';
-import { recordSampleRun } from '@/dev/samples/recordSampleRun';
 import { SAMPLES } from '@/dev/samples/samples';
 import { createGoalAnswers } from '@/dev/samples/storeHistory';
 import { createIdGenerator } from '@/test/support/ids';
-import { createProgram, findSessionOfKind } from '@/test/support/plans';
 
 const ONE_DATE_PER_WEEKDAY = times(7, (dayIndex) => addDays('2027-03-11', dayIndex));
 
@@ -37,12 +34,4 @@ it.each([
   for (const today of ONE_DATE_PER_WEEKDAY) {
     expect(getSampleDayKind(sampleName, today)).toMatch(expectedKind);
   }
-});
-
-it('records a sample run that completes every step of its session', () => {
-  const session = findSessionOfKind(createProgram(), 'intervals');
-
-  const run = recordSampleRun(session, createEmptyTrainingData('km'), 1);
-
-  expect(run.stepResults.filter((result) => result.isComplete)).toHaveLength(session.steps.length);
 });

@@ -1,9 +1,9 @@
 import { selectPendingPaceUpdate } from '@/store/paceUpdate/paceUpdateSlice';
-import { selectRunById, selectRunCount } from '@/store/runs/runsSlice';
+import { selectRunCount } from '@/store/runs/runsSlice';
 import { deleteRun, loadRunRecord, saveRun } from '@/store/runs/runThunks';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { createTestServices } from '@/test/support/createTestServices';
-import { launchSeededStore, launchStore, waitUntilIdle } from '@/test/support/launchStore';
+import { launchSeededStore, launchStore } from '@/test/support/launchStore';
 import { enterForeground } from '@/test/support/phoneEvents';
 import { createProgram } from '@/test/support/plans';
 import { createDailyRuns, createRun, createRunOn, createTrialRun } from '@/test/support/runs';
@@ -19,39 +19,6 @@ async function createServicesWithWorkouts(runs) {
 async function launchWithWorkouts(runs) {
   return launchSeededStore({}, await createServicesWithWorkouts(runs));
 }
-
-describe('saving to Health', () => {
-  it('saves a run that the watch could not save', async () => {
-    const run = createRun();
-    const { store } = await launchSeededStore();
-    await store.dispatch(saveRun(run));
-    await waitUntilIdle();
-    expect(selectRunById(store.getState(), run.id)?.healthId).toBe(`health-${run.id}`);
-  });
-
-  it('leaves a run alone that the watch has saved', async () => {
-    const { services } = await launchSeededStore({ runs: [createRun({ healthId: 'workout-1' })] });
-    expect(services.healthStore.workouts).toEqual([]);
-  });
-
-  it('saves each waiting run once when access is granted', async () => {
-    const services = createTestServices();
-    const saveWorkout = jest.spyOn(services.healthStore, 'saveWorkout');
-    services.healthStore.setPermission('denied');
-    await launchSeededStore({ runs: createDailyRuns(3) }, services);
-    services.healthStore.setPermission('granted');
-    await enterForeground(services);
-    await launchStore(services);
-    expect(saveWorkout).toHaveBeenCalledTimes(3);
-  });
-
-  it('saves the other runs when one fails', async () => {
-    const services = createTestServices();
-    jest.spyOn(services.healthStore, 'saveWorkout').mockRejectedValueOnce(new Error('failure'));
-    await launchSeededStore({ runs: createDailyRuns(3) }, services);
-    expect(services.healthStore.workouts).toHaveLength(2);
-  });
-});
 
 describe('restoring from Health', () => {
   it('imports a workout that arrived while the app was in the background', async () => {
@@ -92,7 +59,7 @@ describe('restoring from Health', () => {
     expect(selectPendingPaceUpdate(store.getState())).toBeNull();
   });
 
-  it('does not bring back a deleted run', async () => {
+  it('does not restore a deleted run', async () => {
     const run = createRun();
     const { store, services } = await launchWithWorkouts([run]);
     await store.dispatch(deleteRun(run.id));
@@ -114,7 +81,7 @@ describe('restoring from Health', () => {
 describe('a run that Health delivers before the watch does', () => {
   const run = createTrialRun(1400);
 
-  it('is replaced by the fuller record', async () => {
+  it('is replaced by the record from the watch', async () => {
     const { store } = await launchWithWorkouts([run]);
     await store.dispatch(saveRun(run));
     expect(selectRunCount(store.getState())).toBe(1);

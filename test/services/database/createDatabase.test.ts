@@ -1,5 +1,4 @@
 import { createDatabase } from '@/services/database/createDatabase';
-import { migrateDatabase } from '@/store/storage/migrations';
 import { injectFault } from '@/test/support/injectFault';
 import { openMemoryConnection } from '@/test/support/openMemoryConnection';
 import { elapseTimeouts } from '@/test/support/phoneEvents';
@@ -89,20 +88,5 @@ describe('a hung statement', () => {
     fault.restoreMethod();
     fault.resumeHungCalls();
     expect(await listNotes(database)).toEqual([]);
-  });
-});
-
-describe('migrateDatabase', () => {
-  it('writes nothing to an up-to-date database', async () => {
-    const connection = await openMemoryConnection();
-    await migrateDatabase(connection);
-    await connection.executeScript('PRAGMA query_only = ON');
-    await expect(migrateDatabase(connection)).resolves.toBeUndefined();
-  });
-
-  it('refuses a database from a newer release', async () => {
-    const connection = await openMemoryConnection();
-    await connection.executeScript('PRAGMA user_version = 999');
-    await expect(migrateDatabase(connection)).rejects.toThrow('found 999');
   });
 });

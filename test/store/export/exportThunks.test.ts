@@ -38,7 +38,7 @@ describe('exportRun', () => {
 
   it('reports a file that cannot be written', async () => {
     const { store, files } = await launchWithRuns([tempoRun]);
-    files.shareFile = () => Promise.reject(new Error('Disk full'));
+    jest.spyOn(files, 'shareFile').mockRejectedValue(new Error('Disk full'));
 
     await store.dispatch(exportRun(tempoRun.id));
 
