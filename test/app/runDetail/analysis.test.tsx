@@ -66,17 +66,20 @@ describe('Run Detail', () => {
     [324, 'On target', '100% on target'],
     [342, '12 s slow', '0% on target'],
     [310, '8 s fast', '0% on target'],
-  ])('compares %d s/km with its target as "%s"', async (paceSecondsPerKm, verdict, share) => {
-    const segments = [{ distanceM: 2000, paceSecondsPerKm, step: TEMPO_TARGET }];
+  ])(
+    'compares %d s/km with its target as "%s"',
+    async (paceSecondsPerKm, expectedStatus, expectedPercentage) => {
+      const segments = [{ distanceM: 2000, paceSecondsPerKm, step: TEMPO_TARGET }];
 
-    await openRunDetail(createRun({ segments }));
+      await openRunDetail(createRun({ segments }));
 
-    expect(screen.getByText('Target 5:18–5:30')).toBeVisible();
-    expect(screen.getByText(verdict)).toBeVisible();
-    expect(screen.getByText(share)).toBeVisible();
-  });
+      expect(screen.getByText('Target 5:18–5:30')).toBeVisible();
+      expect(screen.getByText(expectedStatus)).toBeVisible();
+      expect(screen.getByText(expectedPercentage)).toBeVisible();
+    },
+  );
 
-  it('reveals the rest of what the coach said, with times', async () => {
+  it('expands the list of spoken cues, with their times', async () => {
     const cues = times(12, (index) => ({ elapsedS: index * 61, text: `Cue ${index + 1}` }));
     await openRunDetail(createRun({ cues }));
     expect(screen.queryByText('Cue 12')).toBeNull();

@@ -30,7 +30,7 @@ async function dragCursor(x) {
   await runAndSettle(() => fireGestureHandler(getByGestureTestId('chart-drag'), events));
 }
 
-function queryImage(name) {
+function getImageQueries(name) {
   return within(screen.getByRole('img', { name }));
 }
 
@@ -53,10 +53,10 @@ describe('the charts of Run Detail', () => {
 
     await dragCursor(LAYOUT.width);
 
-    expect(queryImage(/Pace chart/).getByText('5:00 /km')).toBeVisible();
-    expect(queryImage(/Heart rate chart/).getByText('162 bpm')).toBeVisible();
+    expect(getImageQueries(/Pace chart/).getByText('5:00 /km')).toBeVisible();
+    expect(getImageQueries(/Heart rate chart/).getByText('162 bpm')).toBeVisible();
     expect(screen.getAllByText('2.00 km · 11:00')).toHaveLength(2);
-    expect(queryImage(/Route map/).getByTestId('cursor-dot')).toBeVisible();
+    expect(getImageQueries(/Route map/).getByTestId('cursor-dot')).toBeVisible();
   });
 
   it('render no path again when the cursor moves', async () => {
@@ -74,20 +74,17 @@ describe('the charts of Run Detail', () => {
 
     await dragCursor(LAYOUT.width);
 
-    expect(queryImage(/Route map/).queryByTestId('cursor-dot')).toBeNull();
+    expect(getImageQueries(/Route map/).queryByTestId('cursor-dot')).toBeNull();
   });
 
   it.each([
     ['a 20-second run', { segments: [{ distanceM: 55, durationS: 20 }] }],
     ['a run that never moves', { segments: [{ distanceM: 0, durationS: 60 }] }],
     ['a route without samples', { samples: [] }],
-  ])('draw finite coordinates for %s', async (_, options) => {
+  ])('draw finite coordinates for %s', async (_name, options) => {
     await openCharts(createRun(options));
 
-    expect(
-      listPathProps()
-        .map(({ d }) => d)
-        .join(),
-    ).not.toMatch(/NaN|Infinity/);
+    const pathData = listPathProps().map(({ d }) => d);
+    expect(pathData.join()).not.toMatch(/NaN|Infinity/);
   });
 });

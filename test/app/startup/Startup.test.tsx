@@ -13,11 +13,11 @@ async function renderWithFailingDatabase() {
 
 it('explains a database that fails to open', async () => {
   await renderWithFailingDatabase();
-  expect(await screen.findByText('Your training didn’t load')).toBeVisible();
+  expect(screen.getByText('Your training didn’t load')).toBeVisible();
 });
 
 it('opens the app when Retry succeeds', async () => {
   await renderWithFailingDatabase();
   await pressButton('Retry');
-  expect(await screen.findByText('Get started')).toBeVisible();
+  expect(screen.getByText('Get started')).toBeVisible();
 });

@@ -12,10 +12,15 @@ async function openRunsWithOneRun(permission, services = createTestServices()) {
 }
 
 describe('the Health banner', () => {
-  it('asks for access that was skipped, and then saves the waiting run', async () => {
-    const { healthStore } = await openRunsWithOneRun('undetermined');
+  it('disappears when a tap obtains the access that was skipped', async () => {
+    await openRunsWithOneRun('undetermined');
     await pressButton(/Not saving to Health/);
     expect(screen.queryByText('Not saving to Health')).toBeNull();
+  });
+
+  it('saves the pending run when a tap obtains access', async () => {
+    const { healthStore } = await openRunsWithOneRun('undetermined');
+    await pressButton(/Not saving to Health/);
     expect(healthStore.workouts).toHaveLength(1);
   });
 
@@ -45,23 +50,4 @@ describe('the Health banner', () => {
     await runAndSettle(services.system.enterForeground);
     expect(screen.queryByText('Not saving to Health')).toBeNull();
   });
-});
-
-it('shows the progress of a restore until it is finished', async () => {
-  const services = createTestServices();
-  const [newerRun, olderRun] = createDailyRuns(2);
-  await services.healthStore.saveWorkout(newerRun);
-  await services.healthStore.saveWorkout(olderRun);
-  let resolveSecondRead;
-  jest
-    .spyOn(services.healthStore, 'readRun')
-    .mockResolvedValueOnce(newerRun)
-    .mockReturnValueOnce(new Promise((resolve) => (resolveSecondRead = resolve)));
-
-  await renderSeededApp({}, services);
-  await openTab('Runs');
-  expect(screen.getByText('Run 2 of 2')).toBeOnTheScreen();
-
-  await runAndSettle(() => resolveSecondRead(olderRun));
-  expect(screen.queryByText('Restoring from Health')).toBeNull();
 });

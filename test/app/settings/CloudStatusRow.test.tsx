@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { injectFault } from '@/test/support/injectFault';
 import { createProgram } from '@/test/support/plans';
 import { openTab, pressButton, renderSeededApp, runAndSettle } from '@/test/support/renderApp';
 
@@ -15,13 +16,9 @@ it('shows the time of the last sync', async () => {
 
 it('shows a sync that is in progress', async () => {
   const { planSync, system } = await openSettings();
-  let finishPull;
-  jest
-    .spyOn(planSync, 'pullPlan')
-    .mockReturnValueOnce(new Promise((resolve) => (finishPull = resolve)));
+  injectFault(planSync, 'pullPlan', 'hangs');
   await runAndSettle(system.enterForeground);
   expect(screen.getByText('Syncing')).toBeVisible();
-  await runAndSettle(() => finishPull(null));
 });
 
 it.each([
@@ -52,13 +49,22 @@ it('asks for an update when another device has a newer version', async () => {
   expect(screen.getByText('Update Pacenote to sync')).toBeVisible();
 });
 
-it.each([
-  ['Resume syncing', true],
-  ['Cancel', false],
-])('follows the answer %s after an account change', async (answer, isUploaded) => {
-  const { planSync } = await openSettings();
-  await runAndSettle(() => planSync.changeAccount(null));
-  await pressButton(/^iCloud/);
-  await pressButton(answer);
-  expect(planSync.cloud.text !== null).toBe(isUploaded);
+describe('the question after an account change', () => {
+  async function answerQuestion(answer) {
+    const { planSync } = await openSettings();
+    await runAndSettle(() => planSync.changeAccount(null));
+    await pressButton(/^iCloud/);
+    await pressButton(answer);
+    return planSync.cloud;
+  }
+
+  it('uploads the plan on Resume syncing', async () => {
+    const cloud = await answerQuestion('Resume syncing');
+    expect(cloud.text).not.toBeNull();
+  });
+
+  it('uploads nothing on Cancel', async () => {
+    const cloud = await answerQuestion('Cancel');
+    expect(cloud.text).toBeNull();
+  });
 });

@@ -25,8 +25,7 @@ async function chooseMoveDate(date) {
 
 it('groups the repeats', async () => {
   await openIntervals();
-  const repeatCount = intervals.steps.filter(({ type }) => type === 'run').length;
-  expect(screen.getByText(`Repeat ${repeatCount} times`)).toBeVisible();
+  expect(screen.getByText('Repeat 4 times')).toBeVisible();
 });
 
 it('opens from a tapped reminder', async () => {
@@ -57,7 +56,7 @@ describe('Skip', () => {
     expect(querySessionRow(intervals.date)).toHaveAccessibleName(/Planned$/);
   });
 
-  it('says so when it cannot be saved', async () => {
+  it('shows an error when it cannot be saved', async () => {
     const { database } = await openIntervals();
     jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
     await pressButton('Skip');

@@ -28,7 +28,7 @@ it('sends the tapped workout to the watch', async () => {
   ]);
 });
 
-it('shows a workout as queued while the watch is out of reach', async () => {
+it('shows a workout as queued while the watch is unreachable', async () => {
   services.watchLink.setReachable(false);
   await openQuickStart();
   await pressButton(/Tempo/);

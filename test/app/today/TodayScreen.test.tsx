@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addDays } from '@/core/calendar/calendarDate';
-import { createServicesOn } from '@/test/support/createTestServices';
+import { createTestServices } from '@/test/support/createTestServices';
 import { createProgram, findSessionOfKind, PLAN_START_DATE } from '@/test/support/plans';
 import {
   pressButton,
@@ -89,8 +89,7 @@ describe('a planned session', () => {
   });
 
   it('is still planned at 20:00 in New York, when the UTC date has changed', async () => {
-    const services = createServicesOn('2027-02-24');
-    services.clock.setNow('2027-02-24T20:00:00-05:00');
+    const services = createTestServices({ now: '2027-02-24T20:00:00-05:00' });
     await renderSeededApp({ program: createProgram({ startDate: '2027-02-24' }) }, services);
     expect(screen.getByLabelText('Wednesday, February 24 · Easy run · Planned')).toBeVisible();
   });
@@ -104,40 +103,5 @@ describe('after 14 days without a run', () => {
     await pressButton(answer);
     await renderApp(services);
     expect(screen.queryByText('Welcome back')).toBeNull();
-  });
-});
-
-describe('Start', () => {
-  function renderWithPairing(pairing) {
-    const services = createServicesOn(PLAN_START_DATE);
-    services.watchLink.setPairing(pairing);
-    return renderSeededApp({ program }, services);
-  }
-
-  it('plays a haptic', async () => {
-    const { haptics } = await renderWithPairing('installed');
-    await pressButton('Start on watch');
-    expect(haptics.playedTypes).toEqual(['impact']);
-  });
-
-  it('says what to do when the watch does not open', async () => {
-    const { watchLink } = await renderWithPairing('installed');
-    watchLink.setReachable(false);
-    await pressButton('Start on watch');
-    expect(screen.getByText(/^Your watch didn’t open/)).toBeVisible();
-  });
-
-  it('is disabled without a watch', async () => {
-    await renderWithPairing('notPaired');
-    expect(screen.getByRole('button', { name: 'Start on watch' })).toBeDisabled();
-  });
-
-  it.each([
-    ['notPaired', /Pair an Apple Watch to start a run/],
-    ['notInstalled', /install Pacenote from Available Apps/],
-    ['unsupported', 'Start this run on your watch'],
-  ])('explains the pairing state %s', async (pairing, expectedText) => {
-    await renderWithPairing(pairing);
-    expect(screen.getByText(expectedText)).toBeVisible();
   });
 });

@@ -23,7 +23,7 @@ async function openSettings() {
 }
 
 describe('units', () => {
-  it('come from the locale at first', async () => {
+  it('default to those of the locale', async () => {
     services.system.localeUnits = 'mi';
     await openSettings();
     expect(screen.getByRole('radio', { name: 'Miles' })).toBeChecked();
