@@ -29,7 +29,8 @@ export function planWorkouts(runner: Runner, timeline: Timeline): PlannedWorkout
     const context = { runner, timeline, week };
     const days = scheduleWeek(context);
     const volume = getWeekVolume({ ...context, days, earlierWeeks: plannedWeeks });
-    const workouts = createWeekWorkouts({ ...context, volume }, days);
+    const previousWeek = plannedWeeks.at(-1) ?? [];
+    const workouts = createWeekWorkouts({ ...context, volume, previousWeek }, days);
     plannedWeeks.push(workouts.map((workout) => ({ ...workout, week })));
   }
   return plannedWeeks.flat().filter(({ dayIndex }) => isPlannableDay(timeline, dayIndex));

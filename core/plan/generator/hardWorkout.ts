@@ -42,6 +42,8 @@ interface HardWorkoutRequest {
   /** A longer warm-up and cool-down bring a short session up to this distance. */
   typicalDistanceM: number;
   maxDistanceM: number;
+  /** The previous week's workout of the same kind. */
+  previousWorkout: SizedWorkout | undefined;
 }
 
 function getWorkFraction(kind: HardKind, week: WeekOutline): number {
@@ -76,6 +78,7 @@ export function createHardWorkout(
     maxWorkS: getMaxWorkS(runner, request),
     maxDistanceM: maxDistanceM - getWarmupM(SHORTEST_WARMUP),
     week,
+    previousSet: request.previousWorkout?.steps.slice(1, -1) ?? [],
   });
   if (!mainSet) return null;
 

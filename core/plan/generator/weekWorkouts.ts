@@ -25,6 +25,7 @@ const SHORT_EASY_WEIGHT = 0.6;
 
 interface WorkoutContext extends WeekContext {
   volume: WeekVolume;
+  previousWeek: ScheduledWorkout[];
 }
 
 function createSteadyRun(
@@ -58,10 +59,11 @@ function createHardSessions(
   const limits = { weekDistanceM: volume.totalM, typicalDistanceM, maxDistanceM };
   return days.flatMap(({ kind, dayIndex }) => {
     if (isSteadyKind(kind) || kind === 'race') return [];
+    const previousWorkout = context.previousWeek.find((workout) => workout.kind === kind);
     const workout =
       kind === 'trial'
         ? createTrialWorkout(context)
-        : createHardWorkout(runner, { kind, week, ...limits });
+        : createHardWorkout(runner, { kind, week, previousWorkout, ...limits });
     return workout ? [{ ...workout, dayIndex }] : [];
   });
 }
