@@ -40,6 +40,12 @@ describe('createScheduleSnapshot', () => {
     );
   });
 
+  it('has Siri round a session of a few seconds up to 1 minute', () => {
+    const steps = [{ type: 'run', measure: 'time', amount: 20, paceMin: null, paceMax: null }];
+    const { siriAnswer } = createSnapshot({ steps }).entriesByDate[SESSION_DATE];
+    expect(siriAnswer).toContain('in 1 minute.');
+  });
+
   it('names the next run on a rest day', () => {
     expect(createSnapshot().entriesByDate[TODAY]).toMatchObject({
       circularText: 'Rest',
