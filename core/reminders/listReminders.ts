@@ -23,16 +23,16 @@ export interface Reminder {
   title: string;
 }
 
-function getReminderTitle(session: Session, training: TrainingData): string {
-  const { units } = training.settings;
-  const { distanceM } = estimateWorkout(session, getFiveKSeconds(training));
+function getReminderTitle(session: Session, trainingData: TrainingData): string {
+  const { units } = trainingData.settings;
+  const { distanceM } = estimateWorkout(session, getFiveKSeconds(trainingData));
   const workout = joinDetails(getWorkoutName(session, units), formatDistance(distanceM, units));
   return translate('reminders.title', { workout });
 }
 
 /** Returns the reminders that should be pending at `now`, soonest first. */
-export function listReminders(training: TrainingData, now: Timestamp): Reminder[] {
-  const { program, settings } = training;
+export function listReminders(trainingData: TrainingData, now: Timestamp): Reminder[] {
+  const { program, settings } = trainingData;
   if (program === null || !settings.areRemindersEnabled) return [];
   const time = settings.reminderTime;
   const today = getLocalDate(now);
@@ -45,6 +45,6 @@ export function listReminders(training: TrainingData, now: Timestamp): Reminder[
       sessionId: session.id,
       date: session.date,
       time,
-      title: getReminderTitle(session, training),
+      title: getReminderTitle(session, trainingData),
     }));
 }

@@ -1,7 +1,7 @@
 import { interpolateElapsedS } from './interpolation';
 import { type DistanceSample, RUN_START } from './schema';
 
-export interface Split {
+interface Split {
   distanceM: number;
   durationS: number;
 }

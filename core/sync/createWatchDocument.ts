@@ -11,9 +11,9 @@ function countJsonBytes(value: unknown): number {
   return countUtf8Bytes(JSON.stringify(value));
 }
 
-/** Packs `training`. A plan that is too large keeps as many sessions from `today` on as fit. */
-export function createWatchDocument(training: TrainingData, today: CalendarDate): SyncDocument {
-  const document = packTrainingData(training);
+/** Packs `trainingData`. A plan that is too large keeps as many sessions from `today` on as fit. */
+export function createWatchDocument(trainingData: TrainingData, today: CalendarDate): SyncDocument {
+  const document = packTrainingData(trainingData);
   if (document.program === null || countJsonBytes(document) <= MAX_DOCUMENT_BYTES) return document;
 
   const { goal, plan } = document.program;

@@ -1,5 +1,6 @@
 import { parseSyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { createEmptyTrainingData } from '@/core/sync/trainingData';
+import { publishSnapshot } from './localTrainingData';
 import { createOutbox, dequeueRun } from './outbox';
 import { type Effect } from './protocol/effects';
 import { type EventOfType, getEventDate } from './protocol/events';
@@ -14,7 +15,6 @@ import {
   isRunLogFileName,
 } from './storage/fileNames';
 import { parseHistory } from './storage/history';
-import { publishSnapshot } from './training';
 import { addEffects, type Transition } from './transition';
 
 type LaunchEvent = EventOfType<'launched'>;

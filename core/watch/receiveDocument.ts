@@ -1,9 +1,9 @@
 import { getEditEpochMs, getLastEditEpochMs } from '@/core/sync/editTimes';
 import { type SyncDocument, unpackTrainingData } from '@/core/sync/syncDocument';
 import { type TrainingData } from '@/core/sync/trainingData';
+import { publishSnapshot } from './localTrainingData';
 import { type WatchState } from './state';
 import { DOCUMENT_FILE_NAME } from './storage/fileNames';
-import { publishSnapshot } from './training';
 import { keepState, type Transition } from './transition';
 
 /** A higher value is newer. The last date counts because the phone truncates an oversized plan. */

@@ -1,5 +1,6 @@
 import { parseSyncDocument } from '@/core/sync/syncDocument';
 import { isDoubleTap } from './doubleTap';
+import { publishSnapshot } from './localTrainingData';
 import { createOutbox, isOutboxFile, readDueRuns, resendRun } from './outbox';
 import { receivePhoneMessage } from './phoneMessages';
 import { getEventDate, type WatchEvent } from './protocol/events';
@@ -10,7 +11,6 @@ import { reducePaused, reduceRunning } from './screens/running';
 import { reduceEnded, reduceSaving, reduceSummary } from './screens/summary';
 import { endUtterance, expireUtterance } from './speech';
 import { type HomeScreen, type WatchState } from './state';
-import { publishSnapshot } from './training';
 import { chainTransitions, keepState, type Transition } from './transition';
 
 /** Handles the events that do not depend on the screen. */

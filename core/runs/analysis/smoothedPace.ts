@@ -1,7 +1,6 @@
 import { bisector, pairs, range, sum } from 'd3-array';
 import clamp from 'lodash/clamp';
-import { getAveragePace } from '@/core/pace/averagePace';
-import { type Split } from '@/core/runs/computeSplits';
+import { getAveragePace, type Segment } from '@/core/pace/averagePace';
 import { RUN_START, type RunDetails } from '@/core/runs/schema';
 import { getDistanceAtTimeM, getStepEndS, type TimeRange } from './timeline';
 
@@ -26,7 +25,7 @@ function getWindowBounds({ stepResults, samples }: RunDetails, elapsedS: number)
     : { startS: 0, endS: (samples.at(-1) ?? RUN_START).elapsedS };
 }
 
-function measureIntervals(run: RunDetails, timeS: number, windowS: number): Split[] {
+function measureIntervals(run: RunDetails, timeS: number, windowS: number): Segment[] {
   const { startS, endS } = getWindowBounds(run, timeS);
   // A window centered on a bound would lose half of its samples, and spike there.
   const insetS = Math.min(windowS / 4, (endS - startS) / 2);
@@ -42,7 +41,7 @@ function measureIntervals(run: RunDetails, timeS: number, windowS: number): Spli
   }));
 }
 
-function isMoving({ distanceM, durationS }: Split): boolean {
+function isMoving({ distanceM, durationS }: Segment): boolean {
   return distanceM > MAX_STANDING_SPEED_MPS * durationS;
 }
 

@@ -2,8 +2,8 @@ import { getLocalDate } from '@/core/calendar/timestamp';
 import { getDaySchedule } from '@/core/plan/daySchedule';
 import { type Program, type Session } from '@/core/plan/schema';
 import { getFiveKSeconds } from '@/core/sync/trainingData';
+import { getLocalTrainingData } from '@/core/watch/localTrainingData';
 import { type HomeScreen, type WatchState } from '@/core/watch/state';
-import { getLocalTrainingData } from '@/core/watch/training';
 import { createQuickStartWorkout } from '@/core/workout/quickStart';
 import { type Workout } from '@/core/workout/schema';
 

@@ -2,6 +2,7 @@ import clamp from 'lodash/clamp';
 import { MS_PER_MINUTE } from '@/core/calendar/timestamp';
 import { MAX_EFFORT, MIN_EFFORT, type RunRecord } from '@/core/runs/schema';
 import { createHealthWorkout } from '@/core/watch/createHealthWorkout';
+import { publishSnapshot } from '@/core/watch/localTrainingData';
 import { enqueueRun } from '@/core/watch/outbox';
 import { type Effect } from '@/core/watch/protocol/effects';
 import { getAction, type WatchEvent } from '@/core/watch/protocol/events';
@@ -13,7 +14,6 @@ import { getRunId } from '@/core/watch/storage/fileNames';
 import { recordSavedRun } from '@/core/watch/storage/history';
 import { appendHeader, deleteRunLog, parseRunLog, readRunLog } from '@/core/watch/storage/runLog';
 import { hasTimedOut } from '@/core/watch/timeout';
-import { publishSnapshot } from '@/core/watch/training';
 import {
   addEffects,
   chainTransitions,
