@@ -10,5 +10,7 @@ export const sizes = {
   listPane: 400,
   /** Single-column content stays this narrow on a tablet. */
   maxContentWidth: 760,
+  maxFormWidth: 520,
+  maxFormHeight: 980,
   maxOverlayWidth: 480,
 } as const;

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/theme/colors';
+import { sizes } from '@/theme/spacing';
 
 interface ScreenProps {
   /** Set inside the tab navigator, where the tab bar covers the bottom inset. */
@@ -39,5 +40,10 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
   content: { flex: 1 },
-  compact: { width: '100%', maxWidth: 520, maxHeight: 980, alignSelf: 'center' },
+  compact: {
+    width: '100%',
+    maxWidth: sizes.maxFormWidth,
+    maxHeight: sizes.maxFormHeight,
+    alignSelf: 'center',
+  },
 });

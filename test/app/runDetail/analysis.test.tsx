@@ -116,3 +116,10 @@ describe('Run Detail', () => {
     expect(screen.getByRole('heading', { name: '30 min' })).toBeVisible();
   });
 });
+
+it('counts a short timed step in meters', async () => {
+  const step = { type: 'recover', measure: 'time', amount: 60 } as const;
+  await openRunDetail(createRun({ segments: [{ distanceM: 140, durationS: 60, step }] }));
+
+  expect(screen.getByText('140 m · 1:00')).toBeVisible();
+});
