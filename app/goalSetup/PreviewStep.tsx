@@ -1,4 +1,4 @@
-import { type ReactElement, useTransition } from 'react';
+import { type ReactElement, useState, useTransition } from 'react';
 import { NIL as PLACEHOLDER_ID } from 'uuid';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -13,6 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import { translate } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { startPlan } from '@/store/training/planThunks';
+import { selectProgram } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { resolveGoalDraft, type StepProps } from './goalDraft';
 import { PlanPreview } from './PlanPreview';
@@ -22,6 +23,9 @@ export function PreviewStep({ draft, onChange, onContinue }: StepProps): ReactEl
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const today = useAppSelector(selectToday);
+  const storedGoalType = useAppSelector(selectProgram)?.goal.type ?? null;
+  // Read once, so that the closing screen does not offer to replace the new plan.
+  const [replacedGoalType] = useState(storedGoalType);
   const [isSaving, startSaving] = useTransition();
 
   const { answers, fiveKTime, fiveKSeconds } = resolveGoalDraft(draft);
@@ -77,7 +81,7 @@ export function PreviewStep({ draft, onChange, onContinue }: StepProps): ReactEl
       <PlanPreview
         program={program}
         fiveKSeconds={fiveKSeconds}
-        replacedGoalType={draft.replacedGoalType}
+        replacedGoalType={replacedGoalType}
       />
     </ScreenContent>
   );

@@ -2,7 +2,6 @@ import { createFiveKInput, type FiveKInput, parseFiveKInput } from '@/app/fiveKT
 import { type FiveKTime } from '@/core/pace/schema';
 import { type GoalAnswers } from '@/core/plan/generateProgram';
 import { getDefaultLongestRunM } from '@/core/plan/goalLimits';
-import { type GoalType } from '@/core/plan/schema';
 import { type TrainingData } from '@/core/sync/trainingData';
 
 export interface GoalDraft extends Omit<GoalAnswers, 'longestRecentRunM'> {
@@ -10,8 +9,6 @@ export interface GoalDraft extends Omit<GoalAnswers, 'longestRecentRunM'> {
   fiveKInput: FiveKInput;
   /** Null until the runner has answered. */
   longestRecentRunM: number | null;
-  /** The goal of the plan that this one will replace. */
-  replacedGoalType: GoalType | null;
 }
 
 export interface StepProps {
@@ -32,7 +29,6 @@ export function createGoalDraft({ program, paceProfile }: TrainingData): GoalDra
     longRunDay,
     fiveKInput: createFiveKInput(paceProfile),
     longestRecentRunM: null,
-    replacedGoalType: program?.goal.type ?? null,
   };
 }
 
@@ -44,7 +40,7 @@ interface ResolvedDraft {
 
 export function resolveGoalDraft({
   fiveKInput,
-  replacedGoalType,
+
   ...draft
 }: GoalDraft): ResolvedDraft {
   const fiveKTime = parseFiveKInput(fiveKInput);

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
 import { createTestServices } from '@/test/support/createTestServices';
-import { skipOnboarding } from '@/test/support/goalSetup';
+import { chooseGoal, skipOnboarding, typeFiveKTime } from '@/test/support/goalSetup';
 import { launchSeededStore } from '@/test/support/launchStore';
 import { createProgram } from '@/test/support/plans';
-import { pressButton, renderApp } from '@/test/support/renderApp';
+import { pressButton, renderApp, runAndSettle } from '@/test/support/renderApp';
 
 function createFirstLaunchServices() {
   const services = createTestServices();
@@ -51,4 +51,22 @@ it('offers the plan that another device put in iCloud', async () => {
   });
   await skipOnboarding();
   expect(screen.getByText(/We found your plan in iCloud/)).toBeVisible();
+});
+
+it('warns before replacing a plan that arrives from iCloud during Goal Setup', async () => {
+  const oldPhone = createTestServices();
+  const planSync = createFakePlanSync(oldPhone.planSync.cloud);
+  await renderApp({ ...createTestServices(), planSync });
+  await skipOnboarding();
+  await runAndSettle(async () => {
+    await launchSeededStore({ program: createProgram() }, oldPhone);
+  });
+
+  await chooseGoal('Run more');
+  await pressButton('Continue');
+  typeFiveKTime('25:00');
+  await pressButton('Continue');
+  await pressButton('Build my plan');
+
+  expect(screen.getByText('Replaces your 10K plan')).toBeOnTheScreen();
 });

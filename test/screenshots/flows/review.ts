@@ -36,7 +36,8 @@ export const REVIEW_FLOWS: Flows = {
       'Get started',
       'Not now',
       'Not now',
-      'Continue with this plan',
+      // The plan may not have arrived from iCloud yet.
+      /^(Continue with this plan|Not now)$/,
       'Runs',
     ],
   ],

@@ -20,7 +20,9 @@ export const TRAINING_FLOWS: Flows = {
     [
       'unplanned-run',
       'Count as today’s run',
-      receiveRun(createRun({ start: '2027-02-11T07:00:00.000-05:00' })),
+      receiveRun(
+        createRun({ start: '2027-02-11T07:00:00.000-05:00', segments: [{ distanceM: 3000 }] }),
+      ),
     ],
     ['estimated-paces', 'Your paces are an estimate', 'Count as today’s run'],
   ],
