@@ -115,6 +115,11 @@ describe('the preview', () => {
     expect(screen.getByText('About 52:07')).toBeVisible();
   });
 
+  it('warns when there is too little time', async () => {
+    await openPreview(closeMarathon);
+    expect(screen.getByText('This race is a big step')).toBeVisible();
+  });
+
   it('offers a shorter race when there is too little time', async () => {
     await openPreview(closeMarathon);
     await pressButton('Train for a 10K');

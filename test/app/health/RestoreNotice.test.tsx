@@ -16,6 +16,7 @@ it('shows the progress of a restore until it is finished', async () => {
 
   await renderSeededApp({}, services);
   await openTab('Runs');
+  expect(screen.getByText('Restoring from Health')).toBeOnTheScreen();
   expect(screen.getByText('Run 2 of 2')).toBeOnTheScreen();
 
   await runAndSettle(() => resolveSecondRead(olderRun));

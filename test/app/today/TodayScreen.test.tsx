@@ -8,13 +8,20 @@ import {
   renderAppOn,
   renderSeededApp,
   runAndSettle,
+  TABLET_PORTRAIT,
 } from '@/test/support/renderApp';
 import { createRun } from '@/test/support/runs';
 
 const program = createProgram();
 const [firstSession] = program.plan.sessions;
 const race = findSessionOfKind(program, 'race');
+
 const restDate = addDays(findSessionOfKind(program, 'long').date, 1);
+
+it('is the first screen of a tablet in portrait', async () => {
+  await renderAppOn(PLAN_START_DATE, { program }, TABLET_PORTRAIT);
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent('Today');
+});
 
 describe('the day', () => {
   it('says why today’s session matters', async () => {
@@ -97,6 +104,12 @@ describe('a planned session', () => {
 
 describe('after 14 days without a run', () => {
   const returnDate = addDays(PLAN_START_DATE, 14);
+
+  it('offers a rebuild until it is answered, also after a restart', async () => {
+    const services = await renderAppOn(returnDate, { program });
+    await renderApp(services);
+    expect(screen.getByText('Welcome back')).toBeVisible();
+  });
 
   it.each(['Rebuild my plan', 'Keep my plan'])('remembers the answer "%s"', async (answer) => {
     const services = await renderAppOn(returnDate, { program });

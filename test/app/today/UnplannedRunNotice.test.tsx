@@ -6,6 +6,11 @@ import { createRun } from '@/test/support/runs';
 describe('a Quick Start run on a training day', () => {
   const data = { program: createProgram(), runs: [createRun()] };
 
+  it('is mentioned on that day', async () => {
+    await renderAppOn('2027-01-10', data);
+    expect(screen.getByText('You ran 5.00 km today')).toBeVisible();
+  });
+
   it('can be counted as that day’s session', async () => {
     await renderAppOn('2027-01-10', data);
     await pressButton('Count as today’s run');

@@ -56,6 +56,23 @@ function listStepCueTimesS({ run, workout, units }: (typeof simulations)[number]
   );
 }
 
+function listSpokenSplits({ run }) {
+  const speech = run.cues.map(({ text }) => text).join(' ');
+  return [...speech.matchAll(/(\d+) \w+\. Split pace (.+?) per/g)].map(([, splitNumber, pace]) => ({
+    splitNumber: Number(splitNumber),
+    pace,
+  }));
+}
+
+function listStoredSplits({ run, units }) {
+  return computeSplits(run.samples, METERS_PER_UNIT[units])
+    .filter(({ distanceM }) => distanceM === METERS_PER_UNIT[units])
+    .map(({ durationS }, index) => ({
+      splitNumber: index + 1,
+      pace: formatSpokenDuration(durationS),
+    }));
+}
+
 describe('on random workouts and noisy runs', () => {
   it('starts cues at least 10 s apart', () => {
     for (const { run } of simulations) {
@@ -68,16 +85,9 @@ describe('on random workouts and noisy runs', () => {
   });
 
   it('speaks each stored split once, with its stored time', () => {
-    for (const { run, units } of simulations) {
-      const speech = run.cues.map(({ text }) => text).join(' ');
-      const spokenSplits = [...speech.matchAll(/(\d+) \w+\. Split pace (.+?) per/g)].map((match) =>
-        match.slice(1),
-      );
-      const storedSplits = computeSplits(run.samples, METERS_PER_UNIT[units])
-        .filter(({ distanceM }) => distanceM === METERS_PER_UNIT[units])
-        .map(({ durationS }, index) => [String(index + 1), formatSpokenDuration(durationS)]);
-      expect(spokenSplits).toEqual(storedSplits);
-    }
+    const spokenSplits = simulations.map(listSpokenSplits);
+    expect(spokenSplits.flat()).not.toHaveLength(0);
+    expect(spokenSplits).toEqual(simulations.map(listStoredSplits));
   });
 
   it('announces the step after a timed step within a second', () => {

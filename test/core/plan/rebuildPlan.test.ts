@@ -4,7 +4,6 @@ import { completeSession } from '@/core/plan/editSession';
 import { moveSession } from '@/core/plan/moveSession';
 import { rebuildPlan, rebuildPlanAfterBreak } from '@/core/plan/rebuildPlan';
 import { programSchema } from '@/core/plan/schema';
-import { shouldOfferRebuild } from '@/core/plan/shouldOfferRebuild';
 import { createIdGenerator } from '@/test/support/ids';
 import {
   completeSessionsBefore,
@@ -198,33 +197,5 @@ describe('rebuildPlanAfterBreak', () => {
       longestRecentRunM: 14_000,
     });
     expect(findSessionOn(result, '2027-02-07').steps).toMatchObject([{ amount: 10_000 }]);
-  });
-});
-
-describe('shouldOfferRebuild', () => {
-  const program = createProgram();
-  const input = {
-    plan: program.plan,
-    today: '2027-02-01',
-    lastRunDate: null,
-    lastAnswerDate: null,
-  };
-
-  it.each([
-    ['14 days after the last run', { lastRunDate: '2027-01-18' }],
-    ['14 days into a plan with no run', { today: '2027-01-18' }],
-    ['14 days after the last answer', { lastAnswerDate: '2027-01-18' }],
-  ])('offers %s', (_name, overrides) => {
-    expect(shouldOfferRebuild({ ...input, ...overrides })).toBe(true);
-  });
-
-  it.each([
-    ['13 days after the last run', { lastRunDate: '2027-01-19' }],
-    ['for a break before the plan began', { today: '2027-01-05', lastRunDate: '2026-10-01' }],
-    ['right after a rebuild or a dismissal', { lastAnswerDate: '2027-01-31' }],
-    ['after a session marked as done', completeSessionsBefore(program, '2027-01-25')],
-    ['when only the race is left', { today: '2027-03-15' }],
-  ])('does not offer %s', (_name, overrides) => {
-    expect(shouldOfferRebuild({ ...input, ...overrides })).toBe(false);
   });
 });

@@ -61,11 +61,11 @@ describe.each([
     expect(trackSamples(samples).distanceM).toBeCloseTo(120);
   });
 
-  it('is exact when every fourth position repeats the previous one', () => {
-    const samples = createSamples(repeatSpeed(5.5, 100)).map((sample, index, allSamples) =>
+  it('is exact when every fourth position repeats the previous one, 282 times', () => {
+    const samples = createSamples(repeatSpeed(5.5, 1128)).map((sample, index, allSamples) =>
       index % 4 === 1 ? { ...sample, lon: allSamples[index - 1].lon } : sample,
     );
-    expect(trackSamples(samples).distanceM).toBeCloseTo(550);
+    expect(trackSamples(samples).distanceM).toBeCloseTo(6204);
   });
 
   it('is exact with one sample every 6 s', () => {

@@ -1,10 +1,11 @@
+import times from 'lodash/times';
 import { MESSAGE_VERSION, serializeMessage } from '@/core/watch/messages';
 import { launchWatch } from '@/test/support/launchWatch';
 import { createTempoWorkout } from '@/test/support/workouts';
 
 function saveRuns(runCount) {
   const watch = launchWatch();
-  const runs = Array.from({ length: runCount }, () => {
+  const runs = times(runCount, () => {
     watch.startWorkout(createTempoWorkout());
     watch.runFor(20, 324);
     return watch.finishRun();

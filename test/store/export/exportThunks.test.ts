@@ -2,12 +2,11 @@ import { exportAllRuns, exportRun } from '@/store/export/exportThunks';
 import { deleteRun } from '@/store/runs/runThunks';
 import { selectToastMessage } from '@/store/toast/toastSlice';
 import { launchSeededStore } from '@/test/support/launchStore';
-import { createRun } from '@/test/support/runs';
+import { createRunOn } from '@/test/support/runs';
 
-const segments = [{ distanceM: 200 }];
-const tempoRun = createRun({ segments, kind: 'tempo', start: '2027-01-05T07:00:00.000-05:00' });
-const longRun = createRun({ segments, kind: 'long', start: '2027-01-09T07:00:00.000-05:00' });
-const indoorRun = createRun({ segments, hasRoute: false });
+const tempoRun = createRunOn('2027-01-05', 200, { kind: 'tempo' });
+const longRun = createRunOn('2027-01-09', 200, { kind: 'long' });
+const indoorRun = createRunOn('2027-01-10', 200, { hasRoute: false });
 
 async function launchWithRuns(runs) {
   const { store, services } = await launchSeededStore({ runs });

@@ -35,6 +35,12 @@ it('offers a run that beats the estimate when no 5K time is known', async () => 
   expect(getPendingDurationS(store)).toBe(1800);
 });
 
+it('offers nothing for a fast run of 4,990 m', async () => {
+  const run = createRun({ segments: [{ distanceM: 4990, durationS: 1200 }] });
+  const { store } = await launchSeededStore({ runs: [run] });
+  expect(getPendingDurationS(store)).toBeNull();
+});
+
 it('withdraws the update of a deleted run', async () => {
   const run = createTrialRun(1440);
   const { store } = await launchSeededStore({ runs: [run] });

@@ -1,10 +1,9 @@
 import { getOnTargetFraction, getTargetDeviationS } from '@/core/runs/analysis/targets';
 import { createRun } from '@/test/support/runs';
-
-const TARGET = { paceMin: 318, paceMax: 330 };
+import { TEMPO_TARGET } from '@/test/support/workouts';
 
 function createTempoSegment(paceSecondsPerKm, durationS = 600) {
-  return { distanceM: (durationS * 1000) / paceSecondsPerKm, durationS, step: TARGET };
+  return { distanceM: (durationS * 1000) / paceSecondsPerKm, durationS, step: TEMPO_TARGET };
 }
 
 describe('getOnTargetFraction', () => {
@@ -26,7 +25,7 @@ describe('getOnTargetFraction', () => {
   });
 
   it('ignores the pace of the warm-up', () => {
-    const warmup = { distanceM: 1000, step: { type: 'warmup' as const, ...TARGET } };
+    const warmup = { distanceM: 1000, step: { type: 'warmup' as const, ...TEMPO_TARGET } };
 
     expect(getOnTargetFraction(createRun({ segments: [warmup, createTempoSegment(324)] }))).toBe(1);
   });
@@ -52,7 +51,7 @@ describe('getTargetDeviationS', () => {
   });
 
   it('returns null for a step without distance', () => {
-    const segments = [{ distanceM: 0, durationS: 60, step: TARGET }];
+    const segments = [{ distanceM: 0, durationS: 60, step: TEMPO_TARGET }];
 
     expect(getTargetDeviationS(createRun({ segments }).stepResults[0], 'km')).toBeNull();
   });
