@@ -1,4 +1,5 @@
-import { type ReactElement, useState, useTransition } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useTransition } from 'react';
 import { NIL as PLACEHOLDER_ID } from 'uuid';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -24,9 +25,10 @@ export function PreviewStep({ draft, onChange, onContinue }: StepProps): ReactEl
   const { haptics } = useServices();
   const today = useAppSelector(selectToday);
   const storedGoalType = useAppSelector(selectProgram)?.goal.type ?? null;
-  // Read once, so that the closing screen does not offer to replace the new plan.
-  const [replacedGoalType] = useState(storedGoalType);
   const [isSaving, startSaving] = useTransition();
+  const isFocused = useIsFocused();
+  // While the screen closes, the stored plan is already the new one.
+  const replacedGoalType = isFocused && !isSaving ? storedGoalType : null;
 
   const { answers, fiveKTime, fiveKSeconds } = resolveGoalDraft(draft);
   // The generator is deterministic, so `startPlan` stores this plan with real ids.
