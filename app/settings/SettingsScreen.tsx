@@ -29,10 +29,10 @@ export function SettingsScreen(): ReactElement {
         <View style={[styles.columns, isWide && styles.row]}>
           <View style={columnStyle}>
             <TrainingSection />
+            <RemindersSection />
             <CuesSection />
           </View>
           <View style={columnStyle}>
-            <RemindersSection />
             <ConnectionsSection />
             <DataSection />
           </View>

@@ -27,10 +27,11 @@ const OTHER_STEP_INTENSITY = { warmup: 0.36, recover: 0.22, cooldown: 0.36 };
 
 export function getIntensityProfile(workout: Workout, fiveKSeconds: number | null): ProfileBar[] {
   const estimates = estimateSteps(workout, fiveKSeconds);
+  // A single bar has nothing to be compared with, and at full height it looks like a button.
+  const runIntensity = RUN_STEP_INTENSITY[workout.steps.length === 1 ? 'easy' : workout.kind];
   return workout.steps.map((step, index) => ({
     durationS: Math.ceil(estimates[index].durationS),
-    intensity:
-      step.type === 'run' ? RUN_STEP_INTENSITY[workout.kind] : OTHER_STEP_INTENSITY[step.type],
+    intensity: step.type === 'run' ? runIntensity : OTHER_STEP_INTENSITY[step.type],
     isRunStep: step.type === 'run',
   }));
 }

@@ -49,7 +49,7 @@ export const workoutDetail = {
   markDone: {
     title: 'Which run was it?',
     elsewhere: 'I recorded it somewhere else',
-    elsewhereDetail: 'It counts toward your plan',
+    elsewhereDetail: 'This can’t be undone',
   },
   nothingSelected: {
     title: 'Pick a run',
