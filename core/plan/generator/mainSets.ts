@@ -106,21 +106,24 @@ function createFartlekSet(
   return surges.length < MIN_REPEAT_COUNT ? null : joinWithRecoveries(surges, recoveryS);
 }
 
-/** Creates a set for each variant, the week's own first. Null is a variant that does not fit. */
-function listMainSets(runner: Runner, kind: HardKind, request: MainSetRequest): (MainSet | null)[] {
-  switch (kind) {
-    case 'tempo':
-      return rotateVariants(TEMPO_REPEAT_COUNTS, request.week).map((repeatCount) =>
-        createTempoSet(runner, request, repeatCount),
-      );
-    case 'intervals':
-      return listRepeatDistancesM(runner, request).map((repeatM) =>
-        createIntervalSet(runner, request, repeatM),
-      );
-    case 'fartlek':
-      return rotateVariants(FARTLEK_PATTERNS, request.week).map((pattern) =>
-        createFartlekSet(runner, request, pattern),
-      );
+/** Yields a set for each variant, the week's own first. Null is a variant that does not fit. */
+function* generateMainSets(
+  runner: Runner,
+  kind: HardKind,
+  request: MainSetRequest,
+): Generator<MainSet | null> {
+  if (kind === 'tempo') {
+    for (const repeatCount of rotateVariants(TEMPO_REPEAT_COUNTS, request.week)) {
+      yield createTempoSet(runner, request, repeatCount);
+    }
+  } else if (kind === 'intervals') {
+    for (const repeatM of listRepeatDistancesM(runner, request)) {
+      yield createIntervalSet(runner, request, repeatM);
+    }
+  } else {
+    for (const pattern of rotateVariants(FARTLEK_PATTERNS, request.week)) {
+      yield createFartlekSet(runner, request, pattern);
+    }
   }
 }
 
@@ -140,7 +143,8 @@ export function createMainSet(
   kind: HardKind,
   request: MainSetRequest,
 ): MainSet | null {
-  const sets = listMainSets(runner, kind, request);
-  if (sets[0] === null) return null;
-  return sets.find((set) => set !== null && !areSetsEqual(set, request.previousSet)) ?? sets[0];
+  const [weekSet] = generateMainSets(runner, kind, request);
+  if (weekSet === null || !areSetsEqual(weekSet, request.previousSet)) return weekSet;
+  const sets = [...generateMainSets(runner, kind, request)];
+  return sets.find((set) => set !== null && !areSetsEqual(set, weekSet)) ?? weekSet;
 }
