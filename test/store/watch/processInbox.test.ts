@@ -1,9 +1,7 @@
 import { serializeMessage } from '@/core/watch/messages';
 import { selectLoadedRuns } from '@/store/runs/runsSlice';
-import { createTestServices } from '@/test/support/createTestServices';
 import { launchSeededStore, waitUntilIdle } from '@/test/support/launchStore';
 import { recordPhoneMessages } from '@/test/support/phoneEvents';
-import { createProgram } from '@/test/support/plans';
 import { createRun } from '@/test/support/runs';
 
 let services;
@@ -11,9 +9,8 @@ let store;
 let phoneMessages;
 
 beforeEach(async () => {
-  services = createTestServices();
+  ({ store, services } = await launchSeededStore());
   phoneMessages = recordPhoneMessages(services);
-  ({ store } = await launchSeededStore({ program: createProgram() }, services));
 });
 
 async function receiveFromWatch(message) {
