@@ -18,13 +18,14 @@ const PERCENT_OF_FIVE_K_PACE: Record<PaceZone, { min: number; max: number }> = {
   intervals: { min: 97, max: 102 },
 };
 
-export function getPaceRange(zone: PaceZone, fiveKSeconds: number | null): PaceRange {
+function scaleFiveKPace(fiveKSeconds: number | null, percent: number): number {
   // Multiplying the integers first keeps a half second exact, so that it rounds up reliably.
-  function getPace(percent: number): number {
-    return Math.round(((fiveKSeconds ?? ESTIMATED_FIVE_K_SECONDS) * percent) / (5 * 100));
-  }
+  return Math.round(((fiveKSeconds ?? ESTIMATED_FIVE_K_SECONDS) * percent) / (5 * 100));
+}
+
+export function getPaceRange(zone: PaceZone, fiveKSeconds: number | null): PaceRange {
   const { min, max } = PERCENT_OF_FIVE_K_PACE[zone];
-  return { paceMin: getPace(min), paceMax: getPace(max) };
+  return { paceMin: scaleFiveKPace(fiveKSeconds, min), paceMax: scaleFiveKPace(fiveKSeconds, max) };
 }
 
 export function getMiddlePace({ paceMin, paceMax }: PaceRange): number {

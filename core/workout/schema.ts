@@ -39,7 +39,7 @@ export type WorkoutStep = z.infer<typeof workoutStepSchema>;
 /** The steps that the watch executes. Every `Session` is also a `Workout`. */
 export type Workout = z.infer<typeof workoutSchema>;
 
-export interface WorkoutDefinition<Step extends StepDefinition = StepDefinition> {
+export interface WorkoutDefinition {
   kind: WorkoutKind;
-  steps: Step[];
+  steps: StepDefinition[];
 }

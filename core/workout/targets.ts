@@ -1,12 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import { getPaceRange, type PaceRange } from '@/core/pace/paceZones';
 import { getRacePaceRange } from '@/core/pace/racePace';
-import {
-  type StepDefinition,
-  type Workout,
-  type WorkoutDefinition,
-  type WorkoutStep,
-} from './schema';
+import { type Workout, type WorkoutDefinition, type WorkoutStep } from './schema';
 import { isRunWalk } from './steps';
 
 const MIN_RUN_WALK_FIVE_K_SECONDS = 40 * 60;
@@ -40,10 +35,10 @@ function getRunStepTarget(
 }
 
 /** Returns the steps of `workout` with the target paces of a runner with `fiveKSeconds`. */
-export function applyTargets<Step extends StepDefinition>(
-  workout: WorkoutDefinition<Step>,
+export function applyTargets(
+  workout: WorkoutDefinition,
   fiveKSeconds: number | null,
-): (Step & WorkoutStep)[] {
+): WorkoutStep[] {
   const easyRange = getPaceRange('easy', fiveKSeconds);
   const targets = {
     warmup: easyRange,
@@ -51,7 +46,10 @@ export function applyTargets<Step extends StepDefinition>(
     recover: NO_TARGET,
     cooldown: easyRange,
   };
-  return workout.steps.map((step) => ({ ...step, ...targets[step.type] }));
+  return workout.steps.map(({ type, measure, amount }) => {
+    const { paceMin, paceMax } = targets[type];
+    return { type, measure, amount, paceMin, paceMax };
+  });
 }
 
 export function getStepTarget({ paceMin, paceMax }: WorkoutStep): PaceRange | null {
