@@ -1,13 +1,13 @@
 import { type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
 export function LoadingState(): ReactElement {
   return (
     <ActivityIndicator
-      aria-label={translate('common.loading')}
+      aria-label={getText('common.loading')}
       color={colors.accent}
       size="large"
       style={styles.indicator}

@@ -1,8 +1,8 @@
-import { calendarDateSchema } from '@/core/calendar/calendarDate';
-import { timeOfDaySchema } from '@/core/calendar/timestamp';
 import { deleteDatabaseAsync } from 'expo-sqlite';
 import { getErrorMessage } from 'react-error-boundary';
 import * as z from 'zod/mini';
+import { calendarDateSchema } from '@/core/calendar/calendarDate';
+import { timeOfDaySchema } from '@/core/calendar/timestamp';
 import { injectFaults } from './phone/injectFaults';
 import { HEALTH_DATABASE_NAME } from './phone/loadHealthStore';
 import {

@@ -12,6 +12,6 @@ export type TranslationKey = KeyPath<typeof en>;
 const i18n = new I18n({ en });
 
 /** Returns the text for `key`. `values` fills its placeholders, and `count` selects the plural. */
-export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
+export function getText(key: TranslationKey, values?: Record<string, string | number>): string {
   return i18n.t(key, values);
 }

@@ -10,7 +10,7 @@ import { getPaceQuantity, getPaceRangeQuantity } from '@/core/format/pace';
 import { getPaceRange, PACE_ZONES } from '@/core/pace/paceZones';
 import { parseFiveKTime } from '@/core/pace/parseFiveKTime';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
@@ -26,10 +26,10 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
   const units = useAppSelector(selectUnits);
   const [isFocused, setIsFocused] = useState(false);
   const result = parseFiveKTime(text);
-  const placeholder = translate('fiveKTime.placeholder');
+  const placeholder = getText('fiveKTime.placeholder');
   const isIncomplete = text === '' || (isFocused && text.length < placeholder.length);
   const errorText =
-    result.success || isIncomplete ? null : translate(`fiveKTime.error.${result.error}`);
+    result.success || isIncomplete ? null : getText(`fiveKTime.error.${result.error}`);
   useChangeAnnouncement(errorText);
 
   function finishEditing(): void {
@@ -42,7 +42,7 @@ export function FiveKTimeField({ text, onChangeText }: FiveKTimeFieldProps): Rea
   return (
     <Card isSelected={isFocused || result.success} style={errorText !== null && styles.invalid}>
       <TextInput
-        aria-label={translate('fiveKTime.fieldLabel')}
+        aria-label={getText('fiveKTime.fieldLabel')}
         value={text}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -3,7 +3,7 @@ import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { KindTile } from '@/components/workout/KindTile';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { createFiveKInput, type FiveKInput } from './fiveKInput';
 import { FiveKTimeField } from './FiveKTimeField';
@@ -36,7 +36,7 @@ export function FiveKTimeForm({ input, onChange, trial }: FiveKTimeFormProps): R
         {trial && (
           <ListRow
             leading={<KindTile kind="trial" />}
-            title={translate('fiveKTime.trial.title')}
+            title={getText('fiveKTime.trial.title')}
             {...trial}
           />
         )}

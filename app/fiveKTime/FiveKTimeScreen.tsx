@@ -7,7 +7,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { createTimeTrial, TIME_TRIAL } from '@/core/workout/timeTrial';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectLongestRecentRunM } from '@/store/training/planSelectors';
 import { updateFiveKTime } from '@/store/training/settingsThunks';
 import { selectPaceProfile, selectProgram } from '@/store/training/trainingSlice';
@@ -42,9 +42,9 @@ export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): R
   }
 
   const trial = noWatchReason
-    ? { subtitle: translate(`watchLink.noWatch.${noWatchReason}.message`) }
+    ? { subtitle: getText(`watchLink.noWatch.${noWatchReason}.message`) }
     : {
-        subtitle: translate(
+        subtitle: getText(
           trialStatus ? `watchLink.request.${trialStatus}.message` : 'fiveKTime.trial.onWatch',
         ),
         onPress: sendTrial,
@@ -56,16 +56,13 @@ export function FiveKTimeScreen({ navigation }: RootScreenProps<'FiveKTime'>): R
       <ScreenContent
         footer={
           <Button
-            title={translate('fiveKTime.save')}
+            title={getText('fiveKTime.save')}
             isDisabled={fiveKTime === null}
             onPress={saveTime}
           />
         }
       >
-        <FormHeader
-          title={translate('fiveKTime.title')}
-          subtitle={translate('fiveKTime.saveNote')}
-        />
+        <FormHeader title={getText('fiveKTime.title')} subtitle={getText('fiveKTime.saveNote')} />
         <FiveKTimeForm input={input} onChange={setEditedInput} trial={trial} />
       </ScreenContent>
     </Screen>

@@ -13,7 +13,7 @@ import { formatDuration, formatMinutesAndSeconds } from '@/core/format/duration'
 import { FIVE_K_RUN_RANGE_KM, listFiveKCandidates } from '@/core/pace/fiveKCandidates';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useHealthRuns } from '@/hooks/useHealthRuns';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { requestPermission } from '@/store/permissions/permissionThunks';
@@ -33,7 +33,7 @@ export function HealthRunPicker({
   const [isOpen, setIsOpen] = useState(false);
   const { status, runs } = useHealthRuns(FIVE_K_RUN_RANGE_KM.minKm, FIVE_K_RUN_RANGE_KM.maxKm);
   const candidates = listFiveKCandidates(runs, today);
-  const statusText = translate(`fiveKTime.health.status.${status}`, { count: candidates.length });
+  const statusText = getText(`fiveKTime.health.status.${status}`, { count: candidates.length });
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -44,7 +44,7 @@ export function HealthRunPicker({
   function renderCandidates(): ReactElement {
     if (status === 'loading') return <LoadingState />;
     if (candidates.length === 0) {
-      const message = translate('fiveKTime.health.emptyMessage');
+      const message = getText('fiveKTime.health.emptyMessage');
       return <EmptyState icon="heart" color={colors.health} title={statusText} message={message} />;
     }
     return (
@@ -53,7 +53,7 @@ export function HealthRunPicker({
           <ListRow
             key={run.healthId}
             title={formatDate(date, 'weekdayMonthDay')}
-            subtitle={translate('fiveKTime.health.run', {
+            subtitle={getText('fiveKTime.health.run', {
               distance: formatMeasuredDistance(run.distanceM, units),
               duration: formatDuration(run.durationS),
             })}
@@ -76,12 +76,12 @@ export function HealthRunPicker({
     <>
       <ListRow
         leading={<IconTile icon="heart" color={colors.health} />}
-        title={translate('fiveKTime.health.title')}
-        subtitle={isGranted ? statusText : translate('fiveKTime.health.allow')}
+        title={getText('fiveKTime.health.title')}
+        subtitle={isGranted ? statusText : getText('fiveKTime.health.allow')}
         onPress={openPicker}
       />
       {isOpen && isGranted && (
-        <Sheet title={translate('fiveKTime.health.title')} onDismiss={() => setIsOpen(false)}>
+        <Sheet title={getText('fiveKTime.health.title')} onDismiss={() => setIsOpen(false)}>
           {renderCandidates()}
         </Sheet>
       )}

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { FormHeader } from '@/components/screen/FormHeader';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectPaceProfile } from '@/store/training/trainingSlice';
 import { type StepProps } from './goalDraft';
 
@@ -22,20 +22,20 @@ export function FiveKStep({ draft, onChange, onContinue }: StepProps): ReactElem
     <ScreenContent
       footer={
         <Button
-          title={translate('common.continue')}
+          title={getText('common.continue')}
           isDisabled={parseFiveKInput(draft.fiveKInput) === null}
           onPress={onContinue}
         />
       }
     >
-      <FormHeader title={translate('fiveKTime.title')} subtitle={translate('fiveKTime.subtitle')} />
+      <FormHeader title={getText('fiveKTime.title')} subtitle={getText('fiveKTime.subtitle')} />
       <FiveKTimeForm
         input={draft.fiveKInput}
         onChange={(fiveKInput) => onChange({ fiveKInput })}
         trial={
           hasPaceProfile
             ? null
-            : { subtitle: translate('fiveKTime.trial.inPlan'), onPress: chooseTrial }
+            : { subtitle: getText('fiveKTime.trial.inPlan'), onPress: chooseTrial }
         }
       />
     </ScreenContent>

@@ -12,7 +12,7 @@ import { RECOMMENDED_WEEK_COUNTS } from '@/core/plan/goalLimits';
 import { GOAL_TYPES, type GoalType } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
@@ -21,7 +21,7 @@ import { type StepProps } from './goalDraft';
 
 function describeGoalType(type: GoalType): string {
   const values = type === 'habit' ? undefined : { weekCount: RECOMMENDED_WEEK_COUNTS[type] };
-  return translate(`goalSetup.goal.detail.${type}`, values);
+  return getText(`goalSetup.goal.detail.${type}`, values);
 }
 
 function GoalBadge({ type }: { type: GoalType }): ReactElement {
@@ -32,7 +32,7 @@ function GoalBadge({ type }: { type: GoalType }): ReactElement {
         <Icon name="infinite" size={24} color={colors.accent} />
       ) : (
         <AppText variant="button" color={colors.accent} allowFontScaling={false}>
-          {translate(`goalSetup.goal.badge.${units}.${type}`)}
+          {getText(`goalSetup.goal.badge.${units}.${type}`)}
         </AppText>
       )}
     </View>
@@ -50,21 +50,21 @@ export function GoalStep({ draft, onChange, onContinue }: StepProps): ReactEleme
   }
 
   const skipButton = (
-    <Button title={translate('common.notNow')} variant="plain" onPress={navigation.goBack} />
+    <Button title={getText('common.notNow')} variant="plain" onPress={navigation.goBack} />
   );
 
   return (
     <ScreenContent
       footer={
         <>
-          <Button title={translate('common.continue')} onPress={onContinue} />
+          <Button title={getText('common.continue')} onPress={onContinue} />
           {!isShort && skipButton}
         </>
       }
     >
       <FormHeader
-        title={translate('goalSetup.goal.title')}
-        subtitle={translate('goalSetup.goal.subtitle')}
+        title={getText('goalSetup.goal.title')}
+        subtitle={getText('goalSetup.goal.subtitle')}
       />
       {GOAL_TYPES.map((type) => (
         <Card
@@ -77,7 +77,7 @@ export function GoalStep({ draft, onChange, onContinue }: StepProps): ReactEleme
         >
           <ListRow
             leading={<GoalBadge type={type} />}
-            title={translate(`common.goal.${type}`)}
+            title={getText(`common.goal.${type}`)}
             subtitle={describeGoalType(type)}
             trailing={
               type === draft.type && (

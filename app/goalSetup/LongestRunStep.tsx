@@ -18,7 +18,7 @@ import { findLongestRecentRun } from '@/core/runs/findLongestRecentRun';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useHealthRuns } from '@/hooks/useHealthRuns';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectLoadedRuns } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
@@ -59,16 +59,16 @@ export function LongestRunStep({ draft, onChange, onContinue }: StepProps): Reac
 
   return (
     <ScreenContent
-      footer={<Button title={translate('goalSetup.preview.build')} onPress={confirmDistance} />}
+      footer={<Button title={getText('goalSetup.preview.build')} onPress={confirmDistance} />}
     >
       <FormHeader
-        title={translate('goalSetup.longestRun.title')}
-        subtitle={translate('goalSetup.longestRun.subtitle')}
+        title={getText('goalSetup.longestRun.title')}
+        subtitle={getText('goalSetup.longestRun.subtitle')}
       />
       <Card style={styles.stepper}>
         <IconButton
           icon="remove"
-          label={translate('goalSetup.longestRun.decrease')}
+          label={getText('goalSetup.longestRun.decrease')}
           isDisabled={distance <= 0}
           onPress={() => setDistance(distance - 1)}
         />
@@ -83,18 +83,18 @@ export function LongestRunStep({ draft, onChange, onContinue }: StepProps): Reac
         </AppText>
         <IconButton
           icon="add"
-          label={translate('goalSetup.longestRun.increase')}
+          label={getText('goalSetup.longestRun.increase')}
           isDisabled={distance >= MAX_DISTANCES[units]}
           onPress={() => setDistance(distance + 1)}
         />
       </Card>
       <ChoiceGroup
-        label={translate('goalSetup.longestRun.presets')}
+        label={getText('goalSetup.longestRun.presets')}
         choices={PRESET_DISTANCES[units].map((preset) => ({
           value: preset,
           title:
             preset === 0
-              ? translate('goalSetup.longestRun.none')
+              ? getText('goalSetup.longestRun.none')
               : formatDistance(preset * METERS_PER_UNIT[units], units),
         }))}
         selectedValue={distance}
@@ -104,10 +104,10 @@ export function LongestRunStep({ draft, onChange, onContinue }: StepProps): Reac
         <Notice
           icon="heart"
           color={colors.health}
-          title={translate(
+          title={getText(
             `goalSetup.longestRun.foundTitle.${foundRun.healthId ? 'health' : 'runs'}`,
           )}
-          message={translate('goalSetup.longestRun.found', {
+          message={getText('goalSetup.longestRun.found', {
             distance: formatDistance(foundRun.distanceM, units),
             date: formatDate(getLocalDate(foundRun.start), 'weekdayMonthDay'),
           })}

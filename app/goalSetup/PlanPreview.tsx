@@ -16,7 +16,7 @@ import { listPlanWeeks } from '@/core/plan/planWeeks';
 import { type GoalType, type Program } from '@/core/plan/schema';
 import { formatWorkoutTotals, getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 
 interface PlanPreviewProps {
@@ -40,13 +40,13 @@ export function PlanPreview({
       <Card>
         <StatRow
           stats={[
-            { label: translate('goalSetup.preview.runCount'), value: String(plan.sessions.length) },
+            { label: getText('goalSetup.preview.runCount'), value: String(plan.sessions.length) },
             {
-              label: translate('goalSetup.preview.total'),
+              label: getText('goalSetup.preview.total'),
               ...getDistanceQuantity(distanceM, units, 0),
             },
             {
-              label: translate('goalSetup.preview.longest'),
+              label: getText('goalSetup.preview.longest'),
               ...getDistanceQuantity(longestRunM, units),
             },
           ]}
@@ -57,30 +57,30 @@ export function PlanPreview({
         {fiveKSeconds === null && (
           <ListRow
             leading={<IconTile icon="speedometer" />}
-            title={translate('goalSetup.preview.estimate')}
-            subtitle={translate('goalSetup.preview.estimateDetail')}
+            title={getText('goalSetup.preview.estimate')}
+            subtitle={getText('goalSetup.preview.estimateDetail')}
           />
         )}
         {fiveKSeconds !== null && goal.type !== 'habit' && (
           <ListRow
             leading={<KindTile kind="race" />}
-            title={translate('goalSetup.preview.prediction', {
+            title={getText('goalSetup.preview.prediction', {
               duration: formatDuration(
                 predictRaceDurationS(RACE_DISTANCES_M[goal.type], fiveKSeconds),
               ),
             })}
-            subtitle={translate('goalSetup.preview.predictionDetail', {
-              goal: translate(`common.goalInSentence.${goal.type}`),
+            subtitle={getText('goalSetup.preview.predictionDetail', {
+              goal: getText(`common.goalInSentence.${goal.type}`),
             })}
           />
         )}
         <ListRow
           leading={<KindTile kind={firstSession.kind} />}
-          title={translate('goalSetup.preview.firstSession', {
+          title={getText('goalSetup.preview.firstSession', {
             name: getWorkoutName(firstSession, units),
           })}
           subtitle={joinDetails(
-            translate('format.today'),
+            getText('format.today'),
             formatWorkoutTotals(firstSession, fiveKSeconds, units),
           )}
         />

@@ -11,7 +11,7 @@ import { generateProgram } from '@/core/plan/generateProgram';
 import { getPlanProgress } from '@/core/plan/planProgress';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { startPlan } from '@/store/training/planThunks';
 import { selectProgram } from '@/store/training/trainingSlice';
@@ -52,7 +52,7 @@ export function PreviewStep({ draft, onChange, onContinue }: StepProps): ReactEl
     <ScreenContent
       footer={
         <Button
-          title={translate('goalSetup.preview.start')}
+          title={getText('goalSetup.preview.start')}
           isBusy={isSaving}
           onPress={() => startSaving(savePlan)}
         />
@@ -61,20 +61,20 @@ export function PreviewStep({ draft, onChange, onContinue }: StepProps): ReactEl
       <FormHeader
         title={
           <>
-            {translate(`goalSetup.preview.${goal.raceDate ? 'raceTitle' : 'habitTitle'}`, {
+            {getText(`goalSetup.preview.${goal.raceDate ? 'raceTitle' : 'habitTitle'}`, {
               weekCount,
             })}
             <AppText variant="title" color={colors.accent}>
-              {translate(`common.goalInSentence.${goal.type}`)}
+              {getText(`common.goalInSentence.${goal.type}`)}
             </AppText>
           </>
         }
         subtitle={
           goal.raceDate
-            ? translate('goalSetup.preview.raceSubtitle', {
+            ? getText('goalSetup.preview.raceSubtitle', {
                 date: formatDate(goal.raceDate, 'weekdayMonthDay'),
               })
-            : translate('goalSetup.preview.habitSubtitle')
+            : getText('goalSetup.preview.habitSubtitle')
         }
       />
       {!assessment.isLongEnough && (

@@ -9,7 +9,7 @@ import { addDays, DAYS_PER_WEEK } from '@/core/calendar/calendarDate';
 import { getRaceDateRange, RECOMMENDED_WEEK_COUNTS } from '@/core/plan/goalLimits';
 import { getWeekIndex } from '@/core/plan/weekCalendar';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type StepProps } from './goalDraft';
 
@@ -27,15 +27,15 @@ export function RaceDateStep({ draft, onChange, onContinue }: StepProps): ReactE
     <ScreenContent
       footer={
         <Button
-          title={translate('common.continue')}
+          title={getText('common.continue')}
           isDisabled={raceDate === null}
           onPress={onContinue}
         />
       }
     >
       <FormHeader
-        title={translate('goalSetup.raceDate.title')}
-        subtitle={translate('goalSetup.raceDate.subtitle')}
+        title={getText('goalSetup.raceDate.title')}
+        subtitle={getText('goalSetup.raceDate.subtitle')}
       />
       <MonthCalendar
         initialDate={raceDate ?? addDays(today, recommendedWeekCount * DAYS_PER_WEEK)}
@@ -51,11 +51,11 @@ export function RaceDateStep({ draft, onChange, onContinue }: StepProps): ReactE
       />
       <Notice
         icon="flag"
-        title={translate(`goalSetup.raceDate.${raceDate ? 'weeksToTrain' : 'unset'}`, {
+        title={getText(`goalSetup.raceDate.${raceDate ? 'weeksToTrain' : 'unset'}`, {
           weekCount,
         })}
-        message={translate(`goalSetup.raceDate.${advice}`, {
-          goal: translate(`common.goalInSentence.${type}`),
+        message={getText(`goalSetup.raceDate.${advice}`, {
+          goal: getText(`common.goalInSentence.${type}`),
           weekCount: recommendedWeekCount,
         })}
       />

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedBar } from '@/components/SegmentedBar';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 export function StepProgress({
   stepIndex,
@@ -14,7 +14,7 @@ export function StepProgress({
     <View
       accessible
       role="progressbar"
-      aria-label={translate('goalSetup.progress', { stepNumber: stepIndex + 1, stepCount })}
+      aria-label={getText('goalSetup.progress', { stepNumber: stepIndex + 1, stepCount })}
       style={styles.container}
     >
       <SegmentedBar filledCount={stepIndex + 1} segmentCount={stepCount} height={5} />

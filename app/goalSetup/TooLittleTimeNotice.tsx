@@ -6,7 +6,7 @@ import { formatDistance } from '@/core/format/distance';
 import { type PlanAssessment } from '@/core/plan/assessPlan';
 import { type GoalType } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { type StepProps } from './goalDraft';
 
@@ -26,9 +26,9 @@ export function TooLittleTimeNotice({
     <Notice
       isWarning
       icon="hourglass"
-      title={translate('goalSetup.tooLittleTime.title')}
-      message={translate('goalSetup.tooLittleTime.message', {
-        goal: translate(`common.goalInSentence.${goalType}`),
+      title={getText('goalSetup.tooLittleTime.title')}
+      message={getText('goalSetup.tooLittleTime.message', {
+        goal: getText(`common.goalInSentence.${goalType}`),
         longest: formatDistance(longestRunM, units),
         required: formatDistance(requiredRunM, units),
       })}
@@ -36,7 +36,7 @@ export function TooLittleTimeNotice({
       {laterRaceDate !== null && (
         <Button
           variant="secondary"
-          title={translate('goalSetup.tooLittleTime.laterDate', {
+          title={getText('goalSetup.tooLittleTime.laterDate', {
             date: formatDate(laterRaceDate, 'monthDay'),
           })}
           onPress={() => onChange({ raceDate: laterRaceDate })}
@@ -44,8 +44,8 @@ export function TooLittleTimeNotice({
       )}
       <Button
         variant="secondary"
-        title={translate('goalSetup.tooLittleTime.shorterRace', {
-          goal: translate(`common.goalInSentence.${shorterRaceType}`),
+        title={getText('goalSetup.tooLittleTime.shorterRace', {
+          goal: getText(`common.goalInSentence.${shorterRaceType}`),
         })}
         onPress={() => onChange({ type: shorterRaceType })}
       />

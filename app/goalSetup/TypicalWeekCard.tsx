@@ -9,18 +9,18 @@ import { formatWeekday, formatWeekdayInitial } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type Goal } from '@/core/plan/schema';
 import { getTypicalWeek } from '@/core/plan/weekTemplate';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
 export function TypicalWeekCard(props: Pick<Goal, 'daysPerWeek' | 'longRunDay'>): ReactElement {
   const kindsByWeekday = getTypicalWeek(props);
   return (
-    <TitledCard title={translate('goalSetup.week.typicalWeek')}>
+    <TitledCard title={getText('goalSetup.week.typicalWeek')}>
       <View style={styles.days}>
         {WEEKDAYS.map((weekday) => {
           const kind = kindsByWeekday[weekday];
-          const activity = translate(kind ? `workout.kind.${kind}` : 'goalSetup.week.rest');
+          const activity = getText(kind ? `workout.kind.${kind}` : 'goalSetup.week.rest');
           return (
             <View
               key={weekday}

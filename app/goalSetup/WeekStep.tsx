@@ -8,7 +8,7 @@ import { ScreenContent } from '@/components/screen/ScreenContent';
 import { WEEKDAYS } from '@/core/calendar/calendarDate';
 import { formatWeekday, formatWeekdayInitial } from '@/core/format/date';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { type StepProps } from './goalDraft';
@@ -29,18 +29,18 @@ const FIELDS = [
 export function WeekStep({ draft, onChange, onContinue }: StepProps): ReactElement {
   const { haptics } = useServices();
   return (
-    <ScreenContent footer={<Button title={translate('common.continue')} onPress={onContinue} />}>
+    <ScreenContent footer={<Button title={getText('common.continue')} onPress={onContinue} />}>
       <FormHeader
-        title={translate('goalSetup.week.title')}
-        subtitle={translate('goalSetup.week.subtitle')}
+        title={getText('goalSetup.week.title')}
+        subtitle={getText('goalSetup.week.subtitle')}
       />
       {FIELDS.map(({ name, choices }) => (
         <View key={name} style={styles.field}>
           <AppText variant="overline" color={colors.textMuted}>
-            {translate(`goalSetup.week.${name}`)}
+            {getText(`goalSetup.week.${name}`)}
           </AppText>
           <ChoiceGroup
-            label={translate(`goalSetup.week.${name}`)}
+            label={getText(`goalSetup.week.${name}`)}
             choices={choices}
             selectedValue={draft[name]}
             onSelect={(value) => {

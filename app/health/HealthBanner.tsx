@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import {
   healthSyncRetried,
   selectHasHealthRestoreFailed,
@@ -13,7 +13,7 @@ import { useHealthAccess } from './useHealthAccess';
 
 function NotSavingNotice(props: { message: string; onPress(): void }): ReactElement {
   return (
-    <Notice isWarning icon="heart-dislike" title={translate('runs.health.notSaving')} {...props} />
+    <Notice isWarning icon="heart-dislike" title={getText('runs.health.notSaving')} {...props} />
   );
 }
 
@@ -23,7 +23,7 @@ function AccessBanner(): ReactElement {
   return (
     <>
       <NotSavingNotice
-        message={translate(`runs.health.${hasRuns ? 'allowWithRuns' : 'allowWithoutRuns'}`)}
+        message={getText(`runs.health.${hasRuns ? 'allowWithRuns' : 'allowWithoutRuns'}`)}
         onPress={requestAccess}
       />
       {instructionsSheet}
@@ -44,15 +44,15 @@ export function HealthBanner(): ReactElement | null {
 
   if (permission === 'denied' || permission === 'undetermined') return <AccessBanner />;
   if (hasSaveFailed) {
-    return <NotSavingNotice message={translate('runs.health.retry')} onPress={retrySync} />;
+    return <NotSavingNotice message={getText('runs.health.retry')} onPress={retrySync} />;
   }
   if (!hasRestoreFailed) return null;
   return (
     <Notice
       isWarning
       icon="heart-dislike"
-      title={translate('runs.health.restoreFailed')}
-      message={translate('runs.health.retryRestore')}
+      title={getText('runs.health.restoreFailed')}
+      message={getText('runs.health.retryRestore')}
       onPress={retrySync}
     />
   );

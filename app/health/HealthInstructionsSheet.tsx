@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { attemptAction } from '@/store/toast/attemptAction';
 import { colors } from '@/theme/colors';
 
@@ -28,12 +28,12 @@ export function HealthInstructionsSheet({ onDismiss }: { onDismiss(): void }): R
 
   return (
     <Sheet
-      title={translate('runs.health.instructions.title')}
+      title={getText('runs.health.instructions.title')}
       onDismiss={onDismiss}
       footer={
         <>
-          <Button title={translate('runs.health.instructions.open')} onPress={openHealthApp} />
-          <Button title={translate('common.notNow')} variant="plain" onPress={onDismiss} />
+          <Button title={getText('runs.health.instructions.open')} onPress={openHealthApp} />
+          <Button title={getText('common.notNow')} variant="plain" onPress={onDismiss} />
         </>
       }
     >
@@ -42,12 +42,12 @@ export function HealthInstructionsSheet({ onDismiss }: { onDismiss(): void }): R
           <ListRow
             key={key}
             leading={<IconTile icon={icon} color={colors.health} />}
-            title={translate(`runs.health.instructions.${key}`)}
+            title={getText(`runs.health.instructions.${key}`)}
           />
         ))}
       </ListGroup>
       <AppText variant="detail" color={colors.textSecondary} isCentered>
-        {translate('runs.health.instructions.result')}
+        {getText('runs.health.instructions.result')}
       </AppText>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectRestoreProgress } from '@/store/health/healthSlice';
 import { colors } from '@/theme/colors';
 
@@ -14,8 +14,8 @@ export function RestoreNotice(): ReactElement | null {
     <Notice
       icon="heart"
       color={colors.health}
-      title={translate('runs.health.restoring')}
-      message={translate('runs.health.restoringProgress', {
+      title={getText('runs.health.restoring')}
+      message={getText('runs.health.restoringProgress', {
         number: finishedCount + 1,
         total: totalCount,
       })}

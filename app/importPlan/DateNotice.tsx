@@ -7,7 +7,7 @@ import { isRaceGoal } from '@/core/plan/weekCalendar';
 import { canKeepRaceDate } from '@/core/planFile/adoptPlan';
 import { type SharedPlan } from '@/core/planFile/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { colors } from '@/theme/colors';
 
@@ -25,26 +25,26 @@ function describeDates(
   const pastSessionCount = sharedPlan.sessions.length - plan.sessions.length;
   if (pastSessionCount > 0) {
     return {
-      title: translate('importPlan.pastSessions.title', { count: pastSessionCount }),
-      message: translate('importPlan.pastSessions.message'),
+      title: getText('importPlan.pastSessions.title', { count: pastSessionCount }),
+      message: getText('importPlan.pastSessions.message'),
     };
   }
   if (plan.startDate > today) {
     const date = formatDate(plan.startDate, 'monthDay');
     return {
-      title: translate('importPlan.laterStart.title', { date }),
-      message: translate('importPlan.laterStart.message'),
+      title: getText('importPlan.laterStart.title', { date }),
+      message: getText('importPlan.laterStart.message'),
     };
   }
-  const title = translate('importPlan.startsToday.title');
+  const title = getText('importPlan.startsToday.title');
   const weekday = formatWeekday(goal.longRunDay);
   if (!isRaceGoal(goal)) {
-    return { title, message: translate('importPlan.startsToday.habit', { weekday }) };
+    return { title, message: getText('importPlan.startsToday.habit', { weekday }) };
   }
   if (goal.raceDate === sharedPlan.goal.raceDate) return null;
   const reason = canKeepRaceDate(sharedPlan, today) ? 'race' : 'pastRace';
   const date = formatDate(goal.raceDate, 'weekdayMonthDay');
-  return { title, message: translate(`importPlan.startsToday.${reason}`, { date }) };
+  return { title, message: getText(`importPlan.startsToday.${reason}`, { date }) };
 }
 
 /** Says what an import does to the dates of a shared plan. */

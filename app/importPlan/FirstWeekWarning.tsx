@@ -4,7 +4,7 @@ import { formatDistance } from '@/core/format/distance';
 import { isFirstWeekTooLong } from '@/core/plan/runLimits';
 import { type Program } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectLongestRecentRunM } from '@/store/training/planSelectors';
 import { selectUnits } from '@/store/training/trainingSlice';
 
@@ -26,8 +26,8 @@ export function FirstWeekWarning({
     <Notice
       isWarning
       icon="trending-up"
-      title={translate('importPlan.firstWeekWarning.title')}
-      message={translate(`importPlan.firstWeekWarning.${messageKey}`, {
+      title={getText('importPlan.firstWeekWarning.title')}
+      message={getText(`importPlan.firstWeekWarning.${messageKey}`, {
         distance: formatDistance(goal.longestRecentRunM, units),
       })}
     />

@@ -7,7 +7,7 @@ import { formatMinutesAndSeconds } from '@/core/format/duration';
 import { formatPaceRange } from '@/core/format/pace';
 import { getPaceRange } from '@/core/pace/paceZones';
 import { type TrainingData } from '@/core/sync/trainingData';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 /** Lists the paces that an import takes from `training`, and the plan that it replaces. */
 export function ImportEffects({ training }: { training: TrainingData }): ReactElement {
@@ -17,8 +17,8 @@ export function ImportEffects({ training }: { training: TrainingData }): ReactEl
       {paceProfile && (
         <ListRow
           leading={<IconTile icon="speedometer" />}
-          title={translate('importPlan.paces.title')}
-          subtitle={translate('importPlan.paces.message', {
+          title={getText('importPlan.paces.title')}
+          subtitle={getText('importPlan.paces.message', {
             time: formatMinutesAndSeconds(paceProfile.fiveKSeconds),
             pace: formatPaceRange(getPaceRange('easy', paceProfile.fiveKSeconds), settings.units),
           })}

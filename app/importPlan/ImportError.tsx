@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { type PlanFileError } from '@/core/planFile/parsePlanFile';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 
@@ -16,14 +16,14 @@ interface ImportErrorProps {
 
 export function ImportError({ error, exitTitle, onExit }: ImportErrorProps): ReactElement {
   const hasPlan = useAppSelector(selectProgram) !== null;
-  const cause = translate(`importPlan.error.${error}`);
+  const cause = getText(`importPlan.error.${error}`);
   return (
     <ScreenContent>
       <EmptyState
         icon={error === 'newerVersion' ? 'arrow-up-circle' : 'document'}
         color={colors.warning}
-        title={translate('importPlan.error.title')}
-        message={hasPlan ? translate('importPlan.error.withCurrentPlan', { cause }) : cause}
+        title={getText('importPlan.error.title')}
+        message={hasPlan ? getText('importPlan.error.withCurrentPlan', { cause }) : cause}
       >
         <Button title={exitTitle} variant="secondary" onPress={onExit} />
       </EmptyState>

@@ -3,7 +3,7 @@ import { type RootScreenProps } from '@/app/navigation/routes';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectHasCompletedOnboarding } from '@/store/device/deviceSlice';
 import { ImportError } from './ImportError';
 import { ImportPreview } from './ImportPreview';
@@ -35,9 +35,7 @@ export function ImportPlanScreen({
       ) : (
         <ImportError
           error={result.error}
-          exitTitle={translate(
-            hasCompletedOnboarding ? 'importPlan.backToToday' : 'common.continue',
-          )}
+          exitTitle={getText(hasCompletedOnboarding ? 'importPlan.backToToday' : 'common.continue')}
           onExit={openStartScreen}
         />
       )}

@@ -11,7 +11,7 @@ import { type SharedPlan } from '@/core/planFile/schema';
 import { type TrainingData } from '@/core/sync/trainingData';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { importPlan } from '@/store/planFile/planFileThunks';
 import { selectLongestRecentRunM } from '@/store/training/planSelectors';
@@ -77,13 +77,13 @@ export function ImportPreview({
       footer={
         <>
           <Button
-            title={translate(training.program ? 'importPlan.replace' : 'importPlan.start')}
+            title={getText(training.program ? 'importPlan.replace' : 'importPlan.start')}
             isDisabled={fiveKSeconds === null && fiveKText !== ''}
             isBusy={replacedTraining !== null}
             onPress={confirmImport}
           />
           {!isShort && (
-            <Button title={translate('common.cancel')} variant="plain" onPress={onCancel} />
+            <Button title={getText('common.cancel')} variant="plain" onPress={onCancel} />
           )}
         </>
       }
@@ -92,18 +92,18 @@ export function ImportPreview({
         {training.paceProfile === null && (
           <>
             <SectionHeader
-              title={translate('importPlan.fiveKTime.title')}
-              detail={translate('importPlan.fiveKTime.message')}
+              title={getText('importPlan.fiveKTime.title')}
+              detail={getText('importPlan.fiveKTime.message')}
             />
             <FiveKTimeField text={fiveKText} onChangeText={setFiveKText} />
           </>
         )}
         {canKeepRaceDate(sharedPlan, today) && sharedPlan.sessions[0].date !== today && (
           <ChoiceGroup<PlanTiming>
-            label={translate('importPlan.timing.label')}
+            label={getText('importPlan.timing.label')}
             choices={TIMINGS.map((value) => ({
               value,
-              title: translate(`importPlan.timing.${value}`),
+              title: getText(`importPlan.timing.${value}`),
             }))}
             selectedValue={timing}
             onSelect={setTiming}

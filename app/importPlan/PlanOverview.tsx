@@ -8,7 +8,7 @@ import { listPlanWeeks } from '@/core/plan/planWeeks';
 import { type Program } from '@/core/plan/schema';
 import { isRaceGoal } from '@/core/plan/weekCalendar';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 
 interface PlanOverviewProps {
@@ -22,21 +22,21 @@ export function PlanOverview({ program, fiveKSeconds, children }: PlanOverviewPr
   const units = useAppSelector(selectUnits);
   const { goal, plan } = program;
   const weeks = listPlanWeeks(program, fiveKSeconds);
-  const title = translate(isRaceGoal(goal) ? 'importPlan.raceTitle' : 'importPlan.habitTitle', {
-    goal: translate(`common.goal.${goal.type}`),
+  const title = getText(isRaceGoal(goal) ? 'importPlan.raceTitle' : 'importPlan.habitTitle', {
+    goal: getText(`common.goal.${goal.type}`),
     count: weeks.length,
   });
   const stats = [
-    { label: translate('importPlan.stat.runs'), value: String(plan.sessions.length) },
-    { label: translate('importPlan.stat.days'), value: String(goal.daysPerWeek) },
+    { label: getText('importPlan.stat.runs'), value: String(plan.sessions.length) },
+    { label: getText('importPlan.stat.days'), value: String(goal.daysPerWeek) },
     {
-      label: translate(isRaceGoal(goal) ? 'importPlan.stat.raceDay' : 'importPlan.stat.firstRun'),
+      label: getText(isRaceGoal(goal) ? 'importPlan.stat.raceDay' : 'importPlan.stat.firstRun'),
       value: formatDate(goal.raceDate ?? plan.startDate, 'shortMonthDay'),
     },
   ];
   return (
     <>
-      <ScreenHeader overline={translate('importPlan.overline')} title={title} />
+      <ScreenHeader overline={getText('importPlan.overline')} title={title} />
       {children}
       <VolumeCard weeks={weeks} units={units} />
       <Card>

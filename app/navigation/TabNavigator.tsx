@@ -6,7 +6,7 @@ import { RunsScreen } from '@/app/runs/RunsScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { Icon } from '@/components/Icon';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { fonts } from '@/theme/typography';
 import { type TabRoutes } from './routes';
@@ -27,8 +27,8 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
-        title: translate(`common.tab.${name}`),
-        tabBarAccessibilityLabel: translate(`common.tab.${name}`),
+        title: getText(`common.tab.${name}`),
+        tabBarAccessibilityLabel: getText(`common.tab.${name}`),
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,

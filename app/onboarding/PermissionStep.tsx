@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/list/ListGroup';
 import { ListRow } from '@/components/list/ListRow';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type PermissionService } from '@/store/permissions/permissionsSlice';
 import { requestPermission } from '@/store/permissions/permissionThunks';
 import { colors } from '@/theme/colors';
@@ -48,27 +48,27 @@ export function PermissionStep({ service, onContinue }: PermissionStepProps): Re
       footer={
         <>
           <Button
-            title={translate(`onboarding.${service}.action`)}
+            title={getText(`onboarding.${service}.action`)}
             isBusy={isRequesting}
             onPress={() => startRequest(requestAndContinue)}
           />
-          <Button title={translate('common.notNow')} variant="plain" onPress={onContinue} />
+          <Button title={getText('common.notNow')} variant="plain" onPress={onContinue} />
         </>
       }
     >
       <StepIntroduction
         icon={appearance.icon}
         color={appearance.color}
-        title={translate(`onboarding.${service}.title`)}
-        message={translate(`onboarding.${service}.message`)}
+        title={getText(`onboarding.${service}.title`)}
+        message={getText(`onboarding.${service}.message`)}
       >
         <ListGroup>
           {BENEFITS.map((benefit) => (
             <ListRow
               key={benefit}
               leading={<IconTile icon={appearance[benefit]} color={appearance.color} />}
-              title={translate(`onboarding.${service}.${benefit}.title`)}
-              subtitle={translate(`onboarding.${service}.${benefit}.detail`)}
+              title={getText(`onboarding.${service}.${benefit}.title`)}
+              subtitle={getText(`onboarding.${service}.${benefit}.detail`)}
             />
           ))}
         </ListGroup>

@@ -4,7 +4,7 @@ import { GoalProgressCard } from '@/components/plan/GoalProgressCard';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { type Program } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { colors } from '@/theme/colors';
 import { StepIntroduction } from './StepIntroduction';
@@ -24,16 +24,16 @@ export function PlanFoundStep({ program, onKeep, onReplace }: PlanFoundStepProps
     <ScreenContent
       footer={
         <>
-          <Button title={translate('onboarding.planFound.action')} onPress={onKeep} />
-          <Button title={translate('common.setNewGoal')} variant="plain" onPress={onReplace} />
+          <Button title={getText('onboarding.planFound.action')} onPress={onKeep} />
+          <Button title={getText('common.setNewGoal')} variant="plain" onPress={onReplace} />
         </>
       }
     >
       <StepIntroduction
         icon={SOURCE_ICONS[source]}
         color={colors.accent}
-        title={translate(`onboarding.planFound.${source}.title`)}
-        message={translate(`onboarding.planFound.${source}.message`)}
+        title={getText(`onboarding.planFound.${source}.title`)}
+        message={getText(`onboarding.planFound.${source}.message`)}
       >
         <GoalProgressCard program={program} today={today} />
       </StepIntroduction>

@@ -7,7 +7,7 @@ import { formatMeasuredDistance } from '@/core/format/distance';
 import { getPaceQuantity } from '@/core/format/pace';
 import { METERS_PER_UNIT } from '@/core/format/units';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
@@ -43,11 +43,11 @@ export function WatchIllustration(): ReactElement {
         <Circle r={1} fill="url(#watchGlow)" />
       </Svg>
       {!isShort && (
-        <CueBubble text={translate('onboarding.welcome.firstCue')} style={styles.firstBubble} />
+        <CueBubble text={getText('onboarding.welcome.firstCue')} style={styles.firstBubble} />
       )}
       <View style={styles.watch}>
         <AppText variant="overline" color={workoutKindStyles.tempo.color} allowFontScaling={false}>
-          {translate('workout.kind.tempo')}
+          {getText('workout.kind.tempo')}
         </AppText>
         <AppText variant="display" color={colors.accent} allowFontScaling={false}>
           {pace.value}
@@ -61,7 +61,7 @@ export function WatchIllustration(): ReactElement {
         <View style={styles.crown} />
       </View>
       {!isShort && (
-        <CueBubble text={translate('onboarding.welcome.secondCue')} style={styles.secondBubble} />
+        <CueBubble text={getText('onboarding.welcome.secondCue')} style={styles.secondBubble} />
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { LogoMark } from '@/components/LogoMark';
 import { Notice } from '@/components/Notice';
 import { ScreenContent } from '@/components/screen/ScreenContent';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { WatchIllustration } from './WatchIllustration';
@@ -15,30 +15,30 @@ export function WelcomeStep({ onContinue }: { onContinue(): void }): ReactElemen
     <ScreenContent
       footer={
         <>
-          <Button title={translate('onboarding.welcome.action')} onPress={onContinue} />
+          <Button title={getText('onboarding.welcome.action')} onPress={onContinue} />
           <AppText variant="caption" color={colors.textMuted} isCentered>
-            {translate('onboarding.welcome.promise')}
+            {getText('onboarding.welcome.promise')}
           </AppText>
         </>
       }
     >
       <View style={styles.brand}>
         <LogoMark size={34} />
-        <AppText variant="heading">{translate('common.appName')}</AppText>
+        <AppText variant="heading">{getText('common.appName')}</AppText>
       </View>
       <WatchIllustration />
       <AppText variant="display" role="heading">
-        {translate('onboarding.welcome.titleStart')}
+        {getText('onboarding.welcome.titleStart')}
         {'\n'}
         <AppText variant="display" color={colors.accent}>
-          {translate('onboarding.welcome.titleEnd')}
+          {getText('onboarding.welcome.titleEnd')}
         </AppText>
       </AppText>
-      <AppText color={colors.textSecondary}>{translate('onboarding.welcome.message')}</AppText>
+      <AppText color={colors.textSecondary}>{getText('onboarding.welcome.message')}</AppText>
       <Notice
         icon="watch"
-        title={translate('onboarding.welcome.watchTitle')}
-        message={translate('onboarding.welcome.watchMessage')}
+        title={getText('onboarding.welcome.watchTitle')}
+        message={getText('onboarding.welcome.watchMessage')}
       />
     </ScreenContent>
   );

@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { formatMinutesAndSeconds } from '@/core/format/duration';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import {
   paceUpdateReopened,
   selectIsPaceUpdatePostponed,
@@ -18,10 +18,10 @@ export function PaceUpdateNotice(): ReactElement | null {
   return (
     <Notice
       icon="stopwatch"
-      title={translate('paceUpdate.reminder.title', {
+      title={getText('paceUpdate.reminder.title', {
         time: formatMinutesAndSeconds(update.durationS),
       })}
-      message={translate('paceUpdate.reminder.message')}
+      message={getText('paceUpdate.reminder.message')}
       onPress={() => dispatch(paceUpdateReopened())}
     />
   );

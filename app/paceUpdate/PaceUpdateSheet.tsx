@@ -14,7 +14,7 @@ import {
 } from '@/core/pace/paceUpdate';
 import { getSessionStatus } from '@/core/plan/sessionStatus';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { type RootState } from '@/store/createStore';
 import { paceUpdatePostponed } from '@/store/paceUpdate/paceUpdateSlice';
@@ -32,19 +32,19 @@ function selectUpcomingSessionCount(state: RootState): number {
 }
 
 function describeEffect(outcome: PaceUpdateOutcome, upcomingSessionCount: number): string {
-  if (outcome === 'unchanged') return translate('paceUpdate.effect.unchanged');
-  if (upcomingSessionCount === 0) return translate('paceUpdate.effect.noPlan');
-  if (outcome === 'first') return translate('paceUpdate.effect.rebuild');
-  return translate('paceUpdate.effect.upcoming', { count: upcomingSessionCount });
+  if (outcome === 'unchanged') return getText('paceUpdate.effect.unchanged');
+  if (upcomingSessionCount === 0) return getText('paceUpdate.effect.noPlan');
+  if (outcome === 'first') return getText('paceUpdate.effect.rebuild');
+  return getText('paceUpdate.effect.upcoming', { count: upcomingSessionCount });
 }
 
 function Badge({ update, isFaster }: { update: PaceUpdate; isFaster: boolean }): ReactElement {
   const { bestFiveKSeconds } = useAppSelector(selectRunStatistics);
   if (isFaster && update.durationS === bestFiveKSeconds) {
-    return <Pill icon="trophy" label={translate('paceUpdate.badge.best')} />;
+    return <Pill icon="trophy" label={getText('paceUpdate.badge.best')} />;
   }
   if (update.source === 'trial') return <KindPill kind="trial" />;
-  return <Pill icon="stopwatch" label={translate('paceUpdate.badge.run')} />;
+  return <Pill icon="stopwatch" label={getText('paceUpdate.badge.run')} />;
 }
 
 function Note({ children }: { children: string }): ReactElement {
@@ -62,7 +62,7 @@ export function PaceUpdateSheet({ update }: { update: PaceUpdate }): ReactElemen
   const oldSeconds = useAppSelector(selectFiveKSeconds);
   const newSeconds = getProposedTime(update).fiveKSeconds;
   const outcome = getUpdateOutcome(update, oldSeconds);
-  const title = translate(`paceUpdate.title.${outcome}`);
+  const title = getText(`paceUpdate.title.${outcome}`);
 
   return (
     <Sheet
@@ -77,11 +77,11 @@ export function PaceUpdateSheet({ update }: { update: PaceUpdate }): ReactElemen
       footer={
         <>
           <Button
-            title={translate('paceUpdate.accept')}
+            title={getText('paceUpdate.accept')}
             onPress={() => dispatch(acceptPaceUpdate())}
           />
           <Button
-            title={translate('paceUpdate.decline')}
+            title={getText('paceUpdate.decline')}
             variant="plain"
             onPress={() => dispatch(declinePaceUpdate())}
           />
@@ -93,11 +93,9 @@ export function PaceUpdateSheet({ update }: { update: PaceUpdate }): ReactElemen
         newSeconds={update.durationS}
         color={outcome === 'slower' ? colors.text : colors.accent}
       />
-      {outcome === 'slower' && <Note>{translate('paceUpdate.slowerAdvice')}</Note>}
+      {outcome === 'slower' && <Note>{getText('paceUpdate.slowerAdvice')}</Note>}
       {update.durationS > newSeconds && (
-        <Note>
-          {translate('paceUpdate.limited', { time: formatMinutesAndSeconds(newSeconds) })}
-        </Note>
+        <Note>{getText('paceUpdate.limited', { time: formatMinutesAndSeconds(newSeconds) })}</Note>
       )}
       <ZoneComparison oldSeconds={oldSeconds} newSeconds={newSeconds} units={units} />
       <Note>{describeEffect(outcome, upcomingSessionCount)}</Note>

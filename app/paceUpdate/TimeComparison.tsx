@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { formatSpokenDuration } from '@/core/cues/spokenQuantities';
 import { formatMinutesAndSeconds } from '@/core/format/duration';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -17,9 +17,9 @@ interface TimeComparisonProps {
 
 function describeTimes(oldSeconds: number | null, newSeconds: number): string {
   const newTime = formatSpokenDuration(newSeconds);
-  if (oldSeconds === null) return translate('paceUpdate.timeLabel', { time: newTime });
+  if (oldSeconds === null) return getText('paceUpdate.timeLabel', { time: newTime });
   const oldTime = formatSpokenDuration(oldSeconds);
-  return translate('paceUpdate.timeChangeLabel', { oldTime, newTime });
+  return getText('paceUpdate.timeChangeLabel', { oldTime, newTime });
 }
 
 export function TimeComparison({

@@ -8,7 +8,7 @@ import { ZoneLabel } from '@/components/workout/ZoneLabel';
 import { getPaceRangeQuantity } from '@/core/format/pace';
 import { formatQuantity, type Units } from '@/core/format/units';
 import { getPaceRange, PACE_ZONES, type PaceZone } from '@/core/pace/paceZones';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
 import { useWindowLayout } from '@/theme/useWindowLayout';
@@ -31,8 +31,8 @@ export function ZoneComparison({
   function renderZone(zone: PaceZone): ReactElement {
     const oldRange = getPaceRangeQuantity(getPaceRange(zone, oldSeconds), units);
     const newRange = getPaceRangeQuantity(getPaceRange(zone, newSeconds), units);
-    const label = translate('paceUpdate.zoneLabel', {
-      zone: translate(`workout.zone.${zone}`),
+    const label = getText('paceUpdate.zoneLabel', {
+      zone: getText(`workout.zone.${zone}`),
       oldRange: oldRange.value,
       newRange: formatQuantity(newRange),
     });

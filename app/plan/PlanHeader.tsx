@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { formatGoal } from '@/core/plan/formatGoal';
 import { type Program } from '@/core/plan/schema';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { sharePlan } from '@/store/planFile/planFileThunks';
 import { deletePlan } from '@/store/training/planThunks';
@@ -19,34 +19,34 @@ export function PlanHeader({ program }: { program: Program }): ReactElement {
   return (
     <ScreenHeader
       overline={formatGoal(program, today, 'shortWeekdayMonthDay')}
-      title={translate('common.tab.Plan')}
+      title={getText('common.tab.Plan')}
     >
       <IconButton
         icon="share-outline"
-        label={translate('plan.actions.share')}
+        label={getText('plan.actions.share')}
         onPress={() => dispatch(sharePlan())}
       />
       <MoreActionsButton
-        title={translate('plan.actions.title')}
+        title={getText('plan.actions.title')}
         actions={[
           {
             icon: 'share',
-            title: translate('plan.actions.share'),
-            subtitle: translate('plan.actions.shareDetail'),
+            title: getText('plan.actions.share'),
+            subtitle: getText('plan.actions.shareDetail'),
             onPress: () => dispatch(sharePlan()),
           },
           {
             icon: 'flag',
-            title: translate('plan.actions.changeGoal'),
-            subtitle: translate('plan.actions.changeGoalDetail'),
+            title: getText('plan.actions.changeGoal'),
+            subtitle: getText('plan.actions.changeGoalDetail'),
             onPress: () => navigation.navigate('GoalSetup'),
           },
         ]}
-        deleteTitle={translate('plan.actions.delete')}
+        deleteTitle={getText('plan.actions.delete')}
         deleteDialog={{
-          title: translate('plan.deleteDialog.title'),
-          message: translate('plan.deleteDialog.message'),
-          confirmTitle: translate('plan.actions.delete'),
+          title: getText('plan.deleteDialog.title'),
+          message: getText('plan.deleteDialog.message'),
+          confirmTitle: getText('plan.actions.delete'),
           onConfirm: () => dispatch(deletePlan()),
         }}
       />

@@ -4,7 +4,7 @@ import { TitledCard } from '@/components/TitledCard';
 import { getPlanProgress } from '@/core/plan/planProgress';
 import { type Program } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectPlanWeeks } from '@/store/training/planSelectors';
 import { selectUnits } from '@/store/training/trainingSlice';
@@ -24,8 +24,8 @@ export function PlanProgressCard({ program, ...chartProps }: PlanProgressCardPro
   );
   return (
     <TitledCard
-      title={translate('plan.progress', { doneCount, sessionCount })}
-      detail={translate('plan.weeksToGo', { count: remainingWeekCount })}
+      title={getText('plan.progress', { doneCount, sessionCount })}
+      detail={getText('plan.weeksToGo', { count: remainingWeekCount })}
     >
       <VolumeChart weeks={weeks} units={units} {...chartProps} />
     </TitledCard>

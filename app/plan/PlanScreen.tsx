@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { SplitLayout } from '@/components/screen/SplitLayout';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUpcomingSessionId } from '@/store/training/planSelectors';
 import { selectProgram } from '@/store/training/trainingSlice';
 import { WeekList } from './WeekList';
@@ -29,16 +29,16 @@ export function PlanScreen(): ReactElement {
       <Screen hasTabBar>
         <ScreenContent>
           <ScreenHeader
-            overline={translate('plan.empty.overline')}
-            title={translate('common.tab.Plan')}
+            overline={getText('plan.empty.overline')}
+            title={getText('common.tab.Plan')}
           />
           <EmptyState
             icon="calendar"
-            title={translate('plan.empty.title')}
-            message={translate('plan.empty.message')}
+            title={getText('plan.empty.title')}
+            message={getText('plan.empty.message')}
           >
             <Button
-              title={translate('common.setGoal')}
+              title={getText('common.setGoal')}
               onPress={() => navigation.navigate('GoalSetup')}
             />
           </EmptyState>

@@ -13,7 +13,7 @@ import { getSessionStatus, type SessionStatus } from '@/core/plan/sessionStatus'
 import { formatRunTotals } from '@/core/runs/formatRunTotals';
 import { formatWorkoutTotals, getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectRunById } from '@/store/runs/runsSlice';
 import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
@@ -30,12 +30,12 @@ export interface SessionSelection {
 /** A planned session has a badge only on its own day. */
 function StatusBadge({ status }: { status: SessionStatus }): ReactElement {
   const { isNarrow } = useWindowLayout();
-  if (status === 'planned') return <Pill label={translate('format.today')} color={colors.text} />;
+  if (status === 'planned') return <Pill label={getText('format.today')} color={colors.text} />;
   const { icon, color } = sessionStatusStyles[status];
   return isNarrow ? (
     <Icon name={icon} color={color} />
   ) : (
-    <Pill label={translate(`common.status.${status}`)} icon={icon} color={color} />
+    <Pill label={getText(`common.status.${status}`)} icon={icon} color={color} />
   );
 }
 
@@ -61,7 +61,7 @@ function SessionRow({
         formatDate(date, 'weekdayMonthDay'),
         name,
         totals,
-        translate(`common.status.${status}`),
+        getText(`common.status.${status}`),
       )}
       leading={
         <>

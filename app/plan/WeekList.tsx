@@ -5,7 +5,7 @@ import { TextButton } from '@/components/TextButton';
 import { type Program } from '@/core/plan/schema';
 import { getWeekIndex } from '@/core/plan/weekCalendar';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectPlanWeeks } from '@/store/training/planSelectors';
 import { spacing } from '@/theme/spacing';
@@ -52,7 +52,7 @@ export function WeekList({
           />
           {earlierWeekCount > 0 && (
             <TextButton
-              title={translate('plan.earlierWeeks', { count: earlierWeekCount })}
+              title={getText('plan.earlierWeeks', { count: earlierWeekCount })}
               onPress={() => setChosenWeekIndex(0)}
             />
           )}

@@ -7,7 +7,7 @@ import { formatDistance } from '@/core/format/distance';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type PlanWeek } from '@/core/plan/planWeeks';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
@@ -20,11 +20,9 @@ interface WeekSectionProps extends SessionSelection {
 
 export function WeekSection({ week, isCurrent, ...selection }: WeekSectionProps): ReactElement {
   const units = useAppSelector(selectUnits);
-  const name = translate('common.weekNumber', { number: week.weekIndex + 1 });
+  const name = getText('common.weekNumber', { number: week.weekIndex + 1 });
   const volume =
-    week.sessions.length > 0
-      ? formatDistance(week.distanceM, units, 0)
-      : translate('plan.emptyWeek');
+    week.sessions.length > 0 ? formatDistance(week.distanceM, units, 0) : getText('plan.emptyWeek');
   return (
     <View role="group" aria-label={name} style={styles.section}>
       <SectionHeader
@@ -32,7 +30,7 @@ export function WeekSection({ week, isCurrent, ...selection }: WeekSectionProps)
           <>
             {name}
             <AppText variant="label" color={isCurrent ? colors.accent : colors.textSecondary}>
-              {` · ${translate(`common.phase.${week.phase}`)}`}
+              {` · ${getText(`common.phase.${week.phase}`)}`}
             </AppText>
           </>
         }

@@ -5,7 +5,7 @@ import { FormHeader } from '@/components/screen/FormHeader';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 const DATA_LOCATIONS = [
   { name: 'device', icon: 'phone-portrait' },
@@ -20,15 +20,15 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
       <NavigationBar onExit={navigation.goBack} />
       <ScreenContent>
         <FormHeader
-          title={translate('settings.privacy.title')}
-          subtitle={translate('settings.privacy.subtitle')}
+          title={getText('settings.privacy.title')}
+          subtitle={getText('settings.privacy.subtitle')}
         />
         {DATA_LOCATIONS.map(({ name, icon }) => (
           <Notice
             key={name}
             icon={icon}
-            title={translate(`settings.privacy.${name}.title`)}
-            message={translate(`settings.privacy.${name}.detail`)}
+            title={getText(`settings.privacy.${name}.title`)}
+            message={getText(`settings.privacy.${name}.detail`)}
           />
         ))}
       </ScreenContent>

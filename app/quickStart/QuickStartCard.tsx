@@ -11,7 +11,7 @@ import { estimateWorkout } from '@/core/workout/estimates';
 import { createQuickStartWorkout, type QuickStartKind } from '@/core/workout/quickStart';
 import { getWorkoutTarget } from '@/core/workout/targets';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
@@ -31,22 +31,22 @@ export function QuickStartCard({
   const fiveKSeconds = useAppSelector(selectFiveKSeconds);
   const units = useAppSelector(selectUnits);
   const status = useAppSelector((state) => (canSend ? selectRequestStatus(state, kind) : null));
-  useChangeAnnouncement(status && translate(`watchLink.request.${status}.message`));
+  useChangeAnnouncement(status && getText(`watchLink.request.${status}.message`));
   const workout = createQuickStartWorkout(kind, fiveKSeconds);
   const target = getWorkoutTarget(workout, fiveKSeconds);
   const duration = formatEstimatedDuration(estimateWorkout(workout, fiveKSeconds).durationS);
-  const pace = target ? formatPaceRange(target.range, units) : translate('quickStart.byFeel');
+  const pace = target ? formatPaceRange(target.range, units) : getText('quickStart.byFeel');
 
   return (
     <WorkoutCard
       workout={workout}
       fiveKSeconds={fiveKSeconds}
-      title={translate(`workout.kind.${kind}`)}
+      title={getText(`workout.kind.${kind}`)}
       subtitle={isNarrow ? `${duration}\n${pace}` : joinDetails(duration, pace)}
       trailing={
         status ? (
           <Pill
-            label={translate(`watchLink.request.${status}.pill`)}
+            label={getText(`watchLink.request.${status}.pill`)}
             {...requestStatusStyles[status]}
           />
         ) : (
@@ -58,7 +58,7 @@ export function QuickStartCard({
     >
       {(status === 'queued' || status === 'failed') && (
         <AppText variant="caption" color={colors.warning}>
-          {translate(`watchLink.request.${status}.message`)}
+          {getText(`watchLink.request.${status}.message`)}
         </AppText>
       )}
     </WorkoutCard>

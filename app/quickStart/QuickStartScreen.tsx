@@ -8,7 +8,7 @@ import { ScreenContent } from '@/components/screen/ScreenContent';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { QUICK_START_KINDS } from '@/core/workout/quickStart';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectFiveKSeconds } from '@/store/training/trainingSlice';
 import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
 import { colors } from '@/theme/colors';
@@ -22,25 +22,25 @@ export function QuickStartScreen({ navigation }: RootScreenProps<'QuickStart'>):
       <NavigationBar onExit={navigation.goBack} />
       <ScreenContent>
         <ScreenHeader
-          overline={translate('quickStart.overline')}
-          title={translate('quickStart.title')}
+          overline={getText('quickStart.overline')}
+          title={getText('quickStart.title')}
         />
         {noWatchReason ? (
           <Notice
             icon="watch"
             isWarning={noWatchReason !== 'unsupported'}
-            title={translate(`watchLink.noWatch.${noWatchReason}.title`)}
-            message={translate(`watchLink.noWatch.${noWatchReason}.message`)}
+            title={getText(`watchLink.noWatch.${noWatchReason}.title`)}
+            message={getText(`watchLink.noWatch.${noWatchReason}.message`)}
           />
         ) : (
-          <AppText color={colors.textSecondary}>{translate('quickStart.subtitle')}</AppText>
+          <AppText color={colors.textSecondary}>{getText('quickStart.subtitle')}</AppText>
         )}
         {QUICK_START_KINDS.map((kind) => (
           <QuickStartCard key={kind} kind={kind} canSend={noWatchReason === null} />
         ))}
         {fiveKSeconds === null && (
           <AppText variant="caption" color={colors.textMuted} isCentered>
-            {translate('quickStart.estimate')}
+            {getText('quickStart.estimate')}
           </AppText>
         )}
       </ScreenContent>

@@ -4,17 +4,17 @@ import { AppText } from '@/components/AppText';
 import { TitledCard } from '@/components/TitledCard';
 import { formatDuration } from '@/core/format/duration';
 import { type SpokenCue } from '@/core/runs/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { ExpandableList } from './ExpandableList';
 
 export function CuesCard({ cues }: { cues: SpokenCue[] }): ReactElement {
   return (
-    <TitledCard title={translate('runDetail.cues.title')}>
+    <TitledCard title={getText('runDetail.cues.title')}>
       <ExpandableList
         items={cues}
-        expandTitle={translate('runDetail.cues.showAll', { count: cues.length })}
+        expandTitle={getText('runDetail.cues.showAll', { count: cues.length })}
         renderItem={({ elapsedS, text }) => (
           <View style={styles.cue}>
             <AppText variant="detail" color={colors.textMuted} isTabular style={styles.time}>

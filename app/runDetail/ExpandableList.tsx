@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
 
@@ -39,7 +39,7 @@ export function ExpandableList<Item>({
           style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
           <AppText variant="label" color={colors.accent} isCentered>
-            {isExpanded ? translate('runDetail.showFewer') : expandTitle}
+            {isExpanded ? getText('runDetail.showFewer') : expandTitle}
           </AppText>
         </Pressable>
       )}

@@ -4,7 +4,7 @@ import { LineChart } from '@/components/charts/LineChart';
 import { type CursorReadout } from '@/components/charts/LineChartCursor';
 import { TitledCard } from '@/components/TitledCard';
 import { createHeartRateChart } from '@/core/runs/analysis/charts';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { type SeriesCardProps } from './cardProps';
 import { formatDistanceAndTime } from './formatDistanceAndTime';
@@ -21,22 +21,22 @@ export function HeartRateCard({ run, series, units }: SeriesCardProps): ReactEle
     return {
       value:
         bpm === null
-          ? translate('runDetail.cursor.noHeartRate')
-          : translate('runDetail.heartRate.value', { bpm }),
+          ? getText('runDetail.cursor.noHeartRate')
+          : getText('runDetail.heartRate.value', { bpm }),
       position: formatDistanceAndTime(series[pointIndex], units),
     };
   }
 
   return (
     <TitledCard
-      title={translate('runDetail.heartRate.title')}
-      detail={translate('runDetail.heartRate.max', { bpm: maxBpm })}
+      title={getText('runDetail.heartRate.title')}
+      detail={getText('runDetail.heartRate.max', { bpm: maxBpm })}
     >
       <LineChart
         data={chart}
         color={colors.health}
         getReadout={getReadout}
-        summary={translate('runDetail.heartRate.summary', { averageBpm: run.avgHr, maxBpm })}
+        summary={getText('runDetail.heartRate.summary', { averageBpm: run.avgHr, maxBpm })}
       />
     </TitledCard>
   );

@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 
 const ICONS = {
@@ -14,8 +14,8 @@ export function MissingDataNotice({ type }: { type: keyof typeof ICONS }): React
     <Notice
       icon={ICONS[type]}
       color={colors.textSecondary}
-      title={translate(`runDetail.${type}.missingTitle`)}
-      message={translate(`runDetail.${type}.missingMessage`)}
+      title={getText(`runDetail.${type}.missingTitle`)}
+      message={getText(`runDetail.${type}.missingMessage`)}
     />
   );
 }

@@ -8,7 +8,7 @@ import { formatPace } from '@/core/format/pace';
 import { createPaceChart } from '@/core/runs/analysis/charts';
 import { getBestPace } from '@/core/runs/analysis/series';
 import { getOnTargetFraction, listTargetBands } from '@/core/runs/analysis/targets';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { type SeriesCardProps } from './cardProps';
 import { formatDistanceAndTime } from './formatDistanceAndTime';
@@ -18,7 +18,7 @@ const MIN_HIGHLIGHTED_FRACTION = 0.5;
 function OnTargetPill({ fraction }: { fraction: number }): ReactElement {
   return (
     <Pill
-      label={translate('runDetail.pace.onTarget', { percent: Math.round(fraction * 100) })}
+      label={getText('runDetail.pace.onTarget', { percent: Math.round(fraction * 100) })}
       color={fraction >= MIN_HIGHLIGHTED_FRACTION ? colors.accent : colors.textSecondary}
     />
   );
@@ -33,17 +33,17 @@ export function PaceCard({ run, series, units }: SeriesCardProps): ReactElement 
   function getReadout(pointIndex: number): CursorReadout {
     const pace = series[pointIndex].paceSecondsPerKm;
     return {
-      value: pace === null ? translate('runDetail.cursor.noPace') : formatPace(pace, units),
+      value: pace === null ? getText('runDetail.cursor.noPace') : formatPace(pace, units),
       position: formatDistanceAndTime(series[pointIndex], units),
     };
   }
 
   return (
     <TitledCard
-      title={translate('runDetail.pace.title')}
+      title={getText('runDetail.pace.title')}
       detail={
         onTargetFraction === null ? (
-          translate('runDetail.pace.best', { pace: formatPace(bestPace, units) })
+          getText('runDetail.pace.best', { pace: formatPace(bestPace, units) })
         ) : (
           <OnTargetPill fraction={onTargetFraction} />
         )
@@ -53,7 +53,7 @@ export function PaceCard({ run, series, units }: SeriesCardProps): ReactElement 
         data={chart}
         color={colors.accent}
         getReadout={getReadout}
-        summary={translate('runDetail.pace.summary', {
+        summary={getText('runDetail.pace.summary', {
           averagePace: formatSpokenPace(run.avgPaceS, units),
           bestPace: formatSpokenPace(bestPace, units),
         })}

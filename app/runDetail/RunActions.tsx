@@ -5,7 +5,7 @@ import { formatDate } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type RunSummary } from '@/core/runs/schema';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { exportRun } from '@/store/export/exportThunks';
 import { deleteRun } from '@/store/runs/runThunks';
 
@@ -24,22 +24,22 @@ export function RunActions({ run, onDeleted }: RunActionsProps): ReactElement {
   return (
     <MoreActionsButton
       title={joinDetails(
-        translate(`workout.kind.${run.kind}`),
+        getText(`workout.kind.${run.kind}`),
         formatDate(getLocalDate(run.start), 'shortMonthDay'),
       )}
       actions={[
         {
           icon: 'share',
-          title: translate('runDetail.actions.export'),
-          subtitle: translate('runDetail.actions.exportDetail'),
+          title: getText('runDetail.actions.export'),
+          subtitle: getText('runDetail.actions.exportDetail'),
           onPress: () => dispatch(exportRun(run.id)),
         },
       ]}
-      deleteTitle={translate('runDetail.actions.delete')}
+      deleteTitle={getText('runDetail.actions.delete')}
       deleteDialog={{
-        title: translate('runDetail.deletion.title'),
-        message: translate('runDetail.deletion.message'),
-        confirmTitle: translate('runDetail.deletion.confirm'),
+        title: getText('runDetail.deletion.title'),
+        message: getText('runDetail.deletion.message'),
+        confirmTitle: getText('runDetail.deletion.confirm'),
         onConfirm: confirmDeletion,
       }}
     />

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenContent } from '@/components/screen/ScreenContent';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { type RunRecordState } from './useRunRecord';
 
@@ -16,18 +16,18 @@ export function RunFallback({ state }: { state: RunRecordState }): ReactElement 
         <EmptyState
           icon="trash"
           color={colors.textMuted}
-          title={translate('runDetail.deleted.title')}
-          message={translate('runDetail.deleted.message')}
+          title={getText('runDetail.deleted.title')}
+          message={getText('runDetail.deleted.message')}
         />
       )}
       {state.status === 'failed' && (
         <EmptyState
           icon="alert-circle"
           color={colors.warning}
-          title={translate('runDetail.loadFailed.title')}
-          message={translate('runDetail.loadFailed.message')}
+          title={getText('runDetail.loadFailed.title')}
+          message={getText('runDetail.loadFailed.message')}
         >
-          <Button title={translate('common.retry')} onPress={state.retry} />
+          <Button title={getText('common.retry')} onPress={state.retry} />
         </EmptyState>
       )}
     </ScreenContent>

@@ -9,7 +9,7 @@ import { joinDetails } from '@/core/format/joinDetails';
 import { formatPaceValue } from '@/core/format/pace';
 import { METERS_PER_UNIT, type Units } from '@/core/format/units';
 import { listSplitRows, type SplitRow } from '@/core/runs/analysis/splitRows';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
 import { maxFontScales } from '@/theme/typography';
@@ -22,13 +22,13 @@ function formatSpokenSplit(split: SplitRow, units: Units): string {
   const { splitNumber, distanceM, paceSecondsPerKm, heartRateBpm } = split;
   return compact([
     split.isPartial
-      ? translate('runDetail.splits.partialName', {
+      ? getText('runDetail.splits.partialName', {
           distance: formatSpokenMeasuredDistance(distanceM, units),
         })
-      : translate(`runDetail.splits.name.${units}`, { number: splitNumber }),
+      : getText(`runDetail.splits.name.${units}`, { number: splitNumber }),
     formatSpokenPace(paceSecondsPerKm, units),
-    heartRateBpm !== null && translate('runDetail.splits.heartRate', { bpm: heartRateBpm }),
-    split.isFastest && translate('runDetail.splits.fastest'),
+    heartRateBpm !== null && getText('runDetail.splits.heartRate', { bpm: heartRateBpm }),
+    split.isFastest && getText('runDetail.splits.fastest'),
   ]).join(', ');
 }
 
@@ -82,21 +82,21 @@ function SplitItem({ split, units, hasHeartRateColumn }: SplitItemProps): ReactE
 }
 
 export function SplitsCard({ run, units }: RunCardProps): ReactElement {
-  const title = translate('runDetail.splits.title');
+  const title = getText('runDetail.splits.title');
   if (run.distanceM < METERS_PER_UNIT[units]) {
     return (
       <TitledCard title={title}>
         <AppText variant="detail" color={colors.textMuted}>
-          {translate(`runDetail.splits.underOneSplit.${units}`)}
+          {getText(`runDetail.splits.underOneSplit.${units}`)}
         </AppText>
       </TitledCard>
     );
   }
   const hasHeartRate = run.avgHr !== null;
   const columnNames = joinDetails(
-    translate(`format.unit.${units}`),
-    translate('runDetail.splits.paceColumn'),
-    hasHeartRate ? translate('format.unit.bpm') : null,
+    getText(`format.unit.${units}`),
+    getText('runDetail.splits.paceColumn'),
+    hasHeartRate ? getText('format.unit.bpm') : null,
   );
   return (
     <TitledCard title={title} detail={columnNames}>

@@ -11,7 +11,7 @@ import { getAveragePace } from '@/core/pace/averagePace';
 import { getTargetDeviationS } from '@/core/runs/analysis/targets';
 import { type StepResult } from '@/core/runs/schema';
 import { getStepTarget } from '@/core/workout/targets';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { type RunCardProps } from './cardProps';
@@ -36,7 +36,7 @@ function TargetComparison({ result, units }: StepResultProps): ReactElement | nu
   return (
     <SpacedRow>
       <AppText variant="caption" color={colors.textMuted}>
-        {translate('runDetail.steps.target', { range: getPaceRangeQuantity(target, units).value })}
+        {getText('runDetail.steps.target', { range: getPaceRangeQuantity(target, units).value })}
       </AppText>
       <AppText variant="unit" color={getDeviationColor(deviationS, result)}>
         {formatDeviation(deviationS)}
@@ -65,7 +65,7 @@ function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number 
         <AppText variant="caption" color={colors.textMuted}>
           {joinDetails(
             formatStepTotals(result, units),
-            result.isComplete ? null : translate('runDetail.steps.endedEarly'),
+            result.isComplete ? null : getText('runDetail.steps.endedEarly'),
           )}
         </AppText>
       </View>
@@ -75,10 +75,10 @@ function StepItem({ run, stepIndex, units }: RunCardProps & { stepIndex: number 
 
 export function StepsCard({ run, units }: RunCardProps): ReactElement {
   return (
-    <TitledCard title={translate('runDetail.steps.title')}>
+    <TitledCard title={getText('runDetail.steps.title')}>
       <ExpandableList
         items={run.stepResults}
-        expandTitle={translate('runDetail.steps.showAll', { count: run.stepResults.length })}
+        expandTitle={getText('runDetail.steps.showAll', { count: run.stepResults.length })}
         renderItem={(_result, index) => <StepItem run={run} stepIndex={index} units={units} />}
       />
     </TitledCard>

@@ -12,7 +12,7 @@ import { type Units } from '@/core/format/units';
 import { getDurationWithoutGpsS } from '@/core/runs/analysis/continuousSegments';
 import { hasRoute } from '@/core/runs/analysis/routeGeometry';
 import { type RunSummary } from '@/core/runs/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { type RunCardProps } from './cardProps';
@@ -21,15 +21,15 @@ const MIN_REPORTED_GPS_LOSS_S = 60;
 
 function listStats({ durationS, avgPaceS, avgHr }: RunSummary, units: Units): Stat[] {
   return compact([
-    { label: translate('runDetail.stats.time'), value: formatDuration(durationS) },
+    { label: getText('runDetail.stats.time'), value: formatDuration(durationS) },
     avgPaceS !== null && {
-      label: translate('runDetail.stats.averagePace'),
+      label: getText('runDetail.stats.averagePace'),
       ...getPaceQuantity(avgPaceS, units),
     },
     avgHr !== null && {
-      label: translate('runDetail.stats.averageHeartRate'),
+      label: getText('runDetail.stats.averageHeartRate'),
       value: String(avgHr),
-      unit: translate('format.unit.bpm'),
+      unit: getText('format.unit.bpm'),
     },
   ]);
 }
@@ -57,7 +57,7 @@ export function TotalsCard({
       {run.pauses.length > 0 && (
         <Footnote
           icon="pause-circle"
-          text={translate('runDetail.stats.pauses', {
+          text={getText('runDetail.stats.pauses', {
             count: run.pauses.length,
             duration: formatDuration(sumBy(run.pauses, (pause) => pause.durationS)),
           })}
@@ -66,11 +66,11 @@ export function TotalsCard({
       {gpsLossS >= MIN_REPORTED_GPS_LOSS_S && (
         <Footnote
           icon="navigate-circle"
-          text={translate('runDetail.stats.gpsLoss', { duration: formatDuration(gpsLossS) })}
+          text={getText('runDetail.stats.gpsLoss', { duration: formatDuration(gpsLossS) })}
         />
       )}
       {run.avgPaceS === null && (
-        <Footnote icon="information-circle" text={translate('runDetail.stats.noDistance')} />
+        <Footnote icon="information-circle" text={getText('runDetail.stats.noDistance')} />
       )}
     </Card>
   );

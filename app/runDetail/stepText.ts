@@ -4,7 +4,7 @@ import { joinDetails } from '@/core/format/joinDetails';
 import { METERS_PER_UNIT, type Units } from '@/core/format/units';
 import { type RunRecord, type StepResult } from '@/core/runs/schema';
 import { formatStepAmount, getStepName } from '@/core/workout/describeStep';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 /** Numbers a repeat as "Run 2", without a total: a run that ended early lacks its later steps. */
 export function formatStepName({ kind, stepResults }: RunRecord, stepIndex: number): string {
@@ -12,7 +12,7 @@ export function formatStepName({ kind, stepResults }: RunRecord, stepIndex: numb
   const name = getStepName(result.step, kind);
   const repeats = stepResults.filter(({ step }) => step.type === 'run');
   return repeats.length > 1 && repeats.includes(result)
-    ? translate('runDetail.steps.repeat', { name, number: repeats.indexOf(result) + 1 })
+    ? getText('runDetail.steps.repeat', { name, number: repeats.indexOf(result) + 1 })
     : name;
 }
 
@@ -33,7 +33,7 @@ export function formatStepTotals(result: StepResult, units: Units): string {
 }
 
 export function formatDeviation(deviationS: number): string {
-  if (deviationS === 0) return translate('runDetail.steps.onTarget');
+  if (deviationS === 0) return getText('runDetail.steps.onTarget');
   const duration = formatDurationWithUnits(Math.abs(deviationS));
-  return translate(`runDetail.steps.${deviationS > 0 ? 'slow' : 'fast'}`, { duration });
+  return getText(`runDetail.steps.${deviationS > 0 ? 'slow' : 'fast'}`, { duration });
 }

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { useRunExport } from '@/hooks/useRunExport';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 export function ExportButton(): ReactElement {
   const { isExporting, startExport } = useRunExport();
@@ -9,7 +9,7 @@ export function ExportButton(): ReactElement {
   return (
     <IconButton
       icon={isExporting ? 'hourglass-outline' : 'share-outline'}
-      label={translate('runs.exportAll')}
+      label={getText('runs.exportAll')}
       isDisabled={isExporting}
       onPress={startExport}
     />

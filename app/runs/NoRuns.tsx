@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectIsRestoring } from '@/store/health/healthSlice';
 
 export function NoRuns(): ReactElement {
@@ -14,11 +14,11 @@ export function NoRuns(): ReactElement {
   return (
     <EmptyState
       icon="footsteps"
-      title={translate('runs.empty.title')}
-      message={translate('runs.empty.message')}
+      title={getText('runs.empty.title')}
+      message={getText('runs.empty.message')}
     >
       <Button
-        title={translate('runs.empty.action')}
+        title={getText('runs.empty.action')}
         variant="secondary"
         onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
       />

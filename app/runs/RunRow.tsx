@@ -15,7 +15,7 @@ import { joinDetails } from '@/core/format/joinDetails';
 import { formatPace } from '@/core/format/pace';
 import { type Units } from '@/core/format/units';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type StoredRun } from '@/store/runs/runQueries';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
@@ -29,12 +29,12 @@ interface RunRowProps {
 }
 
 function describeRun(run: StoredRun, units: Units): string {
-  return translate('runs.rowLabel', {
-    kind: translate(`workout.kind.${run.kind}`),
+  return getText('runs.rowLabel', {
+    kind: getText(`workout.kind.${run.kind}`),
     date: formatDate(getLocalDate(run.start), 'weekdayMonthDay'),
     distance: formatSpokenMeasuredDistance(run.distanceM, units),
     duration: formatSpokenDuration(run.durationS),
-    pace: run.avgPaceS === null ? translate('runs.noPace') : formatSpokenPace(run.avgPaceS, units),
+    pace: run.avgPaceS === null ? getText('runs.noPace') : formatSpokenPace(run.avgPaceS, units),
     effort: run.effort,
   });
 }
@@ -51,7 +51,7 @@ export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement
       leading={<RouteThumbnail run={run} />}
       title={joinDetails(
         formatMeasuredDistance(run.distanceM, units),
-        translate(`workout.kind.${run.kind}`),
+        getText(`workout.kind.${run.kind}`),
       )}
       subtitle={isNarrow ? `${date}\n${timeAndPace}` : joinDetails(date, timeAndPace)}
       trailing={
@@ -60,7 +60,7 @@ export function RunRow({ run, isSelected, onSelect }: RunRowProps): ReactElement
             {run.effort}
           </AppText>
           <AppText variant="axis" color={colors.textMuted} isCentered>
-            {translate('runs.effort')}
+            {getText('runs.effort')}
           </AppText>
         </View>
       }

@@ -5,7 +5,7 @@ import { RestoreNotice } from '@/app/health/RestoreNotice';
 import { PaceUpdateNotice } from '@/app/paceUpdate/PaceUpdateNotice';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectRunStatistics } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { spacing } from '@/theme/spacing';
@@ -20,8 +20,8 @@ export function RunsHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <ScreenHeader
-        overline={hasRuns ? formatRunTotal(allTimeTotal, units, 0) : translate('runs.overline')}
-        title={translate('common.tab.Runs')}
+        overline={hasRuns ? formatRunTotal(allTimeTotal, units, 0) : getText('runs.overline')}
+        title={getText('common.tab.Runs')}
       >
         {hasRuns && <ExportButton />}
       </ScreenHeader>

@@ -4,7 +4,7 @@ import { StatRow } from '@/components/StatRow';
 import { getDistanceQuantity } from '@/core/format/distance';
 import { formatMinutesAndSeconds } from '@/core/format/duration';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectRunStatistics } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { WeeklyDistanceChart } from './WeeklyDistanceChart';
@@ -15,15 +15,15 @@ export function StatisticsCard(): ReactElement {
   const currentWeek = recentWeeks[recentWeeks.length - 1];
   const bestFiveK =
     bestFiveKSeconds === null
-      ? translate('format.noPace')
+      ? getText('format.noPace')
       : formatMinutesAndSeconds(bestFiveKSeconds);
   const stats = [
-    { label: translate('runs.thisWeek'), ...getDistanceQuantity(currentWeek.distanceM, units) },
-    { label: translate('runs.bestFiveK'), value: bestFiveK },
+    { label: getText('runs.thisWeek'), ...getDistanceQuantity(currentWeek.distanceM, units) },
+    { label: getText('runs.bestFiveK'), value: bestFiveK },
     {
-      label: translate('runs.streak'),
+      label: getText('runs.streak'),
       value: String(streakWeekCount),
-      unit: translate('runs.streakUnit', { count: streakWeekCount }),
+      unit: getText('runs.streakUnit', { count: streakWeekCount }),
     },
   ];
   return (

@@ -6,7 +6,7 @@ import { SpacedRow } from '@/components/SpacedRow';
 import { formatDate } from '@/core/format/date';
 import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
 import { type Units } from '@/core/format/units';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type WeekDistance } from '@/store/runs/runStatistics';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
@@ -24,7 +24,7 @@ interface WeeklyDistanceChartProps {
 export function WeeklyDistanceChart({ weeks, units }: WeeklyDistanceChartProps): ReactElement {
   const distancesM = weeks.map((week) => week.distanceM);
   const maxDistanceM = Math.max(MIN_AXIS_DISTANCE_M, ...distancesM);
-  const label = translate('runs.chartLabel', {
+  const label = getText('runs.chartLabel', {
     weekCount: weeks.length,
     distances: distancesM.map((distanceM) => formatDistance(distanceM, units, 0)).join(', '),
   });
@@ -53,7 +53,7 @@ export function WeeklyDistanceChart({ weeks, units }: WeeklyDistanceChartProps):
           {formatDate(weeks[0].startDate, 'shortMonthDay')}
         </AppText>
         <AppText variant="axis" color={colors.textMuted}>
-          {translate('runs.thisWeek')}
+          {getText('runs.thisWeek')}
         </AppText>
       </SpacedRow>
     </View>

@@ -6,7 +6,7 @@ import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { getLocalDate, getLocalTime, type Timestamp } from '@/core/calendar/timestamp';
 import { formatDate, formatTimeOfDay } from '@/core/format/date';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectLastSyncAt, selectSyncStatus } from '@/store/sync/syncSlice';
 import { colors } from '@/theme/colors';
@@ -16,7 +16,7 @@ const STATUS_COLORS = { synced: colors.accent, syncing: colors.textSecondary };
 
 function formatLastSync(lastSyncAt: Timestamp, today: CalendarDate): string {
   const date = getLocalDate(lastSyncAt);
-  return translate(date === today ? 'sync.lastSyncToday' : 'sync.lastSyncEarlier', {
+  return getText(date === today ? 'sync.lastSyncToday' : 'sync.lastSyncEarlier', {
     date: formatDate(date, 'shortMonthDay'),
     time: formatTimeOfDay(getLocalTime(lastSyncAt)),
   });
@@ -35,11 +35,11 @@ export function CloudStatusRow(): ReactElement {
       <ListRow
         accessible
         leading={<IconTile icon="cloud" />}
-        title={translate('sync.title')}
-        subtitle={hasProblem || !lastSyncText ? translate(`sync.${status}.summary`) : lastSyncText}
+        title={getText('sync.title')}
+        subtitle={hasProblem || !lastSyncText ? getText(`sync.${status}.summary`) : lastSyncText}
         trailing={
           <Pill
-            label={translate(`sync.${status}.label`)}
+            label={getText(`sync.${status}.label`)}
             color={hasProblem ? colors.warning : STATUS_COLORS[status]}
           />
         }

@@ -4,7 +4,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import { Pill } from '@/components/Pill';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectHealthPermission } from '@/store/permissions/permissionsSlice';
 import { selectWatchStatus, type WatchStatus } from '@/store/watch/selectWatchStatus';
 import { colors } from '@/theme/colors';
@@ -26,15 +26,15 @@ export function ConnectionsSection(): ReactElement {
   const healthStatus = hasHealthAccess ? 'on' : 'off';
   return (
     <>
-      <SettingsSection title={translate('settings.connections.title')}>
+      <SettingsSection title={getText('settings.connections.title')}>
         <ListRow
           accessible
           leading={<IconTile icon="watch" />}
-          title={translate('settings.connections.watch')}
-          subtitle={translate(`settings.connections.watchStatus.${watchStatus}.detail`)}
+          title={getText('settings.connections.watch')}
+          subtitle={getText(`settings.connections.watchStatus.${watchStatus}.detail`)}
           trailing={
             <Pill
-              label={translate(`settings.connections.watchStatus.${watchStatus}.pill`)}
+              label={getText(`settings.connections.watchStatus.${watchStatus}.pill`)}
               color={WATCH_STATUS_COLORS[watchStatus]}
             />
           }
@@ -42,11 +42,11 @@ export function ConnectionsSection(): ReactElement {
         <ListRow
           accessible
           leading={<IconTile icon="heart" />}
-          title={translate('settings.connections.health')}
-          subtitle={translate(`settings.connections.healthStatus.${healthStatus}.detail`)}
+          title={getText('settings.connections.health')}
+          subtitle={getText(`settings.connections.healthStatus.${healthStatus}.detail`)}
           trailing={
             <Pill
-              label={translate(`settings.connections.healthStatus.${healthStatus}.pill`)}
+              label={getText(`settings.connections.healthStatus.${healthStatus}.pill`)}
               color={hasHealthAccess ? colors.accent : colors.warning}
             />
           }

@@ -7,7 +7,7 @@ import { Toggle } from '@/components/Toggle';
 import { getSampleCueText } from '@/core/cues/previewCues';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useSpeechPlayback } from '@/hooks/useSpeechPlayback';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { updateCueSettings } from '@/store/training/settingsThunks';
 import { selectSettings } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
@@ -29,16 +29,16 @@ export function CuesSection(): ReactElement {
   const sampleTexts = CUE_ROWS.map(({ setting }) => getSampleCueText(setting, units));
 
   return (
-    <SettingsSection title={translate('settings.cues.title')}>
+    <SettingsSection title={getText('settings.cues.title')}>
       {CUE_ROWS.map(({ setting, icon }, index) => {
-        const title = translate(`settings.cues.${setting}.title`);
+        const title = getText(`settings.cues.${setting}.title`);
         const text = sampleTexts[index];
         return (
           <ListRow
             key={setting}
             leading={
               <SpringPressable
-                aria-label={translate('settings.cues.playSample', { title })}
+                aria-label={getText('settings.cues.playSample', { title })}
                 hitSlop={spacing.sm}
                 onPress={() => startPlayback([text])}
               >
@@ -48,8 +48,8 @@ export function CuesSection(): ReactElement {
             title={title}
             subtitle={
               text === activeText
-                ? translate('common.quotation', { text })
-                : translate(`settings.cues.${setting}.detail`)
+                ? getText('common.quotation', { text })
+                : getText(`settings.cues.${setting}.detail`)
             }
             trailing={
               <Toggle
@@ -63,8 +63,8 @@ export function CuesSection(): ReactElement {
       })}
       <ListRow
         leading={<IconTile icon="volume-high" />}
-        title={translate('settings.cues.test')}
-        subtitle={translate('settings.cues.testDetail')}
+        title={getText('settings.cues.test')}
+        subtitle={getText('settings.cues.testDetail')}
         trailing={
           <Icon
             name={activeText === null ? 'play-circle' : 'stop-circle'}

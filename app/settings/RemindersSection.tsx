@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Toggle } from '@/components/Toggle';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectNotificationPermission } from '@/store/permissions/permissionsSlice';
 import { requestPermission } from '@/store/permissions/permissionThunks';
 import { attemptAction } from '@/store/toast/attemptAction';
@@ -30,13 +30,13 @@ export function RemindersSection(): ReactElement {
 
   return (
     <>
-      <SettingsSection title={translate('settings.reminders.title')}>
+      <SettingsSection title={getText('settings.reminders.title')}>
         <ListRow
           leading={<IconTile icon="notifications" />}
-          title={translate('settings.reminders.toggle')}
+          title={getText('settings.reminders.toggle')}
           trailing={
             <Toggle
-              label={translate('settings.reminders.title')}
+              label={getText('settings.reminders.title')}
               isOn={isOn}
               onChange={toggleReminders}
             />
@@ -45,10 +45,10 @@ export function RemindersSection(): ReactElement {
         {isOn && (
           <ListRow
             leading={<IconTile icon="time" />}
-            title={translate('settings.reminders.time')}
+            title={getText('settings.reminders.time')}
             trailing={
               <TimePicker
-                label={translate('settings.reminders.time')}
+                label={getText('settings.reminders.time')}
                 value={reminderTime}
                 onChange={(time) => dispatch(updateSettings({ reminderTime: time }))}
               />
@@ -60,12 +60,12 @@ export function RemindersSection(): ReactElement {
         <Notice
           isWarning
           icon="notifications-off"
-          title={translate('settings.reminders.deniedTitle')}
-          message={translate('settings.reminders.deniedMessage')}
+          title={getText('settings.reminders.deniedTitle')}
+          message={getText('settings.reminders.deniedMessage')}
         >
           <Button
             variant="secondary"
-            title={translate('settings.reminders.openSettings')}
+            title={getText('settings.reminders.openSettings')}
             onPress={() => toggleReminders(true)}
           />
         </Notice>

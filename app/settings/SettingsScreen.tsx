@@ -5,7 +5,7 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useServices } from '@/hooks/useServices';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { useWindowLayout } from '@/theme/useWindowLayout';
@@ -22,10 +22,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen hasTabBar>
       <ScreenContent>
-        <ScreenHeader
-          overline={translate('common.appName')}
-          title={translate('common.tab.Settings')}
-        />
+        <ScreenHeader overline={getText('common.appName')} title={getText('common.tab.Settings')} />
         <View style={[styles.columns, isWide && styles.row]}>
           <View style={columnStyle}>
             <TrainingSection />
@@ -38,7 +35,7 @@ export function SettingsScreen(): ReactElement {
           </View>
         </View>
         <AppText variant="caption" color={colors.textMuted} isCentered>
-          {translate('settings.data.version', { version: system.appVersion })}
+          {getText('settings.data.version', { version: system.appVersion })}
         </AppText>
       </ScreenContent>
     </Screen>

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ConfirmationDialog } from '@/components/overlay/ConfirmationDialog';
 import { Sheet } from '@/components/overlay/Sheet';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { accountConfirmed, type SyncStatus } from '@/store/sync/syncSlice';
 import { colors } from '@/theme/colors';
 
@@ -22,15 +22,15 @@ export function SyncProblemOverlay({
   onDismiss,
 }: SyncProblemOverlayProps): ReactElement {
   const dispatch = useAppDispatch();
-  const title = translate(`sync.${problem}.title`);
-  const advice = translate(`sync.${problem}.advice`);
+  const title = getText(`sync.${problem}.title`);
+  const advice = getText(`sync.${problem}.advice`);
   if (problem === 'accountChanged') {
     return (
       <ConfirmationDialog
         icon="cloud-upload"
         title={title}
         message={advice}
-        confirmTitle={translate('sync.accountChanged.confirm')}
+        confirmTitle={getText('sync.accountChanged.confirm')}
         onConfirm={() => dispatch(accountConfirmed())}
         onDismiss={onDismiss}
       />
@@ -40,7 +40,7 @@ export function SyncProblemOverlay({
     <Sheet
       title={title}
       onDismiss={onDismiss}
-      footer={<Button title={translate('common.close')} variant="secondary" onPress={onDismiss} />}
+      footer={<Button title={getText('common.close')} variant="secondary" onPress={onDismiss} />}
     >
       <AppText color={colors.textSecondary} isCentered>
         {advice}

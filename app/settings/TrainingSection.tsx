@@ -10,16 +10,16 @@ import { formatMinutesAndSeconds } from '@/core/format/duration';
 import { UNITS } from '@/core/format/units';
 import { type PaceProfile } from '@/core/pace/schema';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { updateSettings } from '@/store/training/settingsThunks';
 import { selectPaceProfile, selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { SettingsSection } from './SettingsSection';
 
 function describeSource(profile: PaceProfile | null): string {
-  if (profile === null) return translate('settings.training.noFiveKTime');
+  if (profile === null) return getText('settings.training.noFiveKTime');
   const date = formatDate(getLocalDate(profile.updatedAt), 'shortMonthDay');
-  return translate(`settings.training.fiveKSource.${profile.source}`, { date });
+  return getText(`settings.training.fiveKSource.${profile.source}`, { date });
 }
 
 export function TrainingSection(): ReactElement {
@@ -28,10 +28,10 @@ export function TrainingSection(): ReactElement {
   const profile = useAppSelector(selectPaceProfile);
   const selectedUnits = useAppSelector(selectUnits);
   return (
-    <SettingsSection title={translate('settings.training.title')}>
+    <SettingsSection title={getText('settings.training.title')}>
       <ListRow
         leading={<IconTile icon="stopwatch" />}
-        title={translate('fiveKTime.fieldLabel')}
+        title={getText('fiveKTime.fieldLabel')}
         subtitle={describeSource(profile)}
         trailing={
           profile && (
@@ -45,15 +45,15 @@ export function TrainingSection(): ReactElement {
       />
       <ListRow
         leading={<IconTile icon="resize" />}
-        title={translate('settings.training.units')}
+        title={getText('settings.training.units')}
         trailing={
           <ChoiceGroup
             isCompact
-            label={translate('settings.training.units')}
+            label={getText('settings.training.units')}
             choices={UNITS.map((units) => ({
               value: units,
-              title: translate(`format.unit.${units}`),
-              label: translate(`settings.training.unitName.${units}`),
+              title: getText(`format.unit.${units}`),
+              label: getText(`settings.training.unitName.${units}`),
             }))}
             selectedValue={selectedUnits}
             onSelect={(units) => dispatch(updateSettings({ units }))}

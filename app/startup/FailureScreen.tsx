@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 
 const FAILURE_ICONS = { storageError: 'file-tray-full', crash: 'bandage' } as const;
@@ -20,10 +20,10 @@ export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactEl
         <EmptyState
           icon={FAILURE_ICONS[failure]}
           color={colors.warning}
-          title={translate(`startup.${failure}.title`)}
-          message={translate(`startup.${failure}.message`)}
+          title={getText(`startup.${failure}.title`)}
+          message={getText(`startup.${failure}.message`)}
         >
-          <Button title={translate('common.retry')} onPress={onRetry} />
+          <Button title={getText('common.retry')} onPress={onRetry} />
         </EmptyState>
       </ScreenContent>
     </Screen>

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LogoMark } from '@/components/LogoMark';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 /** Matches the native launch screen, which it replaces while the stored data loads. */
 export function SplashScreen(): ReactElement {
@@ -9,7 +9,7 @@ export function SplashScreen(): ReactElement {
     <View
       accessible
       role="progressbar"
-      aria-label={translate('common.loading')}
+      aria-label={getText('common.loading')}
       style={styles.screen}
     >
       <LogoMark size={120} />

@@ -7,7 +7,7 @@ import { findRecentMiss } from '@/core/plan/findRecentMiss';
 import { getRestDayPurpose } from '@/core/plan/restPurpose';
 import { type Program } from '@/core/plan/schema';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectShouldOfferRebuild } from '@/store/training/planSelectors';
 import { sessionStatusStyles } from '@/theme/sessionStatuses';
 import { DoneCard } from './DoneCard';
@@ -55,10 +55,10 @@ export function DayOverview({ program, today, onSelectSession }: DayOverviewProp
       {missedSession && session?.kind !== 'race' && (
         <Notice
           {...sessionStatusStyles.missed}
-          title={translate('today.missed.title', {
+          title={getText('today.missed.title', {
             weekday: formatDate(missedSession.date, 'weekday'),
           })}
-          message={translate('workoutDetail.status.missed')}
+          message={getText('workoutDetail.status.missed')}
           onPress={() => onSelectSession(missedSession.id)}
         />
       )}

@@ -4,7 +4,7 @@ import { Purpose } from '@/components/workout/Purpose';
 import { type Session } from '@/core/plan/schema';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { CardTitle } from './CardTitle';
@@ -15,11 +15,11 @@ export function DoneCard({ session }: { session: Session }): ReactElement {
   return (
     <Card gradientColor={colors.accent}>
       <CardTitle
-        title={translate('today.done.title')}
+        title={getText('today.done.title')}
         subtitle={getWorkoutName(session, units)}
         icon="checkmark-circle"
       />
-      <Purpose title={translate('today.purposeTitle')} text={session.purpose} />
+      <Purpose title={getText('today.purposeTitle')} text={session.purpose} />
       <RunResult runId={session.runId} />
     </Card>
   );

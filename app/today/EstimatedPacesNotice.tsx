@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { useRootNavigation } from '@/app/navigation/routes';
 import { Notice } from '@/components/Notice';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectPendingPaceUpdate } from '@/store/paceUpdate/paceUpdateSlice';
 import { selectFiveKSeconds } from '@/store/training/trainingSlice';
 
@@ -16,8 +16,8 @@ export function EstimatedPacesNotice(): ReactElement | null {
   return (
     <Notice
       icon="stopwatch"
-      title={translate('today.estimatedPaces.title')}
-      message={translate('today.estimatedPaces.message')}
+      title={getText('today.estimatedPaces.title')}
+      message={getText('today.estimatedPaces.message')}
       onPress={() => navigation.navigate('FiveKTime')}
     />
   );

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { type Program } from '@/core/plan/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { CardTitle } from './CardTitle';
 import { RunResult } from './RunResult';
@@ -18,19 +18,19 @@ export function FinishedCard({ program: { goal, plan } }: { program: Program }):
   return (
     <Card gradientColor={colors.accent}>
       <CardTitle
-        title={translate(`today.finished.${outcome}Title`, {
-          goal: translate(`common.goalInSentence.${goal.type}`),
+        title={getText(`today.finished.${outcome}Title`, {
+          goal: getText(`common.goalInSentence.${goal.type}`),
         })}
         icon={outcome === 'raced' ? 'trophy' : 'flag'}
       />
-      <AppText>{translate(`today.finished.${outcome}Message`)}</AppText>
+      <AppText>{getText(`today.finished.${outcome}Message`)}</AppText>
       <RunResult runId={race?.runId ?? null} />
       <Button
-        title={translate('common.setNewGoal')}
+        title={getText('common.setNewGoal')}
         onPress={() => navigation.navigate('GoalSetup')}
       />
       {race && outcome === 'unraced' && (
-        <MarkDoneButton sessionId={race.id} title={translate('today.finished.markRace')} />
+        <MarkDoneButton sessionId={race.id} title={getText('today.finished.markRace')} />
       )}
     </Card>
   );

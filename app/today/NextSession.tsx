@@ -7,7 +7,7 @@ import { joinDetails } from '@/core/format/joinDetails';
 import { type Session } from '@/core/plan/schema';
 import { formatWorkoutTotals, getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
@@ -24,7 +24,7 @@ export function NextSession({
   const units = useAppSelector(selectUnits);
   return (
     <>
-      <SectionHeader title={translate('today.nextUp')} />
+      <SectionHeader title={getText('today.nextUp')} />
       <WorkoutCard
         workout={session}
         fiveKSeconds={fiveKSeconds}

@@ -12,7 +12,7 @@ import {
   type QuickStartKind,
 } from '@/core/workout/quickStart';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectFiveKSeconds } from '@/store/training/trainingSlice';
 import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
@@ -33,10 +33,10 @@ export function QuickStartStrip(): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeader
-        title={translate('quickStart.title')}
+        title={getText('quickStart.title')}
         detail={
           <TextButton
-            title={translate('quickStart.seeAll')}
+            title={getText('quickStart.seeAll')}
             onPress={() => navigation.navigate('QuickStart')}
           />
         }
@@ -50,7 +50,7 @@ export function QuickStartStrip(): ReactElement {
         {QUICK_START_KINDS.map((kind) => (
           <Card key={kind} onPress={() => startWorkout(kind)} style={styles.card}>
             <KindTile kind={kind} />
-            <AppText variant="label">{translate(`workout.kind.${kind}`)}</AppText>
+            <AppText variant="label">{getText(`workout.kind.${kind}`)}</AppText>
           </Card>
         ))}
       </ScrollView>

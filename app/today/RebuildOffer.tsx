@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { acceptRebuildOffer, dismissRebuildOffer } from '@/store/training/planThunks';
 
 export function RebuildOffer(): ReactElement {
@@ -10,16 +10,16 @@ export function RebuildOffer(): ReactElement {
   return (
     <Notice
       icon="refresh"
-      title={translate('today.longBreak.title')}
-      message={translate('today.longBreak.message')}
+      title={getText('today.longBreak.title')}
+      message={getText('today.longBreak.message')}
     >
       <Button
-        title={translate('today.longBreak.rebuild')}
+        title={getText('today.longBreak.rebuild')}
         onPress={() => dispatch(acceptRebuildOffer())}
       />
       <Button
         variant="secondary"
-        title={translate('today.longBreak.keep')}
+        title={getText('today.longBreak.keep')}
         onPress={() => dispatch(dismissRebuildOffer())}
       />
     </Notice>

@@ -6,7 +6,7 @@ import { getMeasuredDistanceQuantity } from '@/core/format/distance';
 import { formatDuration } from '@/core/format/duration';
 import { getPaceQuantity } from '@/core/format/pace';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectRunById } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
 
@@ -21,17 +21,17 @@ export function RunResult({ runId }: { runId: string | null }): ReactElement | n
       <StatRow
         stats={[
           {
-            label: translate('today.done.distance'),
+            label: getText('today.done.distance'),
             ...getMeasuredDistanceQuantity(run.distanceM, units),
           },
-          { label: translate('today.done.time'), value: formatDuration(run.durationS) },
-          { label: translate('today.done.pace'), ...getPaceQuantity(run.avgPaceS, units) },
+          { label: getText('today.done.time'), value: formatDuration(run.durationS) },
+          { label: getText('today.done.pace'), ...getPaceQuantity(run.avgPaceS, units) },
         ]}
       />
       <Button
         variant="secondary"
         icon="map-outline"
-        title={translate('today.done.openRun')}
+        title={getText('today.done.openRun')}
         onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
       />
     </>

@@ -14,7 +14,7 @@ import { type Session } from '@/core/plan/schema';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { formatWorkoutOutline } from '@/core/workout/formatWorkoutOutline';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnits } from '@/store/training/trainingSlice';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
@@ -31,7 +31,7 @@ export function SessionCard({
   return (
     <Card gradientColor={workoutKindStyles[session.kind].color}>
       <SpringPressable
-        accessibilityHint={translate('today.openDetail')}
+        accessibilityHint={getText('today.openDetail')}
         onPress={onOpen}
         style={styles.summary}
       >
@@ -40,8 +40,8 @@ export function SessionCard({
           <View style={styles.week}>
             <AppText variant="caption" color={colors.textSecondary}>
               {joinDetails(
-                translate('common.weekNumber', { number: session.weekIndex + 1 }),
-                translate(`common.phase.${session.phase}`),
+                getText('common.weekNumber', { number: session.weekIndex + 1 }),
+                getText(`common.phase.${session.phase}`),
               )}
             </AppText>
             <Icon name="chevron-forward" size={16} color={colors.textSecondary} />
@@ -55,7 +55,7 @@ export function SessionCard({
         </View>
         <WorkoutOverview workout={session} chartHeight={52} />
       </SpringPressable>
-      <Purpose title={translate('today.purposeTitle')} text={session.purpose} />
+      <Purpose title={getText('today.purposeTitle')} text={session.purpose} />
       <StartSessionButton session={session} />
     </Card>
   );

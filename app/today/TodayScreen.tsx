@@ -11,7 +11,7 @@ import { SplitLayout } from '@/components/screen/SplitLayout';
 import { formatDate } from '@/core/format/date';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useDetailSelection } from '@/hooks/useDetailSelection';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectUpcomingSessionId } from '@/store/training/planSelectors';
 import { selectProgram } from '@/store/training/trainingSlice';
@@ -38,7 +38,7 @@ export function TodayScreen(): ReactElement {
         <ScreenContent>
           <ScreenHeader
             overline={formatDate(today, 'weekdayShortMonthDay')}
-            title={translate('common.tab.Today')}
+            title={getText('common.tab.Today')}
           >
             {program && <WatchStatusPill />}
           </ScreenHeader>
@@ -55,11 +55,11 @@ export function TodayScreen(): ReactElement {
           ) : (
             <EmptyState
               icon="flag"
-              title={translate('today.noGoal.title')}
-              message={translate('today.noGoal.message')}
+              title={getText('today.noGoal.title')}
+              message={getText('today.noGoal.message')}
             >
               <Button
-                title={translate('common.setGoal')}
+                title={getText('common.setGoal')}
                 onPress={() => navigation.navigate('GoalSetup')}
               />
             </EmptyState>

@@ -7,7 +7,7 @@ import { getLocalDate } from '@/core/calendar/timestamp';
 import { formatMeasuredDistance } from '@/core/format/distance';
 import { type Session } from '@/core/plan/schema';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectUnlinkedRuns } from '@/store/training/planSelectors';
 import { markSessionDone } from '@/store/training/sessionThunks';
 import { selectUnits } from '@/store/training/trainingSlice';
@@ -35,17 +35,17 @@ export function UnplannedRunNotice({
     <Notice
       icon={workoutKindStyles[run.kind].icon}
       color={workoutKindStyles[run.kind].color}
-      title={translate('today.unplannedRun.title', {
+      title={getText('today.unplannedRun.title', {
         distance: formatMeasuredDistance(run.distanceM, units),
       })}
-      message={translate(`today.unplannedRun.${session ? 'withSession' : 'withoutSession'}`)}
+      message={getText(`today.unplannedRun.${session ? 'withSession' : 'withoutSession'}`)}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
       {session ? (
         <Button
           variant="secondary"
           icon="checkmark-circle-outline"
-          title={translate('today.unplannedRun.count')}
+          title={getText('today.unplannedRun.count')}
           onPress={() => dispatch(markSessionDone(session.id, run.id))}
         />
       ) : undefined}

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { Pill } from '@/components/Pill';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectWatchStatus } from '@/store/watch/selectWatchStatus';
 import { colors } from '@/theme/colors';
 
@@ -15,5 +15,5 @@ const STATUS_STYLES = {
 export function WatchStatusPill(): ReactElement | null {
   const status = useAppSelector(selectWatchStatus);
   if (status === 'unsupported') return null;
-  return <Pill label={translate(`watchLink.statusPill.${status}`)} {...STATUS_STYLES[status]} />;
+  return <Pill label={getText(`watchLink.statusPill.${status}`)} {...STATUS_STYLES[status]} />;
 }

@@ -16,7 +16,7 @@ import { formatDate, formatWeekdayInitial } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type Plan, type Session } from '@/core/plan/schema';
 import { getSessionStatus } from '@/core/plan/sessionStatus';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { sessionStatusStyles } from '@/theme/sessionStatuses';
 import { spacing } from '@/theme/spacing';
@@ -37,10 +37,10 @@ function SessionMarker({
 }
 
 function describeDay(session: Session | undefined, today: CalendarDate): string {
-  if (!session) return translate('today.restDay');
+  if (!session) return getText('today.restDay');
   return joinDetails(
-    translate(`workout.kind.${session.kind}`),
-    translate(`common.status.${getSessionStatus(session, today)}`),
+    getText(`workout.kind.${session.kind}`),
+    getText(`common.status.${getSessionStatus(session, today)}`),
   );
 }
 

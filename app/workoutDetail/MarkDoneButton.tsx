@@ -6,7 +6,7 @@ import { formatRelativeDate } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
 import { formatRunTotals } from '@/core/runs/formatRunTotals';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectUnlinkedRuns } from '@/store/training/planSelectors';
 import { markSessionDone } from '@/store/training/sessionThunks';
@@ -32,7 +32,7 @@ export function MarkDoneButton({
   const runActions = runs.slice(0, MAX_RUN_CHOICE_COUNT).map((run) => ({
     icon: workoutKindStyles[run.kind].icon,
     title: joinDetails(
-      translate(`workout.kind.${run.kind}`),
+      getText(`workout.kind.${run.kind}`),
       formatRelativeDate(getLocalDate(run.start), today),
     ),
     subtitle: formatRunTotals(run, units),
@@ -49,14 +49,14 @@ export function MarkDoneButton({
       />
       {isOpen && (
         <ActionSheet
-          title={translate('workoutDetail.markDone.title')}
+          title={getText('workoutDetail.markDone.title')}
           onDismiss={() => setIsOpen(false)}
           actions={[
             ...runActions,
             {
               icon: 'checkmark-circle',
-              title: translate('workoutDetail.markDone.elsewhere'),
-              subtitle: translate('workoutDetail.markDone.elsewhereDetail'),
+              title: getText('workoutDetail.markDone.elsewhere'),
+              subtitle: getText('workoutDetail.markDone.elsewhereDetail'),
               onPress: () => dispatch(markSessionDone(sessionId, null)),
             },
           ]}

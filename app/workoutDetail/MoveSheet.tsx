@@ -10,7 +10,7 @@ import { getMoveDateRange, getMoveOption } from '@/core/plan/moveSession';
 import { type Program, type Session } from '@/core/plan/schema';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { rescheduleSession } from '@/store/training/sessionThunks';
 import { selectUnits } from '@/store/training/trainingSlice';
@@ -47,11 +47,11 @@ export function MoveSheet({ program, session, onDismiss }: MoveSheetProps): Reac
 
   return (
     <Sheet
-      title={translate('workoutDetail.move.title')}
+      title={getText('workoutDetail.move.title')}
       onDismiss={onDismiss}
       footer={
         <Button
-          title={translate(`workoutDetail.move.confirm.${option.type}`, {
+          title={getText(`workoutDetail.move.confirm.${option.type}`, {
             date: formatDate(selectedDate, 'shortWeekdayMonthDay'),
           })}
           isDisabled={option.type === 'unavailable'}
@@ -64,17 +64,17 @@ export function MoveSheet({ program, session, onDismiss }: MoveSheetProps): Reac
         <Notice
           isWarning
           icon="warning"
-          title={translate('workoutDetail.move.warningTitle')}
-          message={translate('workoutDetail.move.warningMessage')}
+          title={getText('workoutDetail.move.warningTitle')}
+          message={getText('workoutDetail.move.warningMessage')}
         />
       )}
       {option.type === 'swap' && (
         <Notice
           icon="swap-horizontal"
-          title={translate('workoutDetail.move.swapTitle', {
+          title={getText('workoutDetail.move.swapTitle', {
             name: getWorkoutName(option.otherSession, units),
           })}
-          message={translate('workoutDetail.move.swapMessage', {
+          message={getText('workoutDetail.move.swapMessage', {
             date: formatDate(session.date, 'weekdayShortMonthDay'),
           })}
         />

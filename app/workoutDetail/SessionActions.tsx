@@ -5,7 +5,7 @@ import { type IconName } from '@/components/Icon';
 import { canMoveSession, getMoveDateRange } from '@/core/plan/moveSession';
 import { type Session } from '@/core/plan/schema';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { markSessionSkipped, undoSessionSkip } from '@/store/training/sessionThunks';
 import { selectProgram } from '@/store/training/trainingSlice';
@@ -30,7 +30,7 @@ function ActionButton({
     <Button
       variant="secondary"
       icon={ACTION_ICONS[action]}
-      title={translate(`workoutDetail.actions.${action}`)}
+      title={getText(`workoutDetail.actions.${action}`)}
       onPress={onPress}
       style={styles.action}
     />

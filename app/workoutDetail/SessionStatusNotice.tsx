@@ -5,7 +5,7 @@ import { type Session } from '@/core/plan/schema';
 import { getSessionStatus } from '@/core/plan/sessionStatus';
 import { formatRunTotals } from '@/core/runs/formatRunTotals';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectRunById } from '@/store/runs/runsSlice';
 import { selectUnits } from '@/store/training/trainingSlice';
@@ -22,8 +22,8 @@ export function SessionStatusNotice({ session }: { session: Session }): ReactEle
   return (
     <Notice
       {...sessionStatusStyles[status]}
-      title={translate(`common.status.${status}`)}
-      message={run ? formatRunTotals(run, units) : translate(`workoutDetail.status.${messageKey}`)}
+      title={getText(`common.status.${status}`)}
+      message={run ? formatRunTotals(run, units) : getText(`workoutDetail.status.${messageKey}`)}
       onPress={run && (() => navigation.navigate('RunDetail', { runId: run.id }))}
     />
   );

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { useChangeAnnouncement } from '@/components/useChangeAnnouncement';
 import { type Session } from '@/core/plan/schema';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectNoWatchReason } from '@/store/watch/selectWatchStatus';
 import { sendWorkoutToWatch } from '@/store/watch/sendWorkoutToWatch';
 import { selectRequestStatus } from '@/store/watch/watchSlice';
@@ -18,7 +18,7 @@ export function StartSessionButton({ session }: { session: Session }): ReactElem
   const dispatch = useAppDispatch();
   const noWatchReason = useAppSelector(selectNoWatchReason);
   const requestStatus = useAppSelector((state) => selectRequestStatus(state, session.id));
-  const requestMessage = requestStatus && translate(`watchLink.request.${requestStatus}.message`);
+  const requestMessage = requestStatus && getText(`watchLink.request.${requestStatus}.message`);
   useChangeAnnouncement(requestMessage);
 
   if (noWatchReason === 'unsupported') {
@@ -26,7 +26,7 @@ export function StartSessionButton({ session }: { session: Session }): ReactElem
       <View style={styles.instruction}>
         <Icon name="watch-outline" color={colors.textSecondary} />
         <AppText variant="button" color={colors.textSecondary} style={styles.instructionText}>
-          {translate('watchLink.noWatch.unsupported.title')}
+          {getText('watchLink.noWatch.unsupported.title')}
         </AppText>
       </View>
     );
@@ -35,14 +35,14 @@ export function StartSessionButton({ session }: { session: Session }): ReactElem
     <View style={styles.container}>
       <Button
         icon="watch"
-        title={translate('watchLink.start')}
+        title={getText('watchLink.start')}
         isDisabled={noWatchReason !== null}
         isBusy={requestStatus === 'sending'}
         onPress={() => dispatch(sendWorkoutToWatch(session, session.id))}
       />
       {noWatchReason && (
         <AppText variant="caption" color={colors.textSecondary} isCentered>
-          {translate(`watchLink.noWatch.${noWatchReason}.message`)}
+          {getText(`watchLink.noWatch.${noWatchReason}.message`)}
         </AppText>
       )}
       {requestStatus && !noWatchReason && (

@@ -14,7 +14,7 @@ import { formatStepAmount, getStepActivity, getStepName } from '@/core/workout/d
 import { getRepeatCount, groupSteps, type StepGroup } from '@/core/workout/groupSteps';
 import { type Workout, type WorkoutKind, type WorkoutStep } from '@/core/workout/schema';
 import { getStepTarget } from '@/core/workout/targets';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors, withOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { workoutKindStyles } from '@/theme/workoutKinds';
@@ -23,7 +23,7 @@ function describeEffort(step: WorkoutStep, kind: WorkoutKind, units: Units): str
   const target = getStepTarget(step);
   const pace = target && formatPaceRange(target, units);
   if (step.type === 'run' && pace) return pace;
-  return joinDetails(translate(`workoutDetail.stepHint.${getStepActivity(step, kind)}`), pace);
+  return joinDetails(getText(`workoutDetail.stepHint.${getStepActivity(step, kind)}`), pace);
 }
 
 interface StepListProps {
@@ -57,7 +57,7 @@ export function StepList({
             title={getStepName(step, kind)}
             subtitle={
               cue
-                ? translate('common.quotation', { text: cue.text })
+                ? getText('common.quotation', { text: cue.text })
                 : describeEffort(step, kind, units)
             }
             trailing={<AppText variant="label">{formatStepAmount(step, units)}</AppText>}
@@ -77,7 +77,7 @@ export function StepList({
             <View style={[styles.repeatHeader, bandStyle]}>
               <Icon name="repeat" size={16} color={color} />
               <AppText variant="overline" color={color}>
-                {translate('workoutDetail.repeat', { count: getRepeatCount(group) })}
+                {getText('workoutDetail.repeat', { count: getRepeatCount(group) })}
               </AppText>
             </View>
             {renderSteps(group, groupIndex)}

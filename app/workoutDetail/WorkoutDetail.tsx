@@ -11,7 +11,7 @@ import { type Session } from '@/core/plan/schema';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSpeechPlayback } from '@/hooks/useSpeechPlayback';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectToday } from '@/store/calendar/calendarSlice';
 import { selectProgram, selectUnits } from '@/store/training/trainingSlice';
 import { useWindowLayout } from '@/theme/useWindowLayout';
@@ -58,7 +58,7 @@ export function WorkoutDetail({ session, chartHeight }: WorkoutDetailProps): Rea
       <ScreenHeader
         overline={joinDetails(
           formatDate(session.date, 'weekdayShortMonthDay'),
-          translate('common.weekNumber', { number: session.weekIndex + 1 }),
+          getText('common.weekNumber', { number: session.weekIndex + 1 }),
         )}
         title={getWorkoutName(session, units)}
       >
@@ -67,15 +67,12 @@ export function WorkoutDetail({ session, chartHeight }: WorkoutDetailProps): Rea
       <SessionStatusNotice session={session} />
       <Card>
         <WorkoutOverview workout={session} chartHeight={chartHeight} />
-        <Purpose title={translate('workoutDetail.purposeTitle')} text={session.purpose} />
+        <Purpose title={getText('workoutDetail.purposeTitle')} text={session.purpose} />
       </Card>
       <StepList workout={session} units={units} spokenCue={spokenCue} />
       {isShort && actions}
       {session.status !== 'done' && (
-        <MarkDoneButton
-          sessionId={session.id}
-          title={translate('workoutDetail.actions.markDone')}
-        />
+        <MarkDoneButton sessionId={session.id} title={getText('workoutDetail.actions.markDone')} />
       )}
       {isMoving && program && (
         <MoveSheet program={program} session={session} onDismiss={() => setIsMoving(false)} />

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectSessionById } from '@/store/training/planSelectors';
 import { WorkoutDetail } from './WorkoutDetail';
 
@@ -12,8 +12,8 @@ export function WorkoutDetailPane({ sessionId }: { sessionId: string | null }): 
   return (
     <EmptyState
       icon="footsteps"
-      title={translate('workoutDetail.nothingSelected.title')}
-      message={translate('workoutDetail.nothingSelected.message')}
+      title={getText('workoutDetail.nothingSelected.title')}
+      message={getText('workoutDetail.nothingSelected.message')}
     />
   );
 }

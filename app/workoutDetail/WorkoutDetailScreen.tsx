@@ -5,7 +5,7 @@ import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectSessionById } from '@/store/training/planSelectors';
 import { WorkoutDetail } from './WorkoutDetail';
 
@@ -23,8 +23,8 @@ export function WorkoutDetailScreen({
         <ScreenContent>
           <EmptyState
             icon="calendar"
-            title={translate('workoutDetail.notFound.title')}
-            message={translate('workoutDetail.notFound.message')}
+            title={getText('workoutDetail.notFound.title')}
+            message={getText('workoutDetail.notFound.message')}
           />
         </ScreenContent>
       )}

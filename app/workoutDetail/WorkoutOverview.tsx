@@ -10,21 +10,21 @@ import { getIntensityProfile } from '@/core/workout/intensityProfile';
 import { type Workout } from '@/core/workout/schema';
 import { getWorkoutTarget } from '@/core/workout/targets';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { selectFiveKSeconds, selectUnits } from '@/store/training/trainingSlice';
 
 function getPaceStat(workout: Workout, fiveKSeconds: number | null, units: Units): Stat {
   const target = getWorkoutTarget(workout, fiveKSeconds);
   if (target === null) {
     return {
-      value: translate('workoutDetail.byFeel'),
-      label: translate('workoutDetail.byFeelLabel'),
+      value: getText('workoutDetail.byFeel'),
+      label: getText('workoutDetail.byFeelLabel'),
     };
   }
   const { value, unit } = getPaceRangeQuantity(target.range, units);
   const targetType = target.isAverage ? 'average' : 'target';
   const paceType = fiveKSeconds === null ? 'estimate' : targetType;
-  return { value, label: translate(`workoutDetail.pace.${paceType}`, { unit }) };
+  return { value, label: getText(`workoutDetail.pace.${paceType}`, { unit }) };
 }
 
 interface WorkoutOverviewProps {
@@ -43,12 +43,12 @@ export function WorkoutOverview({ workout, chartHeight }: WorkoutOverviewProps):
         kind={workout.kind}
         bars={getIntensityProfile(workout, fiveKSeconds)}
         maxHeight={chartHeight}
-        label={translate('workoutDetail.chart', { count: workout.steps.length })}
+        label={getText('workoutDetail.chart', { count: workout.steps.length })}
       />
       <StatRow
         stats={[
-          { label: translate('workoutDetail.distance'), ...getDistanceQuantity(distanceM, units) },
-          { label: translate('workoutDetail.time'), ...getDurationQuantity(durationS) },
+          { label: getText('workoutDetail.distance'), ...getDistanceQuantity(distanceM, units) },
+          { label: getText('workoutDetail.time'), ...getDurationQuantity(durationS) },
           getPaceStat(workout, fiveKSeconds, units),
         ]}
       />

@@ -7,7 +7,7 @@ import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { formatDate } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type WorkoutKind } from '@/core/workout/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { radius, sizes, spacing } from '@/theme/spacing';
 
@@ -33,7 +33,7 @@ export function CalendarDay({
       role="radio"
       aria-label={joinDetails(
         formatDate(date, 'weekdayMonthDay'),
-        kind && translate(`workout.kind.${kind}`),
+        kind && getText(`workout.kind.${kind}`),
       )}
       aria-checked={isSelected}
       disabled={isDisabled}

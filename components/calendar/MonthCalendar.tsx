@@ -12,7 +12,7 @@ import {
 } from '@/core/calendar/calendarDate';
 import { formatDate, formatWeekdayInitial } from '@/core/format/date';
 import { type DateRange } from '@/core/plan/goalLimits';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -62,7 +62,7 @@ export function MonthCalendar({ initialDate, range, renderDay }: MonthCalendarPr
       <View style={styles.header}>
         <IconButton
           icon="chevron-back"
-          label={translate('common.previousMonth')}
+          label={getText('common.previousMonth')}
           isDisabled={monthStart <= range.minDate}
           onPress={() => setMonthStart(addMonths(monthStart, -1))}
         />
@@ -71,7 +71,7 @@ export function MonthCalendar({ initialDate, range, renderDay }: MonthCalendarPr
         </AppText>
         <IconButton
           icon="chevron-forward"
-          label={translate('common.nextMonth')}
+          label={getText('common.nextMonth')}
           isDisabled={addMonths(monthStart, 1) > range.maxDate}
           onPress={() => setMonthStart(addMonths(monthStart, 1))}
         />

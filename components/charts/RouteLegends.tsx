@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { type ScaleBar } from '@/core/runs/analysis/routeAnnotations';
 import { type Size } from '@/core/runs/analysis/routeGeometry';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { paceColors } from '@/theme/runColors';
 import { spacing } from '@/theme/spacing';
@@ -42,11 +42,11 @@ export function PaceLegend({ mapSize }: LegendProps): ReactElement {
         </LinearGradient>
       </Defs>
       <ChartLabel x={-spacing.sm} y={0} textAnchor="end">
-        {translate('runDetail.route.slower')}
+        {getText('runDetail.route.slower')}
       </ChartLabel>
       <Rect y={-2.5} width={GRADIENT_WIDTH} height={5} rx={2.5} fill={`url(#${gradientId})`} />
       <ChartLabel x={GRADIENT_WIDTH + spacing.sm} y={0}>
-        {translate('runDetail.route.faster')}
+        {getText('runDetail.route.faster')}
       </ChartLabel>
     </G>
   );

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
 import { Overlay } from './Overlay';
@@ -51,7 +51,7 @@ export function ConfirmationDialog({
               onConfirm();
             }}
           />
-          <Button title={translate('common.cancel')} variant="secondary" onPress={onDismiss} />
+          <Button title={getText('common.cancel')} variant="secondary" onPress={onDismiss} />
         </View>
       </Animated.View>
     </Overlay>

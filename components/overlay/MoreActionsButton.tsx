@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/IconButton';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { ActionSheet, type SheetAction } from './ActionSheet';
 import { ConfirmationDialog, type ConfirmationDialogProps } from './ConfirmationDialog';
 
@@ -29,7 +29,7 @@ export function MoreActionsButton({
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={translate('common.moreActions')}
+        label={getText('common.moreActions')}
         onPress={() => setOverlay('actions')}
       />
       {overlay === 'actions' && (

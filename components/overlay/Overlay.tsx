@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 
 interface OverlayProps {
@@ -29,7 +29,7 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
         <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
           <Pressable
             role="button"
-            aria-label={translate('common.close')}
+            aria-label={getText('common.close')}
             onPress={() => onDismiss()}
             style={styles.backdrop}
           />

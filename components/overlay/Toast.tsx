@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { radius, sizes, spacing } from '@/theme/spacing';
 
@@ -33,7 +33,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactElement {
       <AppText variant="detail" style={styles.message}>
         {message}
       </AppText>
-      <IconButton icon="close" label={translate('common.dismiss')} onPress={onDismiss} />
+      <IconButton icon="close" label={getText('common.dismiss')} onPress={onDismiss} />
     </Animated.View>
   );
 }

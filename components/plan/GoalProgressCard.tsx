@@ -10,7 +10,7 @@ import { joinDetails } from '@/core/format/joinDetails';
 import { formatGoal } from '@/core/plan/formatGoal';
 import { getPlanProgress } from '@/core/plan/planProgress';
 import { type Program } from '@/core/plan/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -23,7 +23,7 @@ interface GoalProgressCardProps {
 export function GoalProgressCard({ program, today, onPress }: GoalProgressCardProps): ReactElement {
   const { doneCount, sessionCount, remainingWeekCount } = getPlanProgress(program, today);
   const remainingWeeks =
-    remainingWeekCount > 0 ? translate('common.weekCount', { count: remainingWeekCount }) : null;
+    remainingWeekCount > 0 ? getText('common.weekCount', { count: remainingWeekCount }) : null;
   return (
     <Card onPress={onPress} style={styles.card}>
       <SpacedRow>
@@ -38,7 +38,7 @@ export function GoalProgressCard({ program, today, onPress }: GoalProgressCardPr
           </AppText>
         </View>
         <AppText variant="detail" color={colors.textSecondary}>
-          {joinDetails(translate('plan.progress', { doneCount, sessionCount }), remainingWeeks)}
+          {joinDetails(getText('plan.progress', { doneCount, sessionCount }), remainingWeeks)}
         </AppText>
       </SpacedRow>
       <ProgressBar fraction={doneCount / Math.max(sessionCount, 1)} />

@@ -3,7 +3,7 @@ import { StyleSheet, type TextStyle, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { type PlanWeek } from '@/core/plan/planWeeks';
 import { type Phase } from '@/core/plan/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -57,7 +57,7 @@ export function PhaseAxis({ weeks, columnWidth }: PhaseAxisProps): ReactElement 
             isCentered
             style={getLabelStyle(weekCount * columnWidth)}
           >
-            {translate(`common.phase.${phase}`)}
+            {getText(`common.phase.${phase}`)}
           </AppText>
         ))}
       </View>

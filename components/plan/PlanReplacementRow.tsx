@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/list/ListRow';
 import { type GoalType } from '@/core/plan/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 
 /** Warns that a new plan replaces the current one, which is for `goalType`. */
@@ -10,10 +10,10 @@ export function PlanReplacementRow({ goalType }: { goalType: GoalType }): ReactE
   return (
     <ListRow
       leading={<IconTile icon="swap-horizontal" color={colors.warning} />}
-      title={translate('plan.replacement.title', {
-        goal: translate(`common.goalInSentence.${goalType}`),
+      title={getText('plan.replacement.title', {
+        goal: getText(`common.goalInSentence.${goalType}`),
       })}
-      subtitle={translate('plan.replacement.message')}
+      subtitle={getText('plan.replacement.message')}
     />
   );
 }

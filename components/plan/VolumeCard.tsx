@@ -3,7 +3,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { type Units } from '@/core/format/units';
 import { type PlanWeek } from '@/core/plan/planWeeks';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { VolumeChart } from './VolumeChart';
 
@@ -12,7 +12,7 @@ export function VolumeCard({ weeks, units }: { weeks: PlanWeek[]; units: Units }
   return (
     <Card>
       <AppText variant="overline" color={colors.textMuted}>
-        {translate(`plan.chart.title.${units}`)}
+        {getText(`plan.chart.title.${units}`)}
       </AppText>
       <VolumeChart weeks={weeks} units={units} />
     </Card>

@@ -4,7 +4,7 @@ import { ChartBar } from '@/components/charts/ChartBar';
 import { formatDistance, getDistanceQuantity } from '@/core/format/distance';
 import { type Units } from '@/core/format/units';
 import { type PlanWeek } from '@/core/plan/planWeeks';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { PhaseAxis } from './PhaseAxis';
 
@@ -51,7 +51,7 @@ export function VolumeChart({
       <Pressable
         key={weekIndex}
         role={onSelectWeek ? 'button' : 'img'}
-        aria-label={translate('plan.chart.week', {
+        aria-label={getText('plan.chart.week', {
           number: weekIndex + 1,
           distance: formatDistance(distanceM, units, 0),
         })}

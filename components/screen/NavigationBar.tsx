@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { spacing } from '@/theme/spacing';
 import { contentColumnStyle } from './ScreenContent';
 
@@ -22,7 +22,7 @@ export function NavigationBar({
     <View style={[contentColumnStyle, styles.bar]}>
       <IconButton
         icon={EXIT_ICONS[exitType]}
-        label={translate(`common.${exitType}`)}
+        label={getText(`common.${exitType}`)}
         onPress={onExit}
       />
       {children}

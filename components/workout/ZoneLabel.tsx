@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { type PaceZone } from '@/core/pace/paceZones';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { KindDot } from './KindDot';
@@ -21,7 +21,7 @@ export function ZoneLabel({ zone, isCaption = false }: ZoneLabelProps): ReactEle
         maxFontSizeMultiplier={1.5}
         color={isCaption ? colors.textSecondary : colors.text}
       >
-        {translate(`workout.zone.${zone}`)}
+        {getText(`workout.zone.${zone}`)}
       </AppText>
     </View>
   );

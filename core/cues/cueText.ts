@@ -7,7 +7,7 @@ import { type Workout } from '@/core/workout/schema';
 import { getRepeat, getStepTitle } from '@/core/workout/stepTitle';
 import { getStepTarget } from '@/core/workout/targets';
 import { isComfortableTrial } from '@/core/workout/timeTrial';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type Cue, STEP_WARNING_AMOUNTS } from './cue';
 import {
   formatSpokenAmount,
@@ -21,11 +21,11 @@ function joinSentences(...sentences: (string | null)[]): string {
 }
 
 function describeHeartRate(bpm: number | null): string | null {
-  return bpm === null ? null : translate('cues.heartRate', { bpm });
+  return bpm === null ? null : getText('cues.heartRate', { bpm });
 }
 
 function describeTarget({ paceMin, paceMax }: PaceRange, units: Units): string {
-  return translate('cues.target', {
+  return getText('cues.target', {
     fastest: formatSpokenDuration(getSecondsPerUnit(paceMin, units)),
     slowest: formatSpokenPace(paceMax, units),
   });
@@ -37,10 +37,10 @@ function describeStepChange(stepIndex: number, workout: Workout, units: Units): 
   const repeat = getRepeat(workout, stepIndex);
   const target = getStepTarget(step);
   return joinSentences(
-    repeat && translate('cues.repeat', repeat),
-    translate('cues.stepChange', { name, amount: formatSpokenAmount(step, units) }),
+    repeat && getText('cues.repeat', repeat),
+    getText('cues.stepChange', { name, amount: formatSpokenAmount(step, units) }),
     target && describeTarget(target, units),
-    isComfortableTrial(workout) ? translate('cues.comfortableTrial') : null,
+    isComfortableTrial(workout) ? getText('cues.comfortableTrial') : null,
   );
 }
 
@@ -49,21 +49,21 @@ function describeStepWarning(endingStepIndex: number, workout: Workout, units: U
   const amount = formatSpokenAmount({ measure, amount: STEP_WARNING_AMOUNTS[measure] }, units);
   const nextStep = workout.steps.at(endingStepIndex + 1);
   return nextStep
-    ? translate('cues.stepWarning', { name: getStepName(nextStep, workout.kind), amount })
-    : translate('cues.lastStepWarning', { amount });
+    ? getText('cues.stepWarning', { name: getStepName(nextStep, workout.kind), amount })
+    : getText('cues.lastStepWarning', { amount });
 }
 
 /** GPS usually measures a race as complete before its finish line. */
 function describeFinish({ kind, steps }: Workout): string {
   const isRaceEnd = kind === 'race' && steps.at(-1)?.type === 'run';
-  return translate(isRaceEnd ? 'cues.raceFinish' : 'cues.finish');
+  return getText(isRaceEnd ? 'cues.raceFinish' : 'cues.finish');
 }
 
 function describeSplit(cue: Extract<Cue, { type: 'split' }>, units: Units): string {
   return joinSentences(
-    translate('cues.split', {
-      distance: translate(`cues.unit.${units}`, { count: cue.splitNumber }),
-      pace: translate(`cues.pace.${units}`, { duration: formatSpokenDuration(cue.durationS) }),
+    getText('cues.split', {
+      distance: getText(`cues.unit.${units}`, { count: cue.splitNumber }),
+      pace: getText(`cues.pace.${units}`, { duration: formatSpokenDuration(cue.durationS) }),
     }),
     describeHeartRate(cue.heartRateBpm),
   );
@@ -76,12 +76,12 @@ function describeStats(
 ): string {
   return joinSentences(
     stepIndex < workout.steps.length
-      ? translate('cues.stats.step', { title: getStepTitle(workout, stepIndex) })
-      : translate('cues.stats.stepsComplete'),
+      ? getText('cues.stats.step', { title: getStepTitle(workout, stepIndex) })
+      : getText('cues.stats.stepsComplete'),
     paceSecondsPerKm === null
       ? null
-      : translate('cues.stats.pace', { pace: formatSpokenPace(paceSecondsPerKm, units) }),
-    translate('cues.stats.distance', { distance: formatSpokenMeasuredDistance(distanceM, units) }),
+      : getText('cues.stats.pace', { pace: formatSpokenPace(paceSecondsPerKm, units) }),
+    getText('cues.stats.distance', { distance: formatSpokenMeasuredDistance(distanceM, units) }),
     describeHeartRate(heartRateBpm),
   );
 }
@@ -99,10 +99,10 @@ export function getCueText(cue: Cue, workout: Workout, units: Units): string {
       return describeStats(cue, workout, units);
     case 'speedUp':
     case 'easeOff':
-      return translate(`cues.${cue.type}`, { pace: formatSpokenPace(cue.paceSecondsPerKm, units) });
+      return getText(`cues.${cue.type}`, { pace: formatSpokenPace(cue.paceSecondsPerKm, units) });
     case 'finish':
       return describeFinish(workout);
     default:
-      return translate(`cues.${cue.type}`);
+      return getText(`cues.${cue.type}`);
   }
 }

@@ -5,7 +5,7 @@ import { getSecondsPerUnit } from '@/core/format/pace';
 import { METERS_PER_UNIT, type Units } from '@/core/format/units';
 import { isCountedInSeconds, isTrackDistance } from '@/core/workout/describeStep';
 import { type StepDefinition } from '@/core/workout/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 // A speech synthesizer reads "5:30" as a time of day, so every unit is spelled out.
 
@@ -14,30 +14,30 @@ const DURATION_UNITS = ['hours', 'minutes', 'seconds'] as const;
 export function formatSpokenDuration(durationS: number): string {
   const counts = splitDuration(durationS);
   const parts = DURATION_UNITS.filter((unit) => counts[unit] > 0).map((unit) =>
-    translate(`cues.unit.${unit}`, { count: counts[unit] }),
+    getText(`cues.unit.${unit}`, { count: counts[unit] }),
   );
-  return parts.length > 0 ? parts.join(' ') : translate('cues.unit.seconds', { count: 0 });
+  return parts.length > 0 ? parts.join(' ') : getText('cues.unit.seconds', { count: 0 });
 }
 
 export function formatSpokenPace(paceSecondsPerKm: number, units: Units): string {
   const duration = formatSpokenDuration(getSecondsPerUnit(paceSecondsPerKm, units));
-  return translate(`cues.pace.${units}`, { duration });
+  return getText(`cues.pace.${units}`, { duration });
 }
 
 export function formatSpokenMeasuredDistance(distanceM: number, units: Units): string {
   if (units === 'km' && distanceM < METERS_PER_UNIT.km) {
-    return translate('cues.unit.meters', { count: Math.floor(distanceM) });
+    return getText('cues.unit.meters', { count: Math.floor(distanceM) });
   }
   const count = Number(formatMeasuredDistanceValue(distanceM, units));
-  return translate(`cues.unit.${units}`, { count });
+  return getText(`cues.unit.${units}`, { count });
 }
 
 /** Formats a planned distance as "800 meters", "1 mile" or "6.5 kilometers". */
 export function formatSpokenDistance(distanceM: number, units: Units): string {
   const unitCount = distanceM / METERS_PER_UNIT[units];
   return isTrackDistance(distanceM) && round(unitCount, 3) !== 1
-    ? translate('cues.unit.meters', { count: Math.ceil(distanceM) })
-    : translate(`cues.unit.${units}`, { count: round(unitCount, 1) });
+    ? getText('cues.unit.meters', { count: Math.ceil(distanceM) })
+    : getText(`cues.unit.${units}`, { count: round(unitCount, 1) });
 }
 
 export function formatSpokenAmount(
@@ -46,6 +46,6 @@ export function formatSpokenAmount(
 ): string {
   if (measure === 'distance') return formatSpokenDistance(amount, units);
   return isCountedInSeconds(amount)
-    ? translate('cues.unit.seconds', { count: Math.ceil(amount) })
+    ? getText('cues.unit.seconds', { count: Math.ceil(amount) })
     : formatSpokenDuration(amount);
 }

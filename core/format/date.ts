@@ -1,13 +1,13 @@
 import moment from 'moment';
 import { type CalendarDate, countDaysBetween, parseDate } from '@/core/calendar/calendarDate';
 import { type TimeOfDay } from '@/core/calendar/timestamp';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type format } from '@/i18n/en/format';
 
 export type DateStyle = keyof typeof format.date;
 
 export function formatDate(date: CalendarDate, style: DateStyle): string {
-  return parseDate(date).format(translate(`format.date.${style}`));
+  return parseDate(date).format(getText(`format.date.${style}`));
 }
 
 /** Formats as "Feb 8–14", or "Feb 22–Mar 1" across months. */
@@ -21,11 +21,11 @@ export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate):
 export function formatRelativeDate(date: CalendarDate, today: CalendarDate): string {
   switch (countDaysBetween(today, date)) {
     case -1:
-      return translate('format.yesterday');
+      return getText('format.yesterday');
     case 0:
-      return translate('format.today');
+      return getText('format.today');
     case 1:
-      return translate('format.tomorrow');
+      return getText('format.tomorrow');
     default:
       return formatDate(date, 'shortWeekdayMonthDay');
   }
@@ -47,5 +47,5 @@ export function formatWeekdayInitial(weekday: number): string {
 }
 
 export function formatTimeOfDay(time: TimeOfDay): string {
-  return moment.utc(`1970-01-01T${time}`).format(translate('format.timeOfDay'));
+  return moment.utc(`1970-01-01T${time}`).format(getText('format.timeOfDay'));
 }

@@ -1,12 +1,12 @@
 import round from 'lodash/round';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { formatQuantity, METERS_PER_UNIT, type Quantity, type Units } from './units';
 
 /** For planned distances and totals: "7.1 km" and "5 km". */
 export function getDistanceQuantity(distanceM: number, units: Units, decimalCount = 1): Quantity {
   return {
     value: String(round(distanceM / METERS_PER_UNIT[units], decimalCount)),
-    unit: translate(`format.unit.${units}`),
+    unit: getText(`format.unit.${units}`),
   };
 }
 
@@ -23,7 +23,7 @@ export function formatMeasuredDistanceValue(distanceM: number, units: Units): st
 export function getMeasuredDistanceQuantity(distanceM: number, units: Units): Quantity {
   return {
     value: formatMeasuredDistanceValue(distanceM, units),
-    unit: translate(`format.unit.${units}`),
+    unit: getText(`format.unit.${units}`),
   };
 }
 

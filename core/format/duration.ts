@@ -1,4 +1,4 @@
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { formatQuantity, type Quantity } from './units';
 
 interface DurationParts {
@@ -40,17 +40,17 @@ export function getDurationQuantity(durationS: number): Quantity {
   const minuteCount = Math.round(durationS / 60);
   const { hours, minutes } = splitDuration(minuteCount * 60);
   return minuteCount < 100
-    ? { value: String(minuteCount), unit: translate('format.unit.min') }
-    : { value: `${hours}:${padToTwoDigits(minutes)}`, unit: translate('format.unit.h') };
+    ? { value: String(minuteCount), unit: getText('format.unit.min') }
+    : { value: `${hours}:${padToTwoDigits(minutes)}`, unit: getText('format.unit.h') };
 }
 
 /** Formats with a unit for each non-zero part: "45 s", "1 min 30 s" and "1 h 3 min". */
 export function formatDurationWithUnits(durationS: number): string {
   const { hours, minutes, seconds } = splitDuration(durationS);
   return [
-    { count: hours, unit: translate('format.unit.h') },
-    { count: minutes, unit: translate('format.unit.min') },
-    { count: seconds, unit: translate('format.unit.s') },
+    { count: hours, unit: getText('format.unit.h') },
+    { count: minutes, unit: getText('format.unit.min') },
+    { count: seconds, unit: getText('format.unit.s') },
   ]
     .filter(({ count }) => count > 0)
     .map(({ count, unit }) => formatQuantity({ value: String(count), unit }))

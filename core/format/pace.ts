@@ -1,5 +1,5 @@
 import { type PaceRange } from '@/core/pace/paceZones';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { formatDuration } from './duration';
 import { formatQuantity, METERS_PER_UNIT, type Quantity, type Units } from './units';
 
@@ -10,14 +10,14 @@ export function getSecondsPerUnit(paceSecondsPerKm: number, units: Units): numbe
 /** Formats a pace without its unit: "5:30". */
 export function formatPaceValue(paceSecondsPerKm: number | null, units: Units): string {
   return paceSecondsPerKm === null
-    ? translate('format.noPace')
+    ? getText('format.noPace')
     : formatDuration(getSecondsPerUnit(paceSecondsPerKm, units));
 }
 
 export function getPaceQuantity(paceSecondsPerKm: number | null, units: Units): Quantity {
   return {
     value: formatPaceValue(paceSecondsPerKm, units),
-    unit: translate(`format.paceUnit.${units}`),
+    unit: getText(`format.paceUnit.${units}`),
   };
 }
 
@@ -28,7 +28,7 @@ export function formatPace(paceSecondsPerKm: number | null, units: Units): strin
 export function getPaceRangeQuantity({ paceMin, paceMax }: PaceRange, units: Units): Quantity {
   return {
     value: `${formatPaceValue(paceMin, units)}–${formatPaceValue(paceMax, units)}`,
-    unit: translate(`format.paceUnit.${units}`),
+    unit: getText(`format.paceUnit.${units}`),
   };
 }
 

@@ -1,7 +1,7 @@
 import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { type DateStyle, formatDate } from '@/core/format/date';
 import { joinDetails } from '@/core/format/joinDetails';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { getPlanProgress } from './planProgress';
 import { type Program } from './schema';
 
@@ -10,8 +10,8 @@ export function formatGoal(program: Program, today: CalendarDate, dateStyle: Dat
   const { type, raceDate } = program.goal;
   const { blockNumber } = getPlanProgress(program, today);
   return joinDetails(
-    translate(`common.goal.${type}`),
+    getText(`common.goal.${type}`),
     raceDate && formatDate(raceDate, dateStyle),
-    blockNumber === null ? null : translate('plan.block', { number: blockNumber }),
+    blockNumber === null ? null : getText('plan.block', { number: blockNumber }),
   );
 }

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from '@/core/calendar/calendarDate';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type Program, type Session } from './schema';
 import { needsRecovery } from './sessionKinds';
 import { translatePurpose } from './sessionPurpose';
@@ -14,10 +14,10 @@ export function getRestDayPurpose({ goal, plan }: Program, today: CalendarDate):
   const previousSession = findSession(-1, 'done');
   const nextSession = findSession(1, 'planned');
 
-  if (nextSession?.kind === 'race') return translate('purpose.rest.beforeRace');
-  if (previousSession?.kind === 'long') return translate('purpose.rest.afterLong');
-  if (previousSession && needsRecovery(previousSession)) return translate('purpose.rest.afterHard');
-  if (nextSession?.kind === 'long') return translate('purpose.rest.beforeLong');
+  if (nextSession?.kind === 'race') return getText('purpose.rest.beforeRace');
+  if (previousSession?.kind === 'long') return getText('purpose.rest.afterLong');
+  if (previousSession && needsRecovery(previousSession)) return getText('purpose.rest.afterHard');
+  if (nextSession?.kind === 'long') return getText('purpose.rest.beforeLong');
 
   const calendar = { goal, startDate: plan.startDate };
   const phase = getWeekPhase(calendar, getWeekIndex(calendar, today));

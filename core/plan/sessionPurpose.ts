@@ -1,6 +1,6 @@
 import { type Workout } from '@/core/workout/schema';
 import { isRunWalk } from '@/core/workout/steps';
-import { translate, type TranslationKey } from '@/i18n';
+import { getText, type TranslationKey } from '@/i18n';
 import { type GoalType, type Phase } from './schema';
 
 export function getPurposeKey(workout: Workout, phase: Phase): TranslationKey {
@@ -13,7 +13,7 @@ export function getPurposeKey(workout: Workout, phase: Phase): TranslationKey {
 }
 
 export function translatePurpose(key: TranslationKey, goalType: GoalType): string {
-  return translate(key, { goal: translate(`common.goalInSentence.${goalType}`) });
+  return getText(key, { goal: getText(`common.goalInSentence.${goalType}`) });
 }
 
 /** Returns the "why today" text of a session. */

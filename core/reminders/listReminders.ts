@@ -11,7 +11,7 @@ import { type Session } from '@/core/plan/schema';
 import { getFiveKSeconds, type TrainingData } from '@/core/sync/trainingData';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { estimateWorkout } from '@/core/workout/estimates';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 /** iOS keeps only the 64 soonest notifications of an app. */
 const MAX_REMINDER_COUNT = 60;
@@ -27,7 +27,7 @@ function getReminderTitle(session: Session, trainingData: TrainingData): string 
   const { units } = trainingData.settings;
   const { distanceM } = estimateWorkout(session, getFiveKSeconds(trainingData));
   const workout = joinDetails(getWorkoutName(session, units), formatDistance(distanceM, units));
-  return translate('reminders.title', { workout });
+  return getText('reminders.title', { workout });
 }
 
 /** Returns the reminders that should be pending at `now`, soonest first. */

@@ -2,7 +2,7 @@ import XmlBuilder from 'fast-xml-builder';
 import round from 'lodash/round';
 import { getLocalDate } from '@/core/calendar/timestamp';
 import { COORDINATE_DECIMAL_COUNT } from '@/core/tracking/geodesy';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { splitRouteAtPauses } from './analysis/continuousSegments';
 import { findNearestInTime } from './analysis/timeline';
 import { convertToEpochMs } from './clockTime';
@@ -58,7 +58,7 @@ function createTrack(run: RunRecord): XmlElement {
 }
 
 export function getTrackName({ kind, start }: RunRecord): string {
-  return `${translate(`workout.kind.${kind}`)} ${getLocalDate(start)}`;
+  return `${getText(`workout.kind.${kind}`)} ${getLocalDate(start)}`;
 }
 
 /** Yields a GPX 1.1 document in chunks. It reads one run at a time, and each becomes a track. */

@@ -12,7 +12,7 @@ import { type Session } from '@/core/plan/schema';
 import { getFiveKSeconds, type TrainingData } from '@/core/sync/trainingData';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { estimateWorkout } from '@/core/workout/estimates';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type ScheduleSnapshot, type SnapshotEntry } from './protocol/snapshot';
 import { type Card } from './protocol/views';
 import {
@@ -36,7 +36,7 @@ function createWorkoutEntry(session: Session, trainingData: TrainingData): Snaps
   const { distanceM, durationS } = estimateWorkout(session, fiveKSeconds);
   const distance = getDistanceQuantity(distanceM, units);
   const distanceText = formatQuantity(distance);
-  const overline = joinDetails(translate('format.today'), distanceText).toUpperCase();
+  const overline = joinDetails(getText('format.today'), distanceText).toUpperCase();
   return {
     icon,
     tint,
@@ -45,8 +45,8 @@ function createWorkoutEntry(session: Session, trainingData: TrainingData): Snaps
     inlineText: joinDetails(title, distanceText),
     rectangular: { overline, title, detail: null, profile },
     accessibilityLabel,
-    siriAnswer: translate('watch.siri.workout', {
-      kind: translate(`workout.kind.${session.kind}`),
+    siriAnswer: getText('watch.siri.workout', {
+      kind: getText(`workout.kind.${session.kind}`),
       distance: formatSpokenDistance(distanceM, units),
       duration: formatSpokenDuration(roundEstimatedDurationS(durationS)),
       purpose: session.purpose,
@@ -64,7 +64,7 @@ function createMessageEntry(card: Card, shortText: string, siriAnswer: string): 
     circularText: shortText,
     cornerText: shortText,
     inlineText: title,
-    rectangular: { overline: translate('format.today').toUpperCase(), title, detail, profile },
+    rectangular: { overline: getText('format.today').toUpperCase(), title, detail, profile },
     accessibilityLabel,
     siriAnswer,
     isRelevant: false,
@@ -74,8 +74,8 @@ function createMessageEntry(card: Card, shortText: string, siriAnswer: string): 
 function createEmptyEntry(reason: EmptyReason): SnapshotEntry {
   return createMessageEntry(
     createEmptyCard(reason),
-    translate('watch.complication.empty'),
-    translate(`watch.siri.${reason}`),
+    getText('watch.complication.empty'),
+    getText(`watch.siri.${reason}`),
   );
 }
 
@@ -87,8 +87,8 @@ function createEntry(trainingData: TrainingData, date: CalendarDate): SnapshotEn
   if (schedule.type === 'rest') {
     return createMessageEntry(
       createRestCard(schedule.nextSession, date, settings.units),
-      translate('watch.complication.rest'),
-      translate('watch.siri.rest', {
+      getText('watch.complication.rest'),
+      getText('watch.siri.rest', {
         purpose: getRestDayPurpose(program, date),
         date: formatDate(schedule.nextSession.date, 'weekdayMonthDay'),
       }),
@@ -97,8 +97,8 @@ function createEntry(trainingData: TrainingData, date: CalendarDate): SnapshotEn
   if (schedule.session.status !== 'done') return createWorkoutEntry(schedule.session, trainingData);
   return createMessageEntry(
     createDoneCard(getWorkoutName(schedule.session, settings.units)),
-    translate('watch.complication.done'),
-    translate('watch.siri.done'),
+    getText('watch.complication.done'),
+    getText('watch.siri.done'),
   );
 }
 

@@ -1,7 +1,7 @@
 import { formatDistance } from '@/core/format/distance';
 import { formatDurationWithUnits } from '@/core/format/duration';
 import { formatQuantity, type Units } from '@/core/format/units';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type StepDefinition, type WorkoutKind } from './schema';
 import { isSteadyKind } from './steps';
 
@@ -17,7 +17,7 @@ export function getStepActivity({ type }: StepDefinition, kind: WorkoutKind): St
 }
 
 export function getStepName(step: StepDefinition, kind: WorkoutKind): string {
-  return translate(`workout.step.${getStepActivity(step, kind)}`);
+  return getText(`workout.step.${getStepActivity(step, kind)}`);
 }
 
 /** Runners count track distances in meters, also where they count other distances in miles. */
@@ -32,7 +32,7 @@ export function isCountedInSeconds(durationS: number): boolean {
 
 function formatStepDuration(durationS: number): string {
   return isCountedInSeconds(durationS)
-    ? formatQuantity({ value: String(durationS), unit: translate('format.unit.s') })
+    ? formatQuantity({ value: String(durationS), unit: getText('format.unit.s') })
     : formatDurationWithUnits(durationS);
 }
 
@@ -40,6 +40,6 @@ function formatStepDuration(durationS: number): string {
 export function formatStepAmount({ measure, amount }: StepDefinition, units: Units): string {
   if (measure === 'time') return formatStepDuration(Math.ceil(amount));
   return isTrackDistance(amount)
-    ? formatQuantity({ value: String(Math.ceil(amount)), unit: translate('format.unit.m') })
+    ? formatQuantity({ value: String(Math.ceil(amount)), unit: getText('format.unit.m') })
     : formatDistance(amount, units);
 }

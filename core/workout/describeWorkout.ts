@@ -2,7 +2,7 @@ import { formatDistance } from '@/core/format/distance';
 import { formatEstimatedDuration } from '@/core/format/duration';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type Units } from '@/core/format/units';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { formatStepAmount } from './describeStep';
 import { estimateWorkout } from './estimates';
 import { type Workout } from './schema';
@@ -16,19 +16,19 @@ function formatMainSet({ steps }: Workout, units: Units): string | null {
   if (new Set(amounts).size !== 1) return null;
   return amounts.length === 1
     ? amounts[0]
-    : translate('workout.name.repeats', { count: amounts.length, amount: amounts[0] });
+    : getText('workout.name.repeats', { count: amounts.length, amount: amounts[0] });
 }
 
 export function getWorkoutName(workout: Workout, units: Units): string {
   const { kind } = workout;
-  const kindName = translate(`workout.kind.${kind}`);
+  const kindName = getText(`workout.kind.${kind}`);
   switch (kind) {
     case 'easy':
     case 'long':
-      return isRunWalk(workout) ? translate(`workout.name.${kind}RunWalk`) : kindName;
+      return isRunWalk(workout) ? getText(`workout.name.${kind}RunWalk`) : kindName;
     case 'tempo': {
       const amount = formatMainSet(workout, units);
-      return amount === null ? kindName : translate('workout.name.tempo', { amount });
+      return amount === null ? kindName : getText('workout.name.tempo', { amount });
     }
     case 'intervals':
       return formatMainSet(workout, units) ?? kindName;
@@ -36,7 +36,7 @@ export function getWorkoutName(workout: Workout, units: Units): string {
       return kindName;
     case 'trial':
     case 'race':
-      return translate(`workout.name.${kind}`);
+      return getText(`workout.name.${kind}`);
   }
 }
 

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type Units } from '@/core/format/units';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { formatStepAmount, getStepActivity } from './describeStep';
 import { type Workout, type WorkoutStep } from './schema';
 import { isRunWalk } from './steps';
@@ -27,7 +27,7 @@ export function formatWorkoutOutline(workout: Workout, units: Units): string {
   const { kind } = workout;
   const steps = listTypicalSteps(workout);
   if (steps.length === 1) {
-    return translate('workoutDetail.outline.single', { amount: formatStepAmount(steps[0], units) });
+    return getText('workoutDetail.outline.single', { amount: formatStepAmount(steps[0], units) });
   }
   const isNamedByRunSteps = kind === 'tempo' || kind === 'intervals' || kind === 'trial';
   const types = uniq(steps.map((step) => step.type)).filter(
@@ -39,7 +39,7 @@ export function formatWorkoutOutline(workout: Workout, units: Units): string {
       .sort((left, right) => left.amount - right.amount);
     const amounts = sortedSteps.map((step) => formatStepAmount(step, units));
     const amount = formatAmountRange(amounts[0], amounts[amounts.length - 1]);
-    return translate(`workoutDetail.outline.${getStepActivity(sortedSteps[0], kind)}`, { amount });
+    return getText(`workoutDetail.outline.${getStepActivity(sortedSteps[0], kind)}`, { amount });
   });
   return joinDetails(...parts);
 }

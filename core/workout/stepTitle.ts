@@ -1,4 +1,4 @@
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { getStepName } from './describeStep';
 import { type Workout, type WorkoutStep } from './schema';
 
@@ -20,5 +20,5 @@ export function getRepeat(
 export function getStepTitle(workout: Workout, stepIndex: number): string {
   const name = getStepName(workout.steps[stepIndex], workout.kind);
   const repeat = getRepeat(workout, stepIndex);
-  return repeat ? translate('cues.stepTitle', { name, ...repeat }) : name;
+  return repeat ? getText('cues.stepTitle', { name, ...repeat }) : name;
 }

@@ -1,6 +1,6 @@
-import { spacing } from '@/theme/spacing';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme/spacing';
 import { PermissionControls } from './PermissionControls';
 import { PhoneControls } from './PhoneControls';
 import { ReminderList } from './ReminderList';

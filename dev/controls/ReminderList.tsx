@@ -1,7 +1,7 @@
-import { formatRelativeDate, formatTimeOfDay } from '@/core/format/date';
-import { joinDetails } from '@/core/format/joinDetails';
 import sortBy from 'lodash/sortBy';
 import { type ReactElement } from 'react';
+import { formatRelativeDate, formatTimeOfDay } from '@/core/format/date';
+import { joinDetails } from '@/core/format/joinDetails';
 import { usePreview, useToday } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';
 import { ControlGroup } from './inputs/ControlGroup';

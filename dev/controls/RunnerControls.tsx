@@ -1,9 +1,9 @@
-import { formatPace } from '@/core/format/pace';
-import { colors } from '@/theme/colors';
 import { type ReactElement } from 'react';
+import { formatPace } from '@/core/format/pace';
 import { usePreview } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';
 import { RUNNER_PACE_RANGE } from '@/dev/state/scenario';
+import { colors } from '@/theme/colors';
 import { ControlGroup } from './inputs/ControlGroup';
 import { ControlRow } from './inputs/ControlRow';
 import { SwitchRow } from './inputs/SwitchRow';

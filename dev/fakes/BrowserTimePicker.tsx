@@ -1,6 +1,6 @@
-import { type TimePickerProps } from '@/services/timePicker/TimePicker';
 import { type ReactElement } from 'react';
 import { inputStyle } from '@/dev/controls/inputs/inputStyle';
+import { type TimePickerProps } from '@/services/timePicker/TimePicker';
 
 export function BrowserTimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
   return (

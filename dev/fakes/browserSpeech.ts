@@ -1,6 +1,6 @@
+import noop from 'lodash/noop';
 import { nativeSpeech } from '@/services/speech/nativeSpeech';
 import { type Speech } from '@/services/speech/Speech';
-import noop from 'lodash/noop';
 
 export const browserSpeech: Speech = {
   ...nativeSpeech,

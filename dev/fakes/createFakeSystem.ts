@@ -1,6 +1,6 @@
+import { v4 as createUuid } from 'uuid';
 import { version } from '@/package.json';
 import { type System } from '@/services/system/System';
-import { v4 as createUuid } from 'uuid';
 import { createEmitter } from './createEmitter';
 
 export interface FakeSystem extends System {

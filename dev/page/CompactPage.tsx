@@ -1,13 +1,13 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { SpringPressable } from '@/components/SpringPressable';
-import { sizes, spacing } from '@/theme/spacing';
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ControlPanel } from '@/dev/controls/ControlPanel';
 import { DeviceScreen } from '@/dev/phone/views/DeviceScreen';
 import { DEVICE_INSETS, PhoneApp } from '@/dev/phone/views/PhoneApp';
 import { useObservable } from '@/dev/state/observable';
+import { sizes, spacing } from '@/theme/spacing';
 import { useIsWorkoutOpen, usePreview } from './usePreview';
 import { WatchPanel } from './WatchPanel';
 

@@ -1,13 +1,13 @@
+import { type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { SpacedRow } from '@/components/SpacedRow';
 import { formatDuration } from '@/core/format/duration';
+import { useObservable } from '@/dev/state/observable';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useObservable } from '@/dev/state/observable';
 import { usePreview } from './usePreview';
 
 const TITLE = 'Spoken cues';

@@ -1,9 +1,9 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LogoMark } from '@/components/LogoMark';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 export function PageHeader(): ReactElement {
   return (

@@ -1,10 +1,10 @@
-import { spacing } from '@/theme/spacing';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/dev/controls/inputs/SegmentedControl';
 import { useObservable } from '@/dev/state/observable';
 import { PLAYBACK_SPEEDS } from '@/dev/state/scenario';
 import { WatchSimulator } from '@/dev/watch/views/WatchSimulator';
+import { spacing } from '@/theme/spacing';
 import { CueList } from './CueList';
 import { usePreview } from './usePreview';
 

@@ -1,9 +1,9 @@
-import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/spacing';
 import { type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ControlPanel } from '@/dev/controls/ControlPanel';
 import { DeviceFrame } from '@/dev/phone/views/DeviceFrame';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
 import { PageHeader } from './PageHeader';
 import { WatchPanel } from './WatchPanel';
 

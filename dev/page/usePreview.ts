@@ -1,7 +1,7 @@
-import { type CalendarDate } from '@/core/calendar/calendarDate';
-import { getLocalDate } from '@/core/calendar/timestamp';
 import moment from 'moment';
 import { createContext, use } from 'react';
+import { type CalendarDate } from '@/core/calendar/calendarDate';
+import { getLocalDate } from '@/core/calendar/timestamp';
 import { type Preview } from '@/dev/startPreview';
 import { useObservable } from '@/dev/state/observable';
 

@@ -1,6 +1,6 @@
-import { type Permission } from '@/services/Permission';
 import { type FakePermission } from '@/dev/fakes/createFakePermission';
 import { type Observable } from '@/dev/state/observable';
+import { type Permission } from '@/services/Permission';
 
 /** Returns `fake` with a permission that follows `setting`, and that updates it on a request. */
 export function connectPermission<Fake extends FakePermission>(

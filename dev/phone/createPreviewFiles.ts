@@ -1,5 +1,5 @@
-import { type SharedFile } from '@/services/files/Files';
 import { createFakeFiles, type FakeFiles } from '@/dev/fakes/createFakeFiles';
+import { type SharedFile } from '@/services/files/Files';
 
 const FILE_EXTENSIONS: Record<SharedFile['type'], string> = { plan: 'pacenote', gpx: 'gpx' };
 

@@ -1,10 +1,10 @@
-import { type CalendarDate, calendarDateSchema } from '@/core/calendar/calendarDate';
-import { runRecordSchema } from '@/core/runs/schema';
-import { createFakeHealthStore, type FakeHealthStore } from '@/test/fakes/createFakeHealthStore';
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
 import sortBy from 'lodash/sortBy';
+import { type CalendarDate, calendarDateSchema } from '@/core/calendar/calendarDate';
+import { runRecordSchema } from '@/core/runs/schema';
 import { createOtherAppRuns } from '@/dev/samples/createOtherAppRuns';
 import { readStoredValue, writeStoredValue } from '@/dev/state/storage';
+import { createFakeHealthStore, type FakeHealthStore } from '@/test/fakes/createFakeHealthStore';
 
 export const HEALTH_DATABASE_NAME = 'health.db';
 

@@ -1,11 +1,6 @@
-import { getLocalDate } from '@/core/calendar/timestamp';
-import { type Clock } from '@/services/clock/Clock';
-import { createDatabase } from '@/services/database/createDatabase';
-import { openNativeConnection } from '@/services/database/nativeConnection';
-import { type Services } from '@/services/Services';
-import { type FakeHealthStore } from '@/test/fakes/createFakeHealthStore';
 import noop from 'lodash/noop';
 import * as z from 'zod/mini';
+import { getLocalDate } from '@/core/calendar/timestamp';
 import { browserSpeech } from '@/dev/fakes/browserSpeech';
 import { BrowserTimePicker } from '@/dev/fakes/BrowserTimePicker';
 import { type FakeFiles } from '@/dev/fakes/createFakeFiles';
@@ -19,6 +14,11 @@ import { createFakeSystem, type FakeSystem } from '@/dev/fakes/createFakeSystem'
 import { type FakeWatchLink } from '@/dev/fakes/createFakeWatchLink';
 import { type Scenario } from '@/dev/state/scenario';
 import { createStorageWriter, readStoredValue } from '@/dev/state/storage';
+import { type Clock } from '@/services/clock/Clock';
+import { createDatabase } from '@/services/database/createDatabase';
+import { openNativeConnection } from '@/services/database/nativeConnection';
+import { type Services } from '@/services/Services';
+import { type FakeHealthStore } from '@/test/fakes/createFakeHealthStore';
 import { connectPermission } from './connectPermission';
 import { createPreviewFiles } from './createPreviewFiles';
 import { createPreviewNotifier, type PreviewNotifier } from './createPreviewNotifier';

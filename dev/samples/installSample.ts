@@ -1,8 +1,8 @@
 import { packTrainingData } from '@/core/sync/syncDocument';
-import { createDatabase } from '@/services/database/createDatabase';
-import { openNativeConnection } from '@/services/database/nativeConnection';
 import { createFakePlanSync } from '@/dev/fakes/createFakePlanSync';
 import { type PhoneServices } from '@/dev/phone/loadPhoneServices';
+import { createDatabase } from '@/services/database/createDatabase';
+import { openNativeConnection } from '@/services/database/nativeConnection';
 import { type Sample, type TrainingHistory } from './samples';
 import { storeHistory } from './storeHistory';
 

@@ -1,10 +1,10 @@
+import { randomInt, randomLcg, randomUniform } from 'd3-random';
+import sumBy from 'lodash/sumBy';
+import { v4 as createUuid } from 'uuid';
 import { type Session } from '@/core/plan/schema';
 import { type RunRecord } from '@/core/runs/schema';
 import { type TrainingData } from '@/core/sync/trainingData';
 import { estimateWorkout } from '@/core/workout/estimates';
-import { randomInt, randomLcg, randomUniform } from 'd3-random';
-import sumBy from 'lodash/sumBy';
-import { v4 as createUuid } from 'uuid';
 import { createSimulatedRunner } from '@/dev/simulation/simulatedRunner';
 import { createHeadlessWatch } from '@/dev/watch/host/createHeadlessWatch';
 import { createWatchDriver } from '@/dev/watch/host/createWatchDriver';

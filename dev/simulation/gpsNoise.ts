@@ -1,5 +1,5 @@
-import { type Offset } from '@/core/tracking/geodesy';
 import { randomInt, randomNormal, randomUniform } from 'd3-random';
+import { type Offset } from '@/core/tracking/geodesy';
 
 export type NoiseProfile = 'none' | 'openSky' | 'city';
 

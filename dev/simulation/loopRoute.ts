@@ -1,7 +1,7 @@
-import { type Offset } from '@/core/tracking/geodesy';
 import { cumsum, pairs, range } from 'd3-array';
 import { randomUniform } from 'd3-random';
 import { scaleLinear } from 'd3-scale';
+import { type Offset } from '@/core/tracking/geodesy';
 
 const CORNER_COUNT = 14;
 const POINTS_PER_CORNER = 12;

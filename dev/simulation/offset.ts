@@ -1,5 +1,5 @@
-import { type Offset, type Position } from '@/core/tracking/geodesy';
 import CheapRuler from 'cheap-ruler';
+import { type Offset, type Position } from '@/core/tracking/geodesy';
 
 /** Returns the position at `offset` from `origin`, with a longitude from -180 to 180. */
 export function translatePosition(origin: Position, offset: Offset): Position {

@@ -1,7 +1,7 @@
-import { type LocationSample } from '@/core/tracking/tracker';
 import { csvParse, type DSVRowString } from 'd3-dsv';
 import mapValues from 'lodash/mapValues';
 import * as z from 'zod/mini';
+import { type LocationSample } from '@/core/tracking/tracker';
 
 /** Line 1 is the header. */
 const FIRST_ROW_LINE_NUMBER = 2;

@@ -1,7 +1,7 @@
-import { type Position } from '@/core/tracking/geodesy';
-import { type LocationSample } from '@/core/tracking/tracker';
 import { randomLcg } from 'd3-random';
 import { scaleLinear } from 'd3-scale';
+import { type Position } from '@/core/tracking/geodesy';
+import { type LocationSample } from '@/core/tracking/tracker';
 import { createGpsNoise, type NoiseProfile } from './gpsNoise';
 import { createLoopRoute } from './loopRoute';
 import { translatePosition } from './offset';

@@ -1,8 +1,8 @@
+import moment from 'moment';
+import * as z from 'zod/mini';
 import { type CalendarDate } from '@/core/calendar/calendarDate';
 import { type TimeOfDay, type Timestamp } from '@/core/calendar/timestamp';
 import { type Clock } from '@/services/clock/Clock';
-import moment from 'moment';
-import * as z from 'zod/mini';
 import { createObservable, type Observable } from './observable';
 import { createStoredObservable } from './storage';
 

@@ -1,6 +1,6 @@
-import { type Unsubscribe } from '@/services/Unsubscribe';
 import { useSyncExternalStore } from 'react';
 import { createEmitter } from '@/dev/fakes/createEmitter';
+import { type Unsubscribe } from '@/services/Unsubscribe';
 
 export interface Observable<Value> {
   getValue(): Value;

@@ -1,7 +1,7 @@
-import { type Permission } from '@/services/Permission';
-import { type WatchPairing } from '@/services/watchLink/WatchLink';
 import * as z from 'zod/mini';
 import { type CloudCondition } from '@/dev/fakes/createFakePlanSync';
+import { type Permission } from '@/services/Permission';
+import { type WatchPairing } from '@/services/watchLink/WatchLink';
 import { type Observable } from './observable';
 import { parseParameter } from './parseParameter';
 import { createStoredObservable } from './storage';

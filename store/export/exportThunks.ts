@@ -2,7 +2,7 @@ import { getLocalDate } from '@/core/calendar/timestamp';
 import { hasRoute } from '@/core/runs/analysis/routeGeometry';
 import { getTrackName, serializeGpx } from '@/core/runs/gpx';
 import { type RunRecord } from '@/core/runs/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type Services } from '@/services/Services';
 import { type AppDispatch, type AppThunk } from '@/store/createStore';
 import { readRunIdsWithRoute } from '@/store/runs/runQueries';
@@ -23,7 +23,7 @@ async function* loadRecords(dispatch: AppDispatch, runIds: string[]): AsyncGener
 async function shareRun(dispatch: AppDispatch, { files }: Services, runId: string): Promise<void> {
   const run = await dispatch(loadRunRecord(runId));
   if (!run || !hasRoute(run)) {
-    dispatch(toastShown(translate('runDetail.export.noRoute')));
+    dispatch(toastShown(getText('runDetail.export.noRoute')));
     return;
   }
   await files.shareFile({ name: getTrackName(run), type: 'gpx', chunks: serializeGpx([run]) });
@@ -33,17 +33,17 @@ async function shareAllRuns(dispatch: AppDispatch, services: Services): Promise<
   const runIds = await services.database.runTransaction(readRunIdsWithRoute);
   const skippedCount = (await dispatch(listRunIds())).length - runIds.length;
   if (runIds.length === 0) {
-    dispatch(toastShown(translate(`runDetail.export.${skippedCount > 0 ? 'noRoutes' : 'noRuns'}`)));
+    dispatch(toastShown(getText(`runDetail.export.${skippedCount > 0 ? 'noRoutes' : 'noRuns'}`)));
     return;
   }
   const date = getLocalDate(services.clock.getNow());
   await services.files.shareFile({
-    name: translate('runDetail.export.allRunsFileName', { date }),
+    name: getText('runDetail.export.allRunsFileName', { date }),
     type: 'gpx',
     chunks: serializeGpx(loadRecords(dispatch, runIds)),
   });
   if (skippedCount > 0) {
-    dispatch(toastShown(translate('runDetail.export.skippedRuns', { count: skippedCount })));
+    dispatch(toastShown(getText('runDetail.export.skippedRuns', { count: skippedCount })));
   }
 }
 

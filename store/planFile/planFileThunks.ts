@@ -6,7 +6,7 @@ import {
 } from '@/core/planFile/parsePlanFile';
 import { serializePlanFile } from '@/core/planFile/serializePlanFile';
 import { getFiveKSeconds } from '@/core/sync/trainingData';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type OpenedFile } from '@/services/files/Files';
 import { withTimeout } from '@/services/withTimeout';
 import { type AppThunk } from '@/store/createStore';
@@ -21,8 +21,8 @@ export function sharePlan(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const program = selectProgram(getState());
     if (program === null) return;
-    const name = translate('importPlan.fileName', {
-      goal: translate(`common.goal.${program.goal.type}`),
+    const name = getText('importPlan.fileName', {
+      goal: getText(`common.goal.${program.goal.type}`),
     });
     await dispatch(
       attemptAction(

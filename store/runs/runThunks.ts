@@ -2,7 +2,7 @@ import union from 'lodash/union';
 import { reopenSessionOfRun } from '@/core/plan/editSession';
 import { measureFiveK } from '@/core/runs/measureFiveK';
 import { type RunDetails, type RunRecord, runSummarySchema } from '@/core/runs/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type AppThunk } from '@/store/createStore';
 import { proposePaceUpdate } from '@/store/paceUpdate/paceUpdateThunks';
 import { commitTransaction } from '@/store/storage/commitTransaction';
@@ -60,7 +60,7 @@ export function loadRunRecord(runId: string): AppThunk<Promise<RunRecord | null>
       const [run] = await readRunsById(transaction, [runId]);
       if (!run) return null;
       const details = await readRunDetails(transaction, runId);
-      if (details === null) dispatch(toastShown(translate('runs.damaged')));
+      if (details === null) dispatch(toastShown(getText('runs.damaged')));
       const sessionId = selectSessionIdsByRunId(getState()).get(runId) ?? null;
       return { ...runSummarySchema.parse({ ...run, sessionId }), ...(details ?? EMPTY_DETAILS) };
     });

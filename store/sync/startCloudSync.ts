@@ -1,5 +1,5 @@
 import { isFreshInstall } from '@/core/sync/trainingData';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type Unsubscribe } from '@/services/Unsubscribe';
 import { createSerialTask } from '@/store/listeners/createSerialTask';
 import { type ListenerContext } from '@/store/listeners/ListenerContext';
@@ -29,7 +29,7 @@ export function startCloudSync({ store, services }: ListenerContext): Unsubscrib
     // A fresh install has nothing to upload or to lose, so it needs no confirmation.
     if (!isFreshInstall(selectTraining(store.getState()))) {
       store.dispatch(accountChanged());
-      store.dispatch(toastShown(translate('sync.accountChangedToast')));
+      store.dispatch(toastShown(getText('sync.accountChangedToast')));
     }
     requestSync();
   }

@@ -1,4 +1,4 @@
-import { translate, type TranslationKey } from '@/i18n';
+import { getText, type TranslationKey } from '@/i18n';
 import { type Services } from '@/services/Services';
 import { type AppThunk } from '@/store/createStore';
 import { toastShown } from './toastSlice';
@@ -14,7 +14,7 @@ export function attemptAction(
       return true;
     } catch (error) {
       services.system.logError(error);
-      dispatch(toastShown(translate(failureMessageKey)));
+      dispatch(toastShown(getText(failureMessageKey)));
       return false;
     }
   };

@@ -1,4 +1,4 @@
-import { translate, type TranslationKey } from '@/i18n';
+import { getText, type TranslationKey } from '@/i18n';
 import { type AppStore } from '@/store/createStore';
 import { selectToastMessage, toastDismissed, toastShown } from './toastSlice';
 
@@ -7,7 +7,7 @@ export function createFailureReporter(
   store: AppStore,
   messageKey: TranslationKey,
 ): (hasFailed: boolean) => void {
-  const message = translate(messageKey);
+  const message = getText(messageKey);
   let hadFailed = false;
   return (hasFailed) => {
     const isShown = selectToastMessage(store.getState()) === message;

@@ -1,6 +1,6 @@
 import { recordEdits } from '@/core/sync/recordEdits';
 import { type TrainingData, trainingDataSchema } from '@/core/sync/trainingData';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { type Transaction } from '@/services/database/Database';
 import { type AppThunk } from '@/store/createStore';
 import { writeDeviceState } from '@/store/device/deviceStorage';
@@ -25,7 +25,7 @@ export function loadTraining(transaction: Transaction): AppThunk<Promise<void>> 
     } else if (hasRevision) {
       // As on a fresh install, iCloud restores the data, and neither it nor the watch is overwritten.
       await dispatch(writeDeviceState(transaction, { trainingRevision: null }));
-      dispatch(toastShown(translate('startup.damagedPlan')));
+      dispatch(toastShown(getText('startup.damagedPlan')));
     }
   };
 }

@@ -2,7 +2,7 @@ import { cumsum } from 'd3-array';
 import { formatQuantity, METERS_PER_UNIT, type Units } from '@/core/format/units';
 import { computeFullSplits } from '@/core/runs/computeSplits';
 import { type DistanceSample } from '@/core/runs/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { getPointDistance, type Point, type ProjectedPoint } from './routeGeometry';
 import { findNearestInTime } from './timeline';
 
@@ -68,7 +68,7 @@ export function getScaleBar(unitsPerM: number, units: Units): ScaleBar {
   const bars = SCALE_BAR_LENGTHS[units].flatMap(({ unit, counts }) =>
     counts.map((count) => ({
       width: count * METERS_PER_SCALE_UNIT[unit] * unitsPerM,
-      label: formatQuantity({ value: String(count), unit: translate(`format.unit.${unit}`) }),
+      label: formatQuantity({ value: String(count), unit: getText(`format.unit.${unit}`) }),
     })),
   );
   return bars.findLast(({ width }) => width <= MAX_SCALE_BAR_WIDTH_PT) ?? bars[0];

@@ -1,6 +1,6 @@
 import { type Action } from '@/core/watch/protocol/events';
 import { type Button } from '@/core/watch/protocol/views';
-import { translate, type TranslationKey } from '@/i18n';
+import { getText, type TranslationKey } from '@/i18n';
 
 type ButtonStyle = Partial<Pick<Button, 'icon' | 'tint' | 'isProminent'>>;
 
@@ -11,5 +11,5 @@ export function createButton(
   titleKey: TranslationKey,
   { icon = null, tint = 'text', isProminent = false }: ButtonStyle = {},
 ): Button {
-  return { title: translate(titleKey), icon, tint, isProminent, action };
+  return { title: getText(titleKey), icon, tint, isProminent, action };
 }

@@ -6,7 +6,7 @@ import { type Card } from '@/core/watch/protocol/views';
 import { formatWorkoutTotals, getWorkoutName } from '@/core/workout/describeWorkout';
 import { getIntensityProfile } from '@/core/workout/intensityProfile';
 import { type Workout } from '@/core/workout/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 // The home screen and the widget describe a day with the same cards.
 
@@ -32,8 +32,8 @@ export function createRestCard(nextSession: Session, today: CalendarDate, units:
   return createCard({
     icon: 'rest',
     tint: 'blue',
-    title: translate('watch.day.rest'),
-    detail: translate('watch.day.nextSession', {
+    title: getText('watch.day.rest'),
+    detail: getText('watch.day.nextSession', {
       date: formatRelativeDate(nextSession.date, today),
       name: getWorkoutName(nextSession, units),
     }),
@@ -41,7 +41,7 @@ export function createRestCard(nextSession: Session, today: CalendarDate, units:
 }
 
 export function createDoneCard(detail: string): Card {
-  return createCard({ icon: 'done', tint: 'accent', title: translate('watch.day.done'), detail });
+  return createCard({ icon: 'done', tint: 'accent', title: getText('watch.day.done'), detail });
 }
 
 export type EmptyReason = 'noPlan' | 'finished' | 'outdated';
@@ -50,7 +50,7 @@ export function createEmptyCard(reason: EmptyReason): Card {
   return createCard({
     icon: 'calendar',
     tint: 'accent',
-    title: translate(`watch.day.${reason}`),
-    detail: translate(`watch.day.${reason}Detail`),
+    title: getText(`watch.day.${reason}`),
+    detail: getText(`watch.day.${reason}Detail`),
   });
 }

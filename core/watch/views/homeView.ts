@@ -9,7 +9,7 @@ import { getHomeContent, type HomeContent } from '@/core/watch/screens/homeConte
 import { type HomeScreen, type WatchState } from '@/core/watch/state';
 import { getWorkoutName } from '@/core/workout/describeWorkout';
 import { QUICK_START_KINDS } from '@/core/workout/quickStart';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { createButton, PRIMARY_STYLE } from './buttons';
 import { createDoneCard, createEmptyCard, createRestCard, createWorkoutCard } from './dayCards';
 
@@ -19,14 +19,14 @@ const START_BUTTONS = [
 ];
 
 const QUICK_START_LIST = {
-  title: translate('watch.home.quickStart').toUpperCase(),
+  title: getText('watch.home.quickStart').toUpperCase(),
   buttons: QUICK_START_KINDS.map((kind) =>
     createButton(kind, `workout.kind.${kind}`, { icon: kind, tint: kind }),
   ),
 };
 
 const TODAY_LAYOUT = {
-  title: translate('format.today'),
+  title: getText('format.today'),
   buttons: [],
   quickStart: QUICK_START_LIST,
 };
@@ -37,12 +37,12 @@ const LAYOUTS: Record<HomeView['state'], Pick<HomeView, 'title' | 'buttons' | 'q
   done: TODAY_LAYOUT,
   workout: { ...TODAY_LAYOUT, buttons: START_BUTTONS },
   quickStart: {
-    title: translate('watch.home.quickStart'),
+    title: getText('watch.home.quickStart'),
     buttons: [...START_BUTTONS, createButton('back', 'common.back')],
     quickStart: null,
   },
   phoneRequest: {
-    title: translate('watch.home.phoneRequest'),
+    title: getText('watch.home.phoneRequest'),
     buttons: [...START_BUTTONS, createButton('back', 'common.notNow')],
     quickStart: null,
   },
@@ -57,12 +57,12 @@ const PERMISSION_ICONS = [
 function listNotices({ outbox, permissions }: WatchState): Notice[] {
   const notices: Notice[] = [];
   if (outbox.runIds.length > 0) {
-    const text = translate('watch.home.runsWaiting', { count: outbox.runIds.length });
+    const text = getText('watch.home.runsWaiting', { count: outbox.runIds.length });
     notices.push({ icon: 'phone', tint: 'blue', text });
   }
   for (const { permission, icon } of PERMISSION_ICONS) {
     if (permissions[permission] === 'denied') {
-      notices.push({ icon, tint: 'warning', text: translate(`watch.home.${permission}Denied`) });
+      notices.push({ icon, tint: 'warning', text: getText(`watch.home.${permission}Denied`) });
     }
   }
   return notices;

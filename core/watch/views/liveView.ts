@@ -16,7 +16,7 @@ import { hasGps } from '@/core/workout/odometer';
 import { getRemainingAmount } from '@/core/workout/stepProgress';
 import { getStepTitle } from '@/core/workout/stepTitle';
 import { getStepTarget } from '@/core/workout/targets';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { createButton } from './buttons';
 import {
   createDistanceMetric,
@@ -33,17 +33,17 @@ const GAUGE_RANGE_START = 0.32;
 const GAUGE_RANGE_END = 0.68;
 
 const STATUSES: Record<LiveState, Notice> = {
-  onPace: { icon: null, tint: 'accent', text: translate('watch.live.onPace') },
-  slow: { icon: 'up', tint: 'warning', text: translate('watch.live.slow') },
-  fast: { icon: 'down', tint: 'warning', text: translate('watch.live.fast') },
-  noTarget: { icon: null, tint: 'text', text: translate('watch.live.noTarget') },
-  noPace: { icon: null, tint: 'muted', text: translate('watch.live.noPace') },
-  gpsLost: { icon: 'warning', tint: 'muted', text: translate('watch.live.gpsLost') },
-  paused: { icon: 'pause', tint: 'yellow', text: translate('watch.live.paused') },
-  stepsComplete: { icon: 'done', tint: 'text', text: translate('watch.live.stepsComplete') },
+  onPace: { icon: null, tint: 'accent', text: getText('watch.live.onPace') },
+  slow: { icon: 'up', tint: 'warning', text: getText('watch.live.slow') },
+  fast: { icon: 'down', tint: 'warning', text: getText('watch.live.fast') },
+  noTarget: { icon: null, tint: 'text', text: getText('watch.live.noTarget') },
+  noPace: { icon: null, tint: 'muted', text: getText('watch.live.noPace') },
+  gpsLost: { icon: 'warning', tint: 'muted', text: getText('watch.live.gpsLost') },
+  paused: { icon: 'pause', tint: 'yellow', text: getText('watch.live.paused') },
+  stepsComplete: { icon: 'done', tint: 'text', text: getText('watch.live.stepsComplete') },
 };
 
-const STEPS_COMPLETE_TITLE = translate('watch.live.freeRun');
+const STEPS_COMPLETE_TITLE = getText('watch.live.freeRun');
 
 const BUTTONS = {
   end: createButton('end', 'watch.live.end', { icon: 'close', tint: 'danger' }),
@@ -64,7 +64,7 @@ const listStepLabels = memoize(({ workout, settings }: RunSetup) =>
     return {
       title: getStepTitle(workout, stepIndex),
       rangeText: range,
-      rangeLabel: translate('watch.live.target', { range }),
+      rangeLabel: getText('watch.live.target', { range }),
     };
   }),
 );

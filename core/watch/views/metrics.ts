@@ -5,33 +5,33 @@ import { type Units } from '@/core/format/units';
 import { type Metric } from '@/core/watch/protocol/views';
 import { isTrackDistance } from '@/core/workout/describeStep';
 import { type WorkoutStep } from '@/core/workout/schema';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 
 // Metrics are rebuilt for every sensor event, so their fixed words are translated once.
 
 const LABELS = {
-  pace: translate('watch.metric.pace'),
-  distance: translate('watch.metric.distance'),
-  elapsed: translate('watch.metric.elapsed'),
-  heartRate: translate('watch.metric.heartRate'),
-  noHeartRate: translate('watch.metric.noHeartRate'),
-  unknown: translate('watch.metric.unknown'),
-  remaining: translate('watch.live.remaining'),
-  extra: translate('watch.live.extra'),
+  pace: getText('watch.metric.pace'),
+  distance: getText('watch.metric.distance'),
+  elapsed: getText('watch.metric.elapsed'),
+  heartRate: getText('watch.metric.heartRate'),
+  noHeartRate: getText('watch.metric.noHeartRate'),
+  unknown: getText('watch.metric.unknown'),
+  remaining: getText('watch.live.remaining'),
+  extra: getText('watch.live.extra'),
 };
 
 const DISTANCE_UNITS = {
-  m: { symbol: translate('format.unit.m'), name: translate('watch.metric.distanceUnit.m') },
-  km: { symbol: translate('format.unit.km'), name: translate('watch.metric.distanceUnit.km') },
-  mi: { symbol: translate('format.unit.mi'), name: translate('watch.metric.distanceUnit.mi') },
+  m: { symbol: getText('format.unit.m'), name: getText('watch.metric.distanceUnit.m') },
+  km: { symbol: getText('format.unit.km'), name: getText('watch.metric.distanceUnit.km') },
+  mi: { symbol: getText('format.unit.mi'), name: getText('watch.metric.distanceUnit.mi') },
 };
 
 const PACE_UNITS = {
-  km: { symbol: translate('format.paceUnit.km'), name: translate('watch.metric.paceUnit.km') },
-  mi: { symbol: translate('format.paceUnit.mi'), name: translate('watch.metric.paceUnit.mi') },
+  km: { symbol: getText('format.paceUnit.km'), name: getText('watch.metric.paceUnit.km') },
+  mi: { symbol: getText('format.paceUnit.mi'), name: getText('watch.metric.paceUnit.mi') },
 };
 
-const NO_PACE = translate('format.noPace');
+const NO_PACE = getText('format.noPace');
 
 /** Ticks arrive slightly before or after a whole second, which would repeat and skip seconds. */
 const TICK_TOLERANCE_S = 0.1;

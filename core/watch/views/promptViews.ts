@@ -2,7 +2,7 @@ import { formatMeasuredDistance } from '@/core/format/distance';
 import { joinDetails } from '@/core/format/joinDetails';
 import { type PromptView } from '@/core/watch/protocol/views';
 import { type ActiveRun, getRunTotals } from '@/core/watch/run/activeRun';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { createButton, PRIMARY_STYLE } from './buttons';
 import { formatElapsedTime } from './metrics';
 
@@ -11,7 +11,7 @@ export const LOADING_VIEW: PromptView = {
   state: 'loading',
   icon: null,
   tint: 'accent',
-  title: translate('common.loading'),
+  title: getText('common.loading'),
   message: null,
   buttons: [],
 };
@@ -19,7 +19,7 @@ export const LOADING_VIEW: PromptView = {
 export const SAVING_VIEW: PromptView = {
   ...LOADING_VIEW,
   state: 'saving',
-  title: translate('watch.summary.saving'),
+  title: getText('watch.summary.saving'),
 };
 
 export const PERMISSIONS_VIEW: PromptView = {
@@ -27,8 +27,8 @@ export const PERMISSIONS_VIEW: PromptView = {
   state: 'permissions',
   icon: 'heart',
   tint: 'danger',
-  title: translate('watch.permissions.title'),
-  message: translate('watch.permissions.message'),
+  title: getText('watch.permissions.title'),
+  message: getText('watch.permissions.message'),
   buttons: [
     createButton('requestPermissions', 'common.continue', PRIMARY_STYLE),
     createButton('skip', 'watch.permissions.skip'),
@@ -41,8 +41,8 @@ export const FINDING_GPS_VIEW: PromptView = {
   state: 'findingGps',
   icon: null,
   tint: 'blue',
-  title: translate('watch.findingGps.title'),
-  message: translate('watch.findingGps.message'),
+  title: getText('watch.findingGps.title'),
+  message: getText('watch.findingGps.message'),
   buttons: [
     createButton('skip', 'watch.findingGps.skip', PRIMARY_STYLE),
     createButton('back', 'common.cancel'),
@@ -54,8 +54,8 @@ export const DISCARD_CONFIRMATION_VIEW: PromptView = {
   state: 'discardConfirmation',
   icon: 'trash',
   tint: 'danger',
-  title: translate('watch.discardConfirmation.title'),
-  message: translate('watch.discardConfirmation.message'),
+  title: getText('watch.discardConfirmation.title'),
+  message: getText('watch.discardConfirmation.message'),
   buttons: [
     createButton('back', 'watch.discardConfirmation.cancel', PRIMARY_STYLE),
     createButton('confirmDiscard', 'watch.summary.discard', { tint: 'danger' }),
@@ -76,7 +76,7 @@ export function createEndConfirmationView(run: ActiveRun): PromptView {
     state: 'endConfirmation',
     icon: 'pause',
     tint: 'yellow',
-    title: translate('watch.endConfirmation.title'),
+    title: getText('watch.endConfirmation.title'),
     message: formatTotals(run),
     buttons: [
       createButton('confirmEnd', 'watch.endConfirmation.confirm', PRIMARY_STYLE),
@@ -91,7 +91,7 @@ export function createRecoveryView(run: ActiveRun): PromptView {
     state: 'recovery',
     icon: 'done',
     tint: 'accent',
-    title: translate('watch.recovery.title'),
+    title: getText('watch.recovery.title'),
     message: formatTotals(run),
     buttons: [
       createButton('resume', 'watch.live.resume', PRIMARY_STYLE),

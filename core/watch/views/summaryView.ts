@@ -3,7 +3,7 @@ import { type EffortLevel, getEffortLevel } from '@/core/runs/effortLevel';
 import { MAX_EFFORT, type RunSummary } from '@/core/runs/schema';
 import { type Tint } from '@/core/watch/protocol/appearance';
 import { type SummaryView } from '@/core/watch/protocol/views';
-import { translate } from '@/i18n';
+import { getText } from '@/i18n';
 import { createButton, PRIMARY_STYLE } from './buttons';
 import {
   createDistanceMetric,
@@ -23,16 +23,16 @@ export function createSummaryView(run: RunSummary, units: Units): SummaryView {
   const { effort } = run;
   return {
     type: 'summary',
-    title: translate('watch.summary.title'),
+    title: getText('watch.summary.title'),
     distance: createDistanceMetric(run.distanceM, units),
     elapsed: createElapsedMetric(run.durationS),
     pace: createPaceMetric(run.avgPaceS, units),
     heartRate: run.avgHr === null ? null : createHeartRateMetric(run.avgHr),
     effort: {
-      title: translate('watch.summary.effort'),
+      title: getText('watch.summary.effort'),
       value: String(effort),
       tint: EFFORT_TINTS[getEffortLevel(effort)],
-      accessibilityLabel: translate('watch.summary.effortLabel', { effort, maxEffort: MAX_EFFORT }),
+      accessibilityLabel: getText('watch.summary.effortLabel', { effort, maxEffort: MAX_EFFORT }),
       decreaseButton: createButton('decreaseEffort', 'watch.summary.decreaseEffort', {
         icon: 'minus',
       }),

@@ -1,9 +1,9 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/list/ListGroup';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
-import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 interface ControlGroupProps {
   title: string;

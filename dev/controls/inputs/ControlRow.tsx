@@ -1,10 +1,10 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
-import { type ReactElement, type ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 export interface ControlRowProps extends Pick<AccessibilityProps, 'aria-label'> {
   label: string;

@@ -1,8 +1,8 @@
+import { type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { colors } from '@/theme/colors';
 import { radius } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 
 const TRACK_PADDING = 3;
 

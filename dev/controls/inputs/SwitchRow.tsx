@@ -1,5 +1,5 @@
-import { Toggle } from '@/components/Toggle';
 import { type ReactElement } from 'react';
+import { Toggle } from '@/components/Toggle';
 import { type Observable, useObservable } from '@/dev/state/observable';
 import { ControlRow } from './ControlRow';
 

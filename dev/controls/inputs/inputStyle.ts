@@ -1,7 +1,7 @@
+import { type CSSProperties } from 'react';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 import { fonts } from '@/theme/typography';
-import { type CSSProperties } from 'react';
 
 /** For the browser's own form controls. */
 export const inputStyle: CSSProperties = {

@@ -1,8 +1,8 @@
-import { colors } from '@/theme/colors';
 import { type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePreview } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';
+import { colors } from '@/theme/colors';
 import { DeviceScreen } from './DeviceScreen';
 import { APP_FRAME_NAME } from './EmbeddedApp';
 

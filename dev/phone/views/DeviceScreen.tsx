@@ -1,11 +1,11 @@
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { colors } from '@/theme/colors';
-import { radius, spacing } from '@/theme/spacing';
 import { type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { useClockText, usePreview } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';
+import { colors } from '@/theme/colors';
+import { radius, spacing } from '@/theme/spacing';
 import { DEVICE_INSETS } from './PhoneApp';
 import { SettingsApp } from './SettingsApp';
 

@@ -1,9 +1,9 @@
-import { App } from '@/app/App';
-import { type Services } from '@/services/Services';
 import { type ReactElement } from 'react';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '@/app/App';
 import { emulateLargeText } from '@/dev/phone/emulateLargeText';
 import { type Observable, useObservable } from '@/dev/state/observable';
+import { type Services } from '@/services/Services';
 
 export const DEVICE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 

@@ -1,11 +1,11 @@
+import { type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
-import { colors } from '@/theme/colors';
-import { type ReactElement } from 'react';
 import { PermissionControls } from '@/dev/controls/PermissionControls';
 import { usePreview } from '@/dev/page/usePreview';
+import { colors } from '@/theme/colors';
 
 /** Opens where a phone would open its Settings or Health app. */
 export function SettingsApp(): ReactElement {

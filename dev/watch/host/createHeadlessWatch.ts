@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { createTimestamp, getEpochMs, type Timestamp } from '@/core/calendar/timestamp';
 import { type RunRecord } from '@/core/runs/schema';
 import { packTrainingData } from '@/core/sync/syncDocument';
@@ -8,7 +9,6 @@ import { type Action, type Permissions } from '@/core/watch/protocol/events';
 import { type WatchView } from '@/core/watch/protocol/views';
 import { LOADING_VIEW } from '@/core/watch/views/promptViews';
 import { type Workout } from '@/core/workout/schema';
-import moment from 'moment';
 import { createFakeSensors, type SensorInput } from './createFakeSensors';
 import { createWatchHost, type HostEvent, type WatchHostOptions } from './createWatchHost';
 

@@ -1,6 +1,6 @@
 import { parseWatchMessage } from '@/core/watch/messages';
-import { type HealthStore } from '@/services/healthStore/HealthStore';
 import { type Scenario } from '@/dev/state/scenario';
+import { type HealthStore } from '@/services/healthStore/HealthStore';
 import { type WatchApp } from './createWatchApp';
 
 /** Answers the watch's saves, and syncs its workouts to the phone's Health while it is online. */

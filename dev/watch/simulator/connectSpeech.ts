@@ -1,6 +1,6 @@
+import * as z from 'zod/mini';
 import { type SpokenCue, spokenCueSchema } from '@/core/runs/schema';
 import { getElapsedS } from '@/core/watch/run/activeRun';
-import * as z from 'zod/mini';
 import { browserSpeech } from '@/dev/fakes/browserSpeech';
 import { type Observable } from '@/dev/state/observable';
 import { type Scenario } from '@/dev/state/scenario';

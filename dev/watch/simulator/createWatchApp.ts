@@ -1,15 +1,15 @@
+import moment from 'moment';
+import { v4 as createUuid } from 'uuid';
+import * as z from 'zod/mini';
 import { type Effect } from '@/core/watch/protocol/effects';
 import { type Action } from '@/core/watch/protocol/events';
 import { type WatchView } from '@/core/watch/protocol/views';
 import { LOADING_VIEW } from '@/core/watch/views/promptViews';
-import { type Unsubscribe } from '@/services/Unsubscribe';
-import moment from 'moment';
-import { v4 as createUuid } from 'uuid';
-import * as z from 'zod/mini';
 import { createEmitter } from '@/dev/fakes/createEmitter';
 import { createObservable, type Observable } from '@/dev/state/observable';
 import { createStorageWriter, readStoredValue } from '@/dev/state/storage';
 import { createWatchHost, type HostEvent } from '@/dev/watch/host/createWatchHost';
+import { type Unsubscribe } from '@/services/Unsubscribe';
 
 const FILES_KEY = 'watchFiles';
 

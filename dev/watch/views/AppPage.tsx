@@ -1,5 +1,5 @@
-import { type WatchView } from '@/core/watch/protocol/views';
 import { type ReactElement } from 'react';
+import { type WatchView } from '@/core/watch/protocol/views';
 import { ControlsPage } from './ControlsPage';
 import { CountdownPage } from './CountdownPage';
 import { HomePage } from './HomePage';

@@ -1,9 +1,9 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { type LiveView } from '@/core/watch/protocol/views';
 import { withOpacity } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { WATCH_COLORS, WATCH_ICONS } from './appearance';
 import { ActionButton } from './WatchButtons';
 import { WatchPage } from './WatchPage';

@@ -1,8 +1,8 @@
-import { type CountdownView } from '@/core/watch/protocol/views';
-import { getTint } from '@/theme/colors';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
+import { type CountdownView } from '@/core/watch/protocol/views';
+import { getTint } from '@/theme/colors';
 import { WATCH_COLORS } from './appearance';
 import { WatchButtons } from './WatchButtons';
 import { WatchPage } from './WatchPage';

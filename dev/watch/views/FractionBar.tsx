@@ -1,7 +1,7 @@
-import { colors } from '@/theme/colors';
-import { radius } from '@/theme/spacing';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { colors } from '@/theme/colors';
+import { radius } from '@/theme/spacing';
 
 const MARKER_WIDTH = 12;
 

@@ -1,10 +1,10 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { type HomeView } from '@/core/watch/protocol/views';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { WATCH_COLORS, WATCH_ICONS } from './appearance';
 import { WatchButtons } from './WatchButtons';
 import { WatchCard } from './WatchCard';

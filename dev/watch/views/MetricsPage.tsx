@@ -1,10 +1,10 @@
-import { SpacedRow } from '@/components/SpacedRow';
-import { type LiveView } from '@/core/watch/protocol/views';
-import { colors } from '@/theme/colors';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SpacedRow } from '@/components/SpacedRow';
+import { type LiveView } from '@/core/watch/protocol/views';
 import { usePreview } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';
+import { colors } from '@/theme/colors';
 import { WATCH_COLORS } from './appearance';
 import { FractionBar } from './FractionBar';
 import { WatchMetric } from './WatchMetric';

@@ -1,9 +1,9 @@
+import { type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { type PromptView } from '@/core/watch/protocol/views';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { WATCH_COLORS, WATCH_ICONS } from './appearance';
 import { WatchButtons } from './WatchButtons';
 import { WatchPage } from './WatchPage';

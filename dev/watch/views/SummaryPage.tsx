@@ -1,10 +1,10 @@
+import { type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { SpacedRow } from '@/components/SpacedRow';
 import { type Button, type SummaryView } from '@/core/watch/protocol/views';
 import { colors } from '@/theme/colors';
 import { radius, sizes } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { WATCH_COLORS, WATCH_ICONS } from './appearance';
 import { ActionButton, WatchButtons } from './WatchButtons';
 import { WatchMetric } from './WatchMetric';

@@ -1,11 +1,11 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
 import { type Button } from '@/core/watch/protocol/views';
+import { usePreview } from '@/dev/page/usePreview';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/spacing';
-import { type ReactElement, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { usePreview } from '@/dev/page/usePreview';
 import { WATCH_COLORS, WATCH_ICONS } from './appearance';
 import { WatchText } from './WatchText';
 

@@ -1,11 +1,11 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { IntensityChart } from '@/components/workout/IntensityChart';
 import { type Tint } from '@/core/watch/protocol/appearance';
 import { type ProfileBar } from '@/core/workout/intensityProfile';
 import { workoutKindSchema } from '@/core/workout/schema';
 import { spacing } from '@/theme/spacing';
-import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { WATCH_COLORS } from './appearance';
 
 interface WatchCardProps {

@@ -1,7 +1,7 @@
-import { colors } from '@/theme/colors';
-import { radius } from '@/theme/spacing';
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { colors } from '@/theme/colors';
+import { radius } from '@/theme/spacing';
 
 /** The proportions of a 46 mm watch. */
 const SCREEN = { width: 232, height: 278, borderRadius: 54 };

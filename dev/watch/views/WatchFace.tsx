@@ -1,12 +1,12 @@
+import { type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SpacedRow } from '@/components/SpacedRow';
-import { colors } from '@/theme/colors';
-import { radius, spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 import { useClockText, usePreview, useToday } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';
+import { colors } from '@/theme/colors';
+import { radius, spacing } from '@/theme/spacing';
 import { WATCH_COLORS, WATCH_ICONS, WATCH_MARGIN } from './appearance';
 import { WatchCard } from './WatchCard';
 import { WatchText } from './WatchText';

@@ -1,8 +1,8 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { type Metric } from '@/core/watch/protocol/views';
 import { colors } from '@/theme/colors';
-import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { WatchText } from './WatchText';
 
 interface WatchMetricProps {

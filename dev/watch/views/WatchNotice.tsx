@@ -1,8 +1,8 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { type Notice } from '@/core/watch/protocol/views';
 import { spacing } from '@/theme/spacing';
-import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { WATCH_COLORS, WATCH_ICONS } from './appearance';
 import { WatchText } from './WatchText';
 

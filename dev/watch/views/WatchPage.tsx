@@ -1,8 +1,8 @@
-import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/spacing';
 import { type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useClockText } from '@/dev/page/usePreview';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
 import { WATCH_MARGIN } from './appearance';
 import { WatchText } from './WatchText';
 

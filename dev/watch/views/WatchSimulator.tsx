@@ -1,5 +1,5 @@
-import { type WatchView } from '@/core/watch/protocol/views';
 import { type ReactElement, useState } from 'react';
+import { type WatchView } from '@/core/watch/protocol/views';
 import { SegmentedControl } from '@/dev/controls/inputs/SegmentedControl';
 import { usePreview } from '@/dev/page/usePreview';
 import { useObservable } from '@/dev/state/observable';

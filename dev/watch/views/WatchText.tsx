@@ -1,6 +1,6 @@
+import { type ComponentProps, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { fonts } from '@/theme/typography';
-import { type ComponentProps, type ReactElement } from 'react';
 
 const MIN_NUMERAL_SIZE = 40;
 

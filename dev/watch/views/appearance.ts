@@ -1,8 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import { type IconName } from '@/components/Icon';
 import { type Icon, type Tint } from '@/core/watch/protocol/appearance';
 import { colors } from '@/theme/colors';
 import { workoutKindStyles } from '@/theme/workoutKinds';
-import mapValues from 'lodash/mapValues';
 
 export const WATCH_ICONS: Record<Icon, IconName> = {
   ...mapValues(workoutKindStyles, (style) => style.icon),
