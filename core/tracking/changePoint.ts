@@ -1,6 +1,6 @@
 /** A runner and the receiver both take a few seconds to reach a new speed. */
 const TRANSITION_SAMPLE_COUNT = 4;
-const MIN_SETTLED_SAMPLE_COUNT = 3;
+const MIN_SETTLED_SAMPLE_COUNT = 2;
 
 /** A score is the difference between the means on both sides of a change, in standard errors. */
 export interface ChangeThresholds {
