@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_TABLET_SIZE = 700;
-const MIN_REGULAR_WIDTH = 375;
-const MIN_REGULAR_HEIGHT = 640;
+const MIN_TABLET_SIZE_PT = 700;
+const MIN_REGULAR_WIDTH_PT = 375;
+const MIN_REGULAR_HEIGHT_PT = 640;
 const MIN_LARGE_FONT_SCALE = 1.5;
 
 interface WindowLayout {
@@ -18,10 +18,10 @@ interface WindowLayout {
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
   return {
-    isWide: width >= MIN_TABLET_SIZE && width > height,
-    isTablet: Math.min(width, height) >= MIN_TABLET_SIZE,
-    isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
-    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+    isWide: width >= MIN_TABLET_SIZE_PT && width > height,
+    isTablet: Math.min(width, height) >= MIN_TABLET_SIZE_PT,
+    isNarrow: width / fontScale < MIN_REGULAR_WIDTH_PT,
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT_PT,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   };
 }

@@ -1,6 +1,6 @@
 import { launchWatch } from '@/test/support/launchWatch';
 
-const ON_TARGET_PACE = 324;
+const ON_TARGET_PACE_SECONDS_PER_KM = 324;
 const DRIFT_CUE_PATTERN = /Speed up|Ease off|Back on pace/;
 
 /** The watch has its paces from an earlier sync. No message reaches it from here on. */
@@ -11,7 +11,7 @@ function startTempoStepInFlightMode() {
   watch.pressButton('Start');
   watch.waitUntilLive();
   watch.runFor(600, 390);
-  watch.runFor(60, ON_TARGET_PACE);
+  watch.runFor(60, ON_TARGET_PACE_SECONDS_PER_KM);
   return watch;
 }
 
@@ -33,7 +33,7 @@ describe.each([
     const watch = startTempoStepInFlightMode();
     watch.runFor(durationS, pace);
 
-    watch.runFor(180, ON_TARGET_PACE);
+    watch.runFor(180, ON_TARGET_PACE_SECONDS_PER_KM);
 
     expect(watch.listSpokenTexts(DRIFT_CUE_PATTERN).slice(1)).toEqual(['Back on pace.']);
   });

@@ -5,8 +5,8 @@ import { launchWatch, launchWorkout } from '@/test/support/launchWatch';
 import { createProgram, findSessionOfKind } from '@/test/support/plans';
 import { createStep, createTempoWorkout, TEMPO_TARGET } from '@/test/support/workouts';
 
-const ON_TARGET_PACE = 324;
-const SLOW_PACE = 360;
+const ON_TARGET_PACE_SECONDS_PER_KM = 324;
+const SLOW_PACE_SECONDS_PER_KM = 360;
 const CORRECTION_PATTERN = /Speed up|Ease off/;
 
 function listCorrectionTimesS(watch) {
@@ -46,7 +46,7 @@ describe('drift cues', () => {
 
   it('waits for 20 s of drift', () => {
     const watch = launchWorkout();
-    watch.runFor(19, SLOW_PACE);
+    watch.runFor(19, SLOW_PACE_SECONDS_PER_KM);
     expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
@@ -56,21 +56,21 @@ describe('drift cues', () => {
     ['long', 300],
   ] as const)('repeats on a %s run every %d s', (kind, intervalS) => {
     const watch = launchWorkout({ ...createTempoWorkout(), kind });
-    watch.runFor(340, SLOW_PACE);
+    watch.runFor(340, SLOW_PACE_SECONDS_PER_KM);
     const [firstS, secondS] = listCorrectionTimesS(watch);
     expect(secondS - firstS).toBe(intervalS);
   });
 
   it('is silent at 5:33 after "speed up", because that is outside the range itself', () => {
     const watch = launchWorkout();
-    watch.runFor(30, SLOW_PACE);
+    watch.runFor(30, SLOW_PACE_SECONDS_PER_KM);
     watch.runFor(120, 333);
     expect(watch.listSpokenTexts().at(-1)).toMatch(/^Speed up/);
   });
 
   it('says "back on pace" once at 5:29', () => {
     const watch = launchWorkout();
-    watch.runFor(30, SLOW_PACE);
+    watch.runFor(30, SLOW_PACE_SECONDS_PER_KM);
     watch.runFor(60, 333);
     watch.runFor(120, 329);
     expect(watch.listSpokenTexts(/Back on pace/)).toHaveLength(1);
@@ -78,22 +78,22 @@ describe('drift cues', () => {
 
   it.each([
     ['a stop', (watch) => watch.standFor(20)],
-    ['a GPS gap', (watch) => watch.runFor(20, SLOW_PACE, { location: null })],
+    ['a GPS gap', (watch) => watch.runFor(20, SLOW_PACE_SECONDS_PER_KM, { location: null })],
     ['a pause', (watch) => ['Pause', 'Resume'].forEach(watch.pressButton)],
     ['a step change', (watch) => watch.pressButton('Next step')],
   ])('restarts the timer after %s', (_name, interruptDrift) => {
     const step = createStep('time', 600, TEMPO_TARGET);
     const watch = launchWorkout({ kind: 'tempo', steps: [step, step] });
-    watch.runFor(12, SLOW_PACE);
+    watch.runFor(12, SLOW_PACE_SECONDS_PER_KM);
     interruptDrift(watch);
-    watch.runFor(18, SLOW_PACE);
+    watch.runFor(18, SLOW_PACE_SECONDS_PER_KM);
     expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('counts 20 s from the start of a step that the runner enters too slowly', () => {
     const steps = [createStep('time', 30), createStep('time', 600, TEMPO_TARGET)];
     const watch = launchWorkout({ kind: 'tempo', steps });
-    watch.runFor(60, SLOW_PACE);
+    watch.runFor(60, SLOW_PACE_SECONDS_PER_KM);
     expect(listCorrectionTimesS(watch)).toEqual([50]);
   });
 
@@ -109,15 +109,15 @@ describe('drift cues', () => {
   it('is silent in the last 15 s of a step', () => {
     const cues = { stepChange: true, stepWarning: false, halfway: false, split: true, drift: true };
     const watch = launchWorkout(createTempoWorkout(35), { training: { settings: { cues } } });
-    watch.runFor(35, SLOW_PACE);
+    watch.runFor(35, SLOW_PACE_SECONDS_PER_KM);
     expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('drops a cue that became stale while another one was spoken', () => {
     const watch = launchWorkout();
-    watch.runFor(19, SLOW_PACE);
+    watch.runFor(19, SLOW_PACE_SECONDS_PER_KM);
     watch.pressButton('Speak stats');
-    watch.runFor(9, SLOW_PACE);
+    watch.runFor(9, SLOW_PACE_SECONDS_PER_KM);
     watch.pressButton('Speak stats');
     watch.runFor(60, 318);
     expect(watch.listSpokenTexts(/Speed up|Back on pace/)).toEqual([]);
@@ -138,12 +138,14 @@ describe('drift cues', () => {
     ],
   ])('is silent in %s', (_name, workout) => {
     const watch = launchWorkout(workout);
-    watch.runFor(120, SLOW_PACE);
+    watch.runFor(120, SLOW_PACE_SECONDS_PER_KM);
     expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
   it('is silent when the distance contradicts a speed channel that reads 5% low', () => {
-    const watch = runWithReceiver(90, ON_TARGET_PACE, { speedMps: 950 / ON_TARGET_PACE });
+    const watch = runWithReceiver(90, ON_TARGET_PACE_SECONDS_PER_KM, {
+      speedMps: 950 / ON_TARGET_PACE_SECONDS_PER_KM,
+    });
     expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 
@@ -159,14 +161,14 @@ describe('drift cues', () => {
 
   it('is not delayed by a split, which joins it instead', () => {
     const watch = launchWorkout();
-    watch.runFor(305, ON_TARGET_PACE);
-    watch.runFor(30, SLOW_PACE);
+    watch.runFor(305, ON_TARGET_PACE_SECONDS_PER_KM);
+    watch.runFor(30, SLOW_PACE_SECONDS_PER_KM);
     expect(watch.listSpokenTexts().at(-1)).toMatch(/^Speed up\..+ 1 kilometer\./);
   });
 
   it('is silent while the 5K time is unknown', () => {
     const watch = launchWorkout(createTempoWorkout(), { training: { fiveKSeconds: null } });
-    watch.runFor(120, SLOW_PACE);
+    watch.runFor(120, SLOW_PACE_SECONDS_PER_KM);
     expect(watch.listSpokenTexts(CORRECTION_PATTERN)).toEqual([]);
   });
 });
@@ -184,11 +186,24 @@ describe('trackDrift', () => {
   }
 
   it('keeps timing through 2 s of noise', () => {
-    expect(getExcursionStartS([SLOW_PACE, ON_TARGET_PACE, 300, SLOW_PACE])).toBe(0);
+    expect(
+      getExcursionStartS([
+        SLOW_PACE_SECONDS_PER_KM,
+        ON_TARGET_PACE_SECONDS_PER_KM,
+        300,
+        SLOW_PACE_SECONDS_PER_KM,
+      ]),
+    ).toBe(0);
   });
 
   it('restarts after 10 s on target', () => {
-    expect(getExcursionStartS([SLOW_PACE, ...Array(10).fill(ON_TARGET_PACE), SLOW_PACE])).toBe(11);
+    expect(
+      getExcursionStartS([
+        SLOW_PACE_SECONDS_PER_KM,
+        ...Array(10).fill(ON_TARGET_PACE_SECONDS_PER_KM),
+        SLOW_PACE_SECONDS_PER_KM,
+      ]),
+    ).toBe(11);
   });
 });
 
